@@ -1,0 +1,63 @@
+export const GRAMS_PER_OUNCE = 28.3495;
+
+export const WEIGHT_UNITS = ['g', 'oz'] as const;
+
+export const BASE_UNITS = ['g', 'ml', 'serving'] as const;
+
+/** Unit ids are stored in diaries and backups: add new ones, but never rename or remove one. */
+export const PORTION_UNITS = [
+  'ml',
+  'flOz',
+  'tsp',
+  'tbsp',
+  'cup',
+  'glass',
+  'mug',
+  'bowl',
+  'plate',
+  'ladle',
+  'shot',
+  'pot',
+  'can',
+  'bottle',
+  'carton',
+  'jar',
+  'package',
+  'sachet',
+  'scoop',
+  'capsule',
+  'tablet',
+  'gummy',
+  'piece',
+  'small',
+  'medium',
+  'large',
+  'half',
+  'slice',
+  'thinSlice',
+  'thickSlice',
+  'wedge',
+  'cube',
+  'square',
+  'ball',
+  'bar',
+  'stick',
+  'fillet',
+  'steak',
+  'chop',
+  'patty',
+  'leaf',
+  'stalk',
+  'floret',
+  'clove',
+  'head',
+  'ear',
+  'bunch',
+  'sprig',
+  'handful',
+  'pinch',
+  'serving',
+  'portion',
+] as const;
+
+export const UNITS = [...WEIGHT_UNITS, ...PORTION_UNITS] as const;
