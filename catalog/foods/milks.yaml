@@ -288,6 +288,19 @@
   it: Latte proteico 1,5% | latte proteico
   pt: Leite proteico 1,5% | leite proteico | leite com proteína
 
+- source: sr28:01084
+  per100g: { protein: 3.93, fiber: 0, kcal: 48 }
+  rank: 5
+  readyToEat: true
+  portions: { cup: 244, glass: 258, tbsp: 15, ml: 1.03 }
+  default: 1 cup
+  en: Protein-fortified milk 1%
+  de: Eiweißangereicherte Milch 1 %
+  fr: Lait enrichi en protéines 1 %
+  es: Leche enriquecida con proteínas 1 %
+  it: Latte arricchito di proteine 1%
+  pt: Leite enriquecido com proteína 1%
+
 # Milk of other animals
 
 - source: uk:12-328
@@ -382,6 +395,32 @@
   es: Leche en polvo desnatada | leche en polvo descremada
   it: Latte in polvere scremato
   pt: Leite em pó desnatado | leite em pó magro
+
+- source: fndds:11121100
+  per100g: { protein: 4.01, fiber: 0, kcal: 76 }
+  rank: 4
+  readyToEat: true
+  portions: { glass: 258, cup: 244, tbsp: 15, ml: 1.03 }
+  default: 1 glass
+  en: Whole milk made from powder | reconstituted milk
+  de: Vollmilch aus Pulver, angerührt
+  fr: Lait entier reconstitué
+  es: Leche en polvo entera, preparada
+  it: Latte intero ricostituito
+  pt: Leite em pó integral, preparado
+
+- source: sr28:01094
+  per100g: { protein: 34.3, fiber: 0, kcal: 387 }
+  rank: 5
+  readyToEat: false
+  portions: { tbsp: 6.5, cup: 120 }
+  default: 1 tbsp
+  en: Buttermilk powder | dried buttermilk
+  de: Buttermilchpulver
+  fr: Babeurre en poudre
+  es: Suero de mantequilla en polvo
+  it: Latticello in polvere
+  pt: Leitelho em pó
 
 - source: sr28:01096
   per100g: { protein: 6.81, fiber: 0, kcal: 134 }
@@ -528,6 +567,32 @@
   it: Latte acido | latte cagliato
   pt: Coalhada | leite coalhado
 
+- source: fineli:33679
+  per100g: { protein: 3, fiber: 0, kcal: 46 }
+  rank: 5
+  readyToEat: true
+  portions: { glass: 258, cup: 244, tbsp: 15, ml: 1.03 }
+  default: 1 glass
+  en: Acidophilus milk 1.5% | acidophilus milk
+  de: Acidophilusmilch 1,5 % | Acidophilusmilch | fettarme Sauermilch
+  fr: Lait acidophile 1,5 %
+  es: Leche acidófila 1,5 %
+  it: Latte acidofilo 1,5%
+  pt: Leite acidófilo 1,5%
+
+- source: ciqual:19500
+  per100g: { protein: 2.9, fiber: 0.35, kcal: 27.5 }
+  rank: 4
+  readyToEat: true
+  portions: { bottle: 100, ml: 1.03 }
+  default: 1 bottle
+  en: Probiotic milk drink, fat-free | Actimel 0%
+  de: Probiotischer Milchdrink, fettfrei | Actimel 0 %
+  fr: Lait fermenté probiotique allégé | Actimel 0 %
+  es: Bebida láctea probiótica desnatada | Actimel 0 %
+  it: Latte fermentato probiotico magro | Actimel 0%
+  pt: Leite fermentado light | Actimel 0%
+
 - source: uk:12-513
   per100g: { protein: 3, fiber: 0.1, kcal: 70 }
   rank: 3
@@ -620,6 +685,58 @@
   es: Leche con chocolate baja en grasa
   it: Latte magro al cioccolato
   pt: Leite achocolatado light
+
+- source: sr28:01292
+  per100g: { protein: 3.39, fiber: 0, kcal: 67 }
+  rank: 4
+  readyToEat: true
+  portions: { glass: 264, cup: 250, carton: 211, ml: 1.06 }
+  default: 1 glass
+  en: Chocolate milk, fat-free | skim chocolate milk
+  de: Schokomilch aus Magermilch
+  fr: Lait chocolaté écrémé
+  es: Leche desnatada con chocolate
+  it: Latte scremato al cioccolato
+  pt: Leite achocolatado desnatado
+
+- source: fineli:34984
+  per100g: { protein: 3.2, fiber: 0.2, kcal: 62 }
+  rank: 5
+  readyToEat: true
+  portions: { glass: 264, cup: 250, carton: 211, ml: 1.06 }
+  default: 1 glass
+  en: Chocolate milk, lactose-free
+  de: Schokomilch, laktosefrei
+  fr: Lait chocolaté sans lactose
+  es: Leche con chocolate sin lactosa
+  it: Latte al cioccolato senza lattosio
+  pt: Leite achocolatado sem lactose
+
+- source: ciqual:19114
+  per100g: { protein: 2.04, fiber: 0, kcal: 57.4 }
+  rank: 4
+  readyToEat: true
+  portions: { glass: 264, cup: 250, carton: 211, ml: 1.06 }
+  default: 1 glass
+  en: Vanilla milk
+  de: Vanillemilch
+  fr: Lait aromatisé à la vanille
+  es: Leche sabor vainilla
+  it: Latte alla vaniglia
+  pt: Leite sabor baunilha
+
+- source: fndds:11526000
+  per100g: { protein: 3.19, fiber: 0, kcal: 66 }
+  rank: 5
+  readyToEat: true
+  portions: { glass: 264, cup: 250, carton: 211, ml: 1.06 }
+  default: 1 glass
+  en: Malted milk
+  de: Malzmilch
+  fr: Lait malté
+  es: Leche con malta
+  it: Latte al malto
+  pt: Leite maltado
 
 - source: uk:12-326
   per100g: { protein: 3.6, fiber: 0, kcal: 64 }
@@ -869,6 +986,19 @@
   es: Bebida de arroz | leche de arroz
   it: Bevanda di riso | latte di riso
   pt: Bebida de arroz | leite de arroz
+
+- source: fineli:32787
+  per100g: { protein: 0.4, fiber: 0.4, kcal: 64 }
+  rank: 5
+  readyToEat: true
+  portions: { glass: 258, cup: 244, tbsp: 15, ml: 1.03 }
+  default: 1 glass
+  en: Rice milk, chocolate
+  de: Reisdrink Schoko | Reismilch Schokolade
+  fr: Boisson au riz au chocolat
+  es: Bebida de arroz con chocolate
+  it: Bevanda di riso al cacao
+  pt: Bebida de arroz com chocolate
 
 - source: swiss:14124
   per100g: { protein: 0.4, fiber: 0.1, kcal: 22 }
