@@ -233,8 +233,8 @@
   it: Caldarroste | castagne | castagne arrosto | marroni
   pt: Castanhas portuguesas, assadas | castanhas | castanhas assadas
 
-- source: ciqual:20020
-  per100g: { protein: 1.21, fiber: 1, kcal: 16.7 }
+- source: ciqual:15020
+  per100g: { protein: 2, fiber: 4.5, kcal: 123 }
   rank: 4
   readyToEat: true
   portions: { piece: 10, serving: 100 }
@@ -358,7 +358,7 @@
   readyToEat: true
   portions: { handful: 20, cup: 64 }
   default: 1 handful
-  en: Pumpkin seeds, roasted, shell eaten | whole pumpkin seeds
+  en: Pumpkin seeds, roasted, with shell | whole pumpkin seeds
   de: Kürbiskerne mit Schale, geröstet
   fr: Graines de courge grillées, avec coque
   es: Pipas de calabaza tostadas, con cáscara | pepitas con cáscara
@@ -470,13 +470,13 @@
   it: Burro di arachidi, croccante | burro di arachidi crunchy
   pt: Pasta de amendoim, crocante | manteiga de amendoim crocante
 
-- source: swiss:751
-  per100g: { protein: 26.1, fiber: 7.6, kcal: 636 }
+- source: fineli:34667
+  per100g: { protein: 25.6, fiber: 8.5, kcal: 551 }
   rank: 3
   readyToEat: true
-  portions: { tbsp: 16, tsp: 5.3 }
+  portions: { tbsp: 15, tsp: 5 }
   default: 2 tbsp
-  en: Peanut butter, natural | 100% peanut butter | peanut paste
+  en: Peanut butter, natural | unsalted peanut butter | 100% peanut butter | peanut paste
   de: Erdnussmus | Erdnussbutter natur
   fr: Purée de cacahuète | pâte d'arachide | beurre d'arachide naturel
   es: Crema de cacahuete, natural | pasta de maní | mantequilla de maní natural

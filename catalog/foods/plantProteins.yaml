@@ -18,12 +18,12 @@
   readyToEat: true
   portions: { serving: 85, cup: 252, slice: 30 }
   default: 1 serving
-  en: Tofu, medium-firm, water-packed | medium tofu | regular tofu
-  de: Tofu, mittelfest, in Wasser | Asia-Tofu
-  fr: Tofu mi-ferme, conservé dans l'eau
-  es: Tofu semifirme, en agua | tofu fresco
-  it: Tofu semimorbido, in acqua | tofu fresco
-  pt: Tofu semifirme, em água | tofu fresco
+  en: Tofu, water-packed | regular tofu
+  de: Tofu, in Wasser eingelegt | Asia-Tofu
+  fr: Tofu, conservé dans l'eau
+  es: Tofu, envasado en agua | tofu fresco
+  it: Tofu, conservato in acqua | tofu fresco
+  pt: Tofu, conservado em água | tofu fresco
 
 - source: ciqual:20906
   per100g: { protein: 4.57, fiber: 0.6, kcal: 54.3 }
