@@ -784,9 +784,9 @@
   en: Crunchy oat clusters | cluster cereal
   de: Hafer-Crunchy | Knusper-Cluster
   fr: Pépites d'avoine croustillantes
-  es: Racimos de avena crujientes | avena crunchy
-  it: Agglomerati croccanti di avena
-  pt: Aglomerados crocantes de aveia
+  es: Avena crujiente | avena crunchy
+  it: Croccantini di avena
+  pt: Crocante de aveia
 
 # Bran and whole wheat cereals
 
@@ -1346,7 +1346,7 @@
   per100g: { protein: 6.75, fiber: 0.4, kcal: 381 }
   rank: 2
   readyToEat: true
-  portions: { serving: 30, cup: 25 }
+  portions: { serving: 30, cup: 26 }
   default: 1 serving
   en: Crisp rice cereal | Rice Krispies | rice pops | rice bubbles
   de: Reis-Crispies | Rice Krispies | Knusperreis
@@ -1372,7 +1372,7 @@
   per100g: { protein: 13.2, fiber: 7.8, kcal: 341 }
   rank: 4
   readyToEat: true
-  portions: { cup: 12, serving: 30 }
+  portions: { serving: 30, cup: 15 }
   default: 1 serving
   en: Puffed wheat
   de: Gepuffter Weizen | Puffweizen
@@ -1385,7 +1385,7 @@
   per100g: { protein: 6.68, fiber: 4.4, kcal: 378 }
   rank: 5
   readyToEat: true
-  portions: { cup: 12, serving: 30 }
+  portions: { serving: 30, cup: 15 }
   default: 1 serving
   en: Puffed khorasan wheat | puffed Kamut
   de: Gepuffter Kamut

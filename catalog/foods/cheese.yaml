@@ -728,7 +728,7 @@
   fr: Ricotta
   es: Requesón | ricota | ricotta
   it: Ricotta | ricotta vaccina
-  pt: Ricota | requeijão português
+  pt: Ricota | queijo ricota
 
 - source: ciqual:12071
   per100g: { protein: 9.38, fiber: 0, kcal: 142 }
@@ -745,16 +745,16 @@
 
 - source: fineli:650
   per100g: { protein: 20.2, fiber: 0, kcal: 199 }
-  rank: 2
+  rank: 3
   readyToEat: true
-  portions: { slice: 28, serving: 60 }
+  portions: { slice: 28, serving: 40 }
   default: 1 serving
-  en: Fresh white cheese | farmer cheese
+  en: Fresh white cheese, firm | farmer cheese
   de: Schnittfester Frischkäse
   fr: Fromage frais à trancher
-  es: Queso fresco (tipo Burgos) | queso fresco | queso de Burgos | queso blanco
-  it: Formaggio fresco (tipo primo sale) | primo sale | formaggio fresco
-  pt: Queijo fresco | queijo branco | queijo minas frescal | queijo minas
+  es: Queso blanco firme | queso blanco
+  it: Formaggio fresco da taglio | formaggio fresco
+  pt: Queijo branco firme | queijo branco | queijo minas
 
 - source: sr28:01228
   per100g: { protein: 18.09, fiber: 0, kcal: 299 }
@@ -765,7 +765,7 @@
   en: Queso fresco, Mexican | queso fresco
   de: Queso fresco, mexikanisch
   fr: Queso fresco mexicain
-  es: Queso fresco mexicano | queso ranchero
+  es: Queso fresco mexicano | queso fresco | queso ranchero
   it: Queso fresco messicano
   pt: Queijo fresco mexicano
 
@@ -937,7 +937,7 @@
   de: Rotschmierkäse | Taleggio
   fr: Fromage à croûte lavée | taleggio
   es: Queso de corteza lavada | taleggio
-  it: Formaggio a crosta lavata (tipo taleggio) | taleggio
+  it: Formaggio a crosta lavata | taleggio
   pt: Queijo de casca lavada | taleggio
 
 - source: sr28:01024
@@ -1044,7 +1044,7 @@
   fr: Fromage fondu à tartiner | fromage fondu
   es: Queso fundido para untar
   it: Formaggio fuso spalmabile
-  pt: Queijo fundido cremoso (tipo requeijão) | requeijão | requeijão cremoso
+  pt: Queijo fundido cremoso | requeijão | requeijão cremoso
 
 - source: uk:12-537
   per100g: { protein: 15, fiber: 0, kcal: 154 }

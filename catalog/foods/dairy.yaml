@@ -150,11 +150,11 @@
   portions: { pot: 170, cup: 245, tbsp: 15 }
   default: 1 pot
   en: Greek yogurt, plain, whole milk | Greek yogurt | Greek yoghurt | strained yogurt | Greek yogurt 5%
-  de: Griechischer Joghurt 5 % | griechischer Joghurt | abgetropfter Joghurt
+  de: Griechischer Joghurt 5 % | abgetropfter Joghurt
   fr: Yaourt grec égoutté 5 % | yaourt grec | yogourt grec
-  es: Yogur griego colado 5 % | yogur griego | yogurt griego
+  es: Yogur griego colado 5 % | yogur colado
   it: Yogurt greco intero | yogurt greco | yogurt greco 5% | yogurt colato
-  pt: Iogurte grego coado 5% | iogurte grego
+  pt: Iogurte grego coado 5% | iogurte coado
 
 - source: sr28:01287
   per100g: { protein: 9.95, fiber: 0, kcal: 73 }
@@ -215,11 +215,11 @@
   portions: { pot: 150, cup: 245, tbsp: 15 }
   default: 1 pot
   en: Greek-style yogurt 10% | Greek-style yogurt | Greek-style yoghurt | Turkish yogurt
-  de: Joghurt griechischer Art 10 % | Joghurt griechischer Art | griechischer Joghurt 10 % | Sahnejoghurt | türkischer Joghurt
+  de: Joghurt griechischer Art 10 % | griechischer Joghurt | Joghurt griechischer Art | griechischer Joghurt 10 % | Sahnejoghurt | türkischer Joghurt
   fr: Yaourt à la grecque 10 % | yaourt à la grecque | yaourt grec 10 %
-  es: Yogur estilo griego 10 % | yogur estilo griego | yogur griego cremoso
+  es: Yogur estilo griego 10 % | yogur griego | yogur estilo griego | yogur griego cremoso
   it: Yogurt alla greca 10% | yogurt alla greca | yogurt greco 10%
-  pt: Iogurte tipo grego 10% | iogurte tipo grego | iogurte grego cremoso
+  pt: Iogurte tipo grego 10% | iogurte grego | iogurte tipo grego | iogurte grego cremoso
 
 - source: ciqual:19724
   per100g: { protein: 9.29, fiber: 0, kcal: 74.5 }
@@ -277,7 +277,7 @@
   per100g: { protein: 3.65, fiber: 0.1, kcal: 74 }
   rank: 3
   readyToEat: true
-  portions: { bottle: 200, glass: 260, cup: 245, ml: 1.04 }
+  portions: { bottle: 150, glass: 260, cup: 245, ml: 1.04 }
   default: 1 bottle
   en: Drinkable yogurt | yogurt drink | drinking yoghurt
   de: Trinkjoghurt | Joghurtdrink
@@ -608,7 +608,7 @@
   per100g: { protein: 1.9, fiber: 0, kcal: 335 }
   rank: 3
   readyToEat: false
-  portions: { tbsp: 7.5, cup: 120 }
+  portions: { tbsp: 7, cup: 120 }
   default: 2 tbsp
   en: Whipped cream, sweetened | whipped cream
   de: Geschlagene Sahne, gezuckert | geschlagene Sahne | Schlagrahm
@@ -769,17 +769,17 @@
   portions: { pot: 150, cup: 245, tbsp: 15 }
   default: 1 pot
   en: Custard | pouring custard
-  de: Englische Vanillecreme | Custard
-  fr: Crème custard
-  es: Natillas inglesas
-  it: Crema custard
-  pt: Creme de baunilha inglês
+  de: Vanillecreme (Custard)
+  fr: Crème anglaise épaisse (custard)
+  es: Crema inglesa espesa (custard)
+  it: Crema inglese densa (custard)
+  pt: Creme inglês espesso (custard)
 
 - source: fndds:13210410
   per100g: { protein: 3.23, fiber: 0.3, kcal: 108 }
   rank: 3
   readyToEat: true
-  portions: { pot: 113, cup: 260, bowl: 240 }
+  portions: { pot: 110, cup: 260, bowl: 240 }
   default: 1 pot
   en: Rice pudding | creamed rice
   de: Milchreis
@@ -805,7 +805,7 @@
   per100g: { protein: 1.95, fiber: 0, kcal: 130 }
   rank: 4
   readyToEat: true
-  portions: { pot: 113, cup: 260 }
+  portions: { pot: 110, cup: 260 }
   default: 1 pot
   en: Tapioca pudding
   de: Tapiokapudding
@@ -827,6 +827,32 @@
   it: Crème caramel | latte alla portoghese
   pt: Pudim de leite | pudim | pudim flan
 
+- source: ciqual:39213
+  per100g: { protein: 4.44, fiber: 0.32, kcal: 269 }
+  rank: 4
+  readyToEat: true
+  portions: { pot: 100 }
+  default: 1 pot
+  en: Crème brûlée
+  de: Crème brûlée
+  fr: Crème brûlée
+  es: Crème brûlée | crema quemada
+  it: Crème brûlée
+  pt: Crème brûlée
+
+- source: fineli:35170
+  per100g: { protein: 10.1, fiber: 0, kcal: 73 }
+  rank: 2
+  readyToEat: true
+  portions: { pot: 200, tbsp: 15 }
+  default: 1 pot
+  en: Protein pudding | high-protein pudding
+  de: Proteinpudding | Eiweißpudding | High Protein Pudding
+  fr: Crème dessert protéinée | pudding protéiné
+  es: Natillas proteicas | pudin proteico
+  it: Budino proteico
+  pt: Pudim proteico
+
 - source: fineli:32616
   per100g: { protein: 2.9, fiber: 0, kcal: 267 }
   rank: 4
@@ -844,7 +870,7 @@
   per100g: { protein: 4.14, fiber: 0.6, kcal: 225 }
   rank: 3
   readyToEat: true
-  portions: { pot: 100, cup: 202 }
+  portions: { pot: 100 }
   default: 1 pot
   en: Chocolate mousse | mousse
   de: Mousse au Chocolat | Schokomousse | Schoggimousse

@@ -653,7 +653,7 @@
   readyToEat: true
   portions: { glass: 264, cup: 250, carton: 211, ml: 1.06 }
   default: 1 glass
-  en: Chocolate milk | chocolate milk 2% | choccy milk
+  en: Chocolate milk | chocolate milk 2%
   de: Schokomilch | Kakaomilch | Kakaotrunk | kalter Kakao | Schoggimilch
   fr: Lait chocolaté | lait au chocolat | chocolat froid | Cacolac
   es: Leche con chocolate | leche chocolatada | batido de cacao | chocomilk | Cacaolat
@@ -755,7 +755,7 @@
   per100g: { protein: 3.86, fiber: 0, kcal: 112 }
   rank: 3
   readyToEat: true
-  portions: { glass: 237, cup: 224, ml: 0.95 }
+  portions: { glass: 240, cup: 227, ml: 0.96 }
   default: 1 glass
   en: Milkshake, vanilla | milkshake | vanilla shake
   de: Milchshake, Vanille | Milchshake | Vanilleshake
@@ -768,7 +768,7 @@
   per100g: { protein: 3.05, fiber: 0.3, kcal: 119 }
   rank: 3
   readyToEat: true
-  portions: { glass: 237, cup: 224, ml: 0.95 }
+  portions: { glass: 240, cup: 227, ml: 0.96 }
   default: 1 glass
   en: Milkshake, chocolate | chocolate shake
   de: Milchshake, Schokolade | Schokoshake
@@ -805,8 +805,8 @@
   it: Bevanda di soia | latte di soia
   pt: Bebida de soja | leite de soja
 
-- source: swiss:72
-  per100g: { protein: 3.6, fiber: 0.6, kcal: 40 }
+- source: sr28:16222
+  per100g: { protein: 2.86, fiber: 0.5, kcal: 33 }
   rank: 3
   readyToEat: true
   portions: { glass: 258, cup: 244, tbsp: 15, ml: 1.03 }
