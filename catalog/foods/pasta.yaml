@@ -238,6 +238,19 @@
   it: Pasta all'uovo secca, cruda
   pt: Macarrão com ovos, cru
 
+- source: swiss:14180
+  per100g: { protein: 6.7, fiber: 1.2, kcal: 146 }
+  rank: 3
+  readyToEat: true
+  portions: { serving: 200 }
+  default: 1 serving
+  en: Spaetzle, cooked | spaetzle
+  de: Spätzle, gekocht | Spätzle | Spätzli | Knöpfle | Nockerl
+  fr: Spätzle, cuits | spaetzle
+  es: Spätzle, cocidos
+  it: Spätzle, cotti | gnocchetti tirolesi
+  pt: Spätzle, cozido
+
 - source: sr28:20134
   per100g: { protein: 1.79, fiber: 1, kcal: 108 }
   rank: 3
