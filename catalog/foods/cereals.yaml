@@ -184,8 +184,8 @@
 
 # Brans and germ
 
-- source: sr28:20033
-  per100g: { protein: 17.3, fiber: 15.4, kcal: 246 }
+- source: ciqual:9640
+  per100g: { protein: 16.8, fiber: 16.7, kcal: 361 }
   rank: 2
   readyToEat: false
   portions: { tbsp: 5.9, cup: 94 }
@@ -457,7 +457,7 @@
   fr: Gruau de maïs, cuit | grits
   es: Grits de maíz, cocidos | gachas de maíz
   it: Grits di mais, cotti
-  pt: Canjiquinha, cozida | canjiquinha | papas de milho
+  pt: Canjiquinha, cozida | canjiquinha
 
 - source: fndds:56201091
   per100g: { protein: 3.6, fiber: 0.7, kcal: 97 }

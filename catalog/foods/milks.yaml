@@ -954,12 +954,12 @@
   readyToEat: true
   portions: { cup: 244, glass: 258, tbsp: 15, ml: 1.03 }
   default: 1 cup
-  en: Almond milk, vanilla
-  de: Mandeldrink Vanille | Mandelmilch Vanille
-  fr: Boisson à l'amande à la vanille | lait d'amande vanille
-  es: Bebida de almendras con vainilla | leche de almendras de vainilla
-  it: Bevanda di mandorla alla vaniglia | latte di mandorla alla vaniglia
-  pt: Bebida de amêndoa de baunilha | leite de amêndoa de baunilha
+  en: Almond milk, vanilla, sweetened
+  de: Mandeldrink Vanille, gesüßt | Mandelmilch Vanille
+  fr: Boisson à l'amande vanille, sucrée | lait d'amande vanille
+  es: Bebida de almendras y vainilla, azucarada | leche de almendras de vainilla
+  it: Bevanda di mandorla e vaniglia zuccherata | latte di mandorla alla vaniglia
+  pt: Bebida de amêndoa e baunilha, adoçada | leite de amêndoa de baunilha
 
 - source: sr28:14054
   per100g: { protein: 0.63, fiber: 0.4, kcal: 50 }
@@ -1064,3 +1064,29 @@
   es: Horchata de arroz | agua de horchata | horchata
   it: Horchata di riso | horchata
   pt: Horchata de arroz | horchata
+
+- source: ciqual:18041
+  per100g: { protein: 1.94, fiber: 0.75, kcal: 199 }
+  rank: 3
+  readyToEat: false
+  portions: { tbsp: 15, cup: 240, can: 400, ml: 1.01 }
+  default: 0.25 cup
+  en: Coconut milk, canned | coconut milk | tinned coconut milk
+  de: Kokosmilch | Kokosnussmilch
+  fr: Lait de coco
+  es: Leche de coco
+  it: Latte di cocco
+  pt: Leite de coco
+
+- source: uk:14-890
+  per100g: { protein: 0.7, fiber: 0.1, kcal: 79 }
+  rank: 4
+  readyToEat: false
+  portions: { tbsp: 15, cup: 240, can: 400, ml: 1.01 }
+  default: 0.25 cup
+  en: Coconut milk, light, canned | light coconut milk | reduced-fat coconut milk
+  de: Kokosmilch, fettreduziert | Kokosmilch light
+  fr: Lait de coco allégé
+  es: Leche de coco light
+  it: Latte di cocco light
+  pt: Leite de coco light
