@@ -175,7 +175,7 @@
   readyToEat: true
   portions: { slice: 32, thinSlice: 25, thickSlice: 43 }
   default: 1 slice
-  en: Rye bread | rye | deli rye
+  en: Rye bread | deli rye
   de: Roggenmischbrot
   fr: Pain de seigle
   es: Pan de centeno
@@ -264,7 +264,7 @@
   per100g: { protein: 13.16, fiber: 5.3, kcal: 188 }
   rank: 4
   readyToEat: true
-  portions: { slice: 34 }
+  portions: { slice: 26 }
   default: 1 slice
   en: Sprouted grain bread | Ezekiel bread
   de: Keimbrot | Essener Brot
@@ -844,7 +844,7 @@
   readyToEat: true
   portions: { slice: 9 }
   default: 3 slice
-  en: Rusk | zwieback | French toast crackers
+  en: Rusk | zwieback
   de: Zwieback
   fr: Biscotte
   es: Biscote | pan tostado de paquete

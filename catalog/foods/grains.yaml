@@ -403,7 +403,7 @@
   fr: Polenta, cuite | polenta
   es: Polenta, cocida | polenta
   it: Polenta, cotta | polenta
-  pt: Polenta, cozida | polenta | angu | papas de milho | xerém
+  pt: Polenta, cozida | polenta | angu | xerém
 
 - source: sr28:20030
   per100g: { protein: 1.48, fiber: 2.5, kcal: 72 }
@@ -595,11 +595,11 @@
   readyToEat: false
   portions: { tbsp: 9.5 }
   default: 2 tbsp
-  en: Cassava flour, toasted | cassava flour | gari | manioc flour
-  de: Maniokmehl, geröstet | Gari
-  fr: Farine de manioc torréfiée | gari
+  en: Cassava flour, toasted | cassava flour | manioc flour
+  de: Maniokmehl, geröstet
+  fr: Farine de manioc torréfiée
   es: Harina de yuca tostada | fariña | harina de mandioca
-  it: Farina di manioca tostata | gari
+  it: Farina di manioca tostata
   pt: Farinha de mandioca | farinha de pau
 
 - source: sr28:20068
@@ -614,3 +614,16 @@
   es: Perlas de tapioca, crudas
   it: Perle di tapioca, crude
   pt: Sagu, cru | pérolas de tapioca
+
+- source: fineli:30104
+  per100g: { protein: 0.2, fiber: 0.9, kcal: 373 }
+  rank: 4
+  readyToEat: false
+  portions: { tbsp: 8 }
+  default: 3 tbsp
+  en: Tapioca starch | tapioca flour
+  de: Tapiokastärke | Tapiokamehl
+  fr: Fécule de manioc | fécule de tapioca
+  es: Almidón de yuca | fécula de mandioca
+  it: Amido di tapioca
+  pt: Polvilho | fécula de mandioca | polvilho doce

@@ -306,7 +306,7 @@
   rank: 5
   readyToEat: true
   portions: { glass: 200, cup: 237, flOz: 29.6, ml: 1 }
-  default: 1 glass
+  default: 0.25 glass
   en: Blackcurrant juice, unsweetened | blackcurrant juice
   de: Schwarzer Johannisbeersaft, ungesüßt | Johannisbeersaft | Ribiselsaft
   fr: Jus de cassis, non sucré | jus de cassis

@@ -796,7 +796,7 @@
   readyToEat: true
   portions: { slice: 15, thinSlice: 9 }
   default: 3 slice
-  en: Serrano ham | jamón
+  en: Serrano ham
   de: Serranoschinken
   fr: Jambon serrano
   es: Jamón serrano | jamón curado | jamón ibérico
@@ -1158,8 +1158,8 @@
   it: Landjäger | kaminwurz
   pt: Landjäger
 
-- source: ciqual:30789
-  per100g: { protein: 15.2, fiber: 0.000017, kcal: 310 }
+- source: ciqual:30790
+  per100g: { protein: 14.8, fiber: 0, kcal: 310 }
   rank: 2
   readyToEat: true
   portions: { slice: 15 }

@@ -353,18 +353,31 @@
   it: Macinato di tacchino, crudo
   pt: Peru moído, cru
 
-- source: ciqual:28964
-  per100g: { protein: 20.9, fiber: 0.39, kcal: 99.3 }
+- source: fndds:25230780
+  per100g: { protein: 14.81, fiber: 0, kcal: 106 }
   rank: 2
   readyToEat: true
   portions: { slice: 28, thinSlice: 12 }
   default: 2 slice
   en: Deli turkey | sliced turkey | turkey lunch meat | turkey ham
-  de: Putenbrust-Aufschnitt | Putenschinken | Putenaufschnitt
-  fr: Blanc de dinde en tranches | blanc de dinde | jambon de dinde
+  de: Putenaufschnitt
+  fr: Charcuterie de dinde | dinde tranchée
   es: Fiambre de pavo | jamón de pavo | pavo en lonchas
-  it: Fesa di tacchino affettata | fesa di tacchino | affettato di tacchino
-  pt: Peito de peru fatiado | peito de peru | fiambre de peru | blanquet
+  it: Affettato di tacchino
+  pt: Fiambre de peru | blanquet de peru
+
+- source: ciqual:28964
+  per100g: { protein: 20.9, fiber: 0.39, kcal: 99.3 }
+  rank: 3
+  readyToEat: true
+  portions: { slice: 28, thinSlice: 12 }
+  default: 2 slice
+  en: Turkey breast slices, lean
+  de: Putenbrust-Aufschnitt | Putenschinken
+  fr: Blanc de dinde en tranches | blanc de dinde | jambon de dinde
+  es: Pechuga de pavo extra, en lonchas
+  it: Fesa di tacchino affettata | fesa di tacchino
+  pt: Peito de peru fatiado | peito de peru
 
 - source: fndds:24208500
   per100g: { protein: 29.5, fiber: 0, kcal: 368 }

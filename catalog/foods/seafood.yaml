@@ -468,7 +468,7 @@
   fr: Mérou, cuit
   es: Mero, cocinado
   it: Cernia, cotta
-  pt: Garoupa, cozida | cherne | badejo
+  pt: Garoupa, cozida | cherne
 
 - source: sr28:15194
   per100g: { protein: 23.72, fiber: 0, kcal: 109 }
@@ -482,6 +482,45 @@
   es: Lampuga, cocinada | mahi-mahi
   it: Lampuga, cotta
   pt: Dourado-do-mar, grelhado
+
+- source: ciqual:26022
+  per100g: { protein: 23, fiber: 0, kcal: 98.3 }
+  rank: 4
+  readyToEat: true
+  portions: { serving: 140, fillet: 72 }
+  default: 1 serving
+  en: Whiting, cooked
+  de: Wittling, gegart | Merlan
+  fr: Merlan, cuit
+  es: Merlán, cocinado | bacaladilla
+  it: Merlano, cotto | molo
+  pt: Badejo, cozido
+
+- source: ciqual:26094
+  per100g: { protein: 21.3, fiber: 0, kcal: 121 }
+  rank: 5
+  readyToEat: true
+  portions: { serving: 140 }
+  default: 1 serving
+  en: Turbot, cooked
+  de: Steinbutt, gegart
+  fr: Turbot, cuit
+  es: Rodaballo, al horno
+  it: Rombo, cotto
+  pt: Pregado, assado
+
+- source: ciqual:26110
+  per100g: { protein: 24.1, fiber: 0, kcal: 143 }
+  rank: 5
+  readyToEat: true
+  portions: { serving: 140 }
+  default: 1 serving
+  en: Red mullet, cooked
+  de: Rotbarbe, gegart
+  fr: Rouget, cuit
+  es: Salmonete, cocinado
+  it: Triglia, cotta
+  pt: Salmonete, cozido
 
 - source: fndds:26100270
   per100g: { protein: 11.01, fiber: 1.5, kcal: 277 }
@@ -640,6 +679,19 @@
   es: Arenque en vinagre | arenque marinado
   it: Aringa marinata
   pt: Arenque em conserva | rollmops
+
+- source: fineli:803
+  per100g: { protein: 13.2, fiber: 0, kcal: 160 }
+  rank: 4
+  readyToEat: true
+  portions: { fillet: 60 }
+  default: 1 fillet
+  en: Salted herring | matjes
+  de: Salzhering | Matjes | Matjesfilet
+  fr: Hareng salé | maatjes
+  es: Arenque en salazón
+  it: Aringa sotto sale
+  pt: Arenque salgado
 
 - source: sr28:15042
   per100g: { protein: 24.58, fiber: 0, kcal: 217 }
