@@ -6,7 +6,7 @@
   portions: { medium: 182, small: 149, large: 223, cup: 125 }
   default: 1 medium
   en: Apple | red apple | green apple | Granny Smith | Gala apple | Fuji apple | Pink Lady
-  de: Apfel | Äpfel | grüner Apfel | Elstar | Braeburn
+  de: Apfel | grüner Apfel | Elstar | Braeburn
   fr: Pomme | pomme verte | pomme golden
   es: Manzana | manzana verde | manzana roja
   it: Mela | mele | mela verde | mela golden

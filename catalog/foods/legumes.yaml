@@ -182,6 +182,19 @@
   it: Fagioli neri in scatola, sgocciolati
   pt: Feijão-preto em conserva, escorrido | feijão-preto em lata
 
+- source: sr28:16018
+  per100g: { protein: 6.03, fiber: 6.9, kcal: 91 }
+  rank: 3
+  readyToEat: true
+  portions: { cup: 240, ladle: 120, can: 425 }
+  default: 0.5 cup
+  en: Black beans, canned, with liquid | black beans with broth
+  de: Schwarze Bohnen, Dose, mit Flüssigkeit
+  fr: Haricots noirs en conserve, avec jus
+  es: Frijoles negros en conserva, con caldo | frijoles negros con caldo
+  it: Fagioli neri in scatola, con liquido
+  pt: Feijão-preto em conserva, com caldo | feijão-preto com caldo | feijão-preto pronto
+
 - source: sr28:16014
   per100g: { protein: 21.6, fiber: 15.5, kcal: 341 }
   rank: 4
@@ -259,6 +272,19 @@
   es: Frijoles pintos en conserva, escurridos | frijoles de lata | alubias pintas de bote
   it: Fagioli pinto in scatola, sgocciolati
   pt: Feijão-carioca em conserva, escorrido | feijão em lata | feijão enlatado
+
+- source: sr28:16044
+  per100g: { protein: 4.6, fiber: 4.6, kcal: 82 }
+  rank: 3
+  readyToEat: true
+  portions: { cup: 240, ladle: 120, can: 442 }
+  default: 0.5 cup
+  en: Pinto beans, canned, with liquid | pinto beans with broth
+  de: Pintobohnen, Dose, mit Flüssigkeit
+  fr: Haricots pinto en conserve, avec jus
+  es: Frijoles pintos en conserva, con caldo | frijoles con caldo
+  it: Fagioli pinto in scatola, con liquido
+  pt: Feijão-carioca em conserva, com caldo | feijão com caldo | feijão pronto
 
 - source: sr28:16042
   per100g: { protein: 21.42, fiber: 15.5, kcal: 347 }
@@ -390,9 +416,22 @@
   it: Fagioli dall'occhio, cotti | fagioli dall'occhio
   pt: Feijão-fradinho, cozido | feijão-fradinho | feijão-frade | feijão-de-corda | feijão-caupi
 
+- source: sr28:16062
+  per100g: { protein: 23.52, fiber: 10.6, kcal: 336 }
+  rank: 5
+  readyToEat: false
+  portions: { cup: 167, tbsp: 10.5 }
+  default: 0.25 cup
+  en: Black-eyed peas, dry | dried black-eyed beans
+  de: Schwarzaugenbohnen, getrocknet
+  fr: Haricots cornilles, secs | niébé sec
+  es: Alubias carillas, secas
+  it: Fagioli dall'occhio, secchi
+  pt: Feijão-fradinho, cru | feijão-frade seco
+
 - source: sr28:16081
   per100g: { protein: 7.02, fiber: 7.6, kcal: 105 }
-  rank: 4
+  rank: 3
   readyToEat: true
   portions: { cup: 202, tbsp: 12.6 }
   default: 0.5 cup
@@ -402,6 +441,19 @@
   es: Judías mungo, cocidas | judías mungo | frijol mungo | soja verde
   it: Fagioli mung, cotti | fagioli mung | soia verde | azuki verdi
   pt: Feijão-mungo, cozido | feijão-mungo | feijão moyashi
+
+- source: sr28:16080
+  per100g: { protein: 23.86, fiber: 16.3, kcal: 347 }
+  rank: 5
+  readyToEat: false
+  portions: { cup: 207, tbsp: 13 }
+  default: 0.25 cup
+  en: Mung beans, dry | dried mung beans
+  de: Mungbohnen, getrocknet
+  fr: Haricots mungo, secs
+  es: Judías mungo, secas
+  it: Fagioli mung, secchi
+  pt: Feijão-mungo, cru
 
 - source: sr28:16002
   per100g: { protein: 7.52, fiber: 7.3, kcal: 128 }
@@ -479,7 +531,7 @@
   fr: Haricots frits à la mexicaine | purée de haricots | haricots refrits
   es: Frijoles refritos | frijoles molidos | frijoles volteados | frijoles machacados
   it: Fagioli rifritti | purè di fagioli
-  pt: Feijão refrito | purê de feijão | pasta de feijão
+  pt: Feijão refrito | purê de feijão
 
 - source: sr28:43112
   per100g: { protein: 5, fiber: 4.2, kcal: 97 }
@@ -616,7 +668,7 @@
 - source: sr28:11304
   per100g: { protein: 5.42, fiber: 5.7, kcal: 81 }
   rank: 4
-  readyToEat: true
+  readyToEat: false
   portions: { cup: 145, tbsp: 9 }
   default: 0.5 cup
   en: Green peas, raw | fresh peas | raw peas

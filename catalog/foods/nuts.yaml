@@ -129,6 +129,19 @@
   it: Arachidi, salate | noccioline salate
   pt: Amendoim, salgado | amendoim com sal
 
+- source: fndds:42111500
+  per100g: { protein: 20.7, fiber: 7.1, kcal: 574 }
+  rank: 4
+  readyToEat: true
+  portions: { handful: 28, package: 50 }
+  default: 1 handful
+  en: Peanuts, honey roasted
+  de: Erdnüsse, mit Honig geröstet | Honigerdnüsse
+  fr: Cacahuètes, grillées au miel | arachides au miel
+  es: Cacahuetes con miel | maní con miel
+  it: Arachidi, tostate al miele
+  pt: Amendoim, torrado com mel
+
 - source: sr28:16087
   per100g: { protein: 25.8, fiber: 8.5, kcal: 567 }
   rank: 4

@@ -6,7 +6,7 @@
   portions: { medium: 167, small: 125, large: 300, cup: 156 }
   default: 1 medium
   en: Potatoes, boiled | potatoes | potato | cooked potatoes | steamed potatoes | spuds
-  de: Kartoffeln, gekocht | Kartoffeln | Salzkartoffeln | Erdäpfel | Erdapfel | Härdöpfel
+  de: Kartoffeln, gekocht | Kartoffeln | Salzkartoffeln | Erdäpfel | Härdöpfel
   fr: Pommes de terre, cuites à l'eau | pommes de terre | patates | pommes de terre vapeur | patates bouillies
   es: Patatas, cocidas | patatas | papas | papas cocidas | papas hervidas | patatas hervidas
   it: Patate, lesse | patate | patata | patate bollite | patate al vapore

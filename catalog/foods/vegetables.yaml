@@ -25,6 +25,32 @@
   it: Verdure saltate | verdure in padella
   pt: Legumes salteados | legumes refogados
 
+- source: fineli:34461
+  per100g: { protein: 1.1, fiber: 3.8, kcal: 80 }
+  rank: 3
+  readyToEat: true
+  portions: { serving: 150 }
+  default: 1 serving
+  en: Root vegetables, roasted | roasted vegetables | roast veg
+  de: Wurzelgemüse aus dem Ofen | Ofengemüse
+  fr: Légumes racines, rôtis | légumes rôtis | légumes au four
+  es: Hortalizas de raíz, asadas | verduras asadas | verduras al horno
+  it: Ortaggi a radice, al forno | verdure al forno
+  pt: Legumes de raiz, assados | legumes assados
+
+- source: fndds:75100250
+  per100g: { protein: 1.19, fiber: 2, kcal: 30 }
+  rank: 3
+  readyToEat: true
+  portions: { serving: 100, handful: 80 }
+  default: 1 serving
+  en: Mixed vegetables, raw | raw vegetables | crudités | veggie sticks
+  de: Gemüse, roh | Rohkost | Gemüsesticks
+  fr: Légumes crus | bâtonnets de légumes
+  es: Verduras variadas, crudas | crudités | palitos de verdura
+  it: Verdure miste, crude | crudité
+  pt: Legumes variados, crus | palitos de legumes
+
 # Salad leaves
 - source: sr28:11253
   per100g: { protein: 1.36, fiber: 1.3, kcal: 15 }
@@ -198,7 +224,7 @@
 
 - source: sr28:11457
   per100g: { protein: 2.86, fiber: 2.2, kcal: 23 }
-  rank: 2
+  rank: 3
   readyToEat: true
   portions: { cup: 30, handful: 30, bowl: 60 }
   default: 2 cup
@@ -364,7 +390,7 @@
   fr: Brocoli, cuit | brocoli | brocoli vapeur
   es: Brócoli, cocido | brócoli | brécol | brócoli al vapor
   it: Broccoli, cotti | broccoli | broccolo | broccoli lessi
-  pt: Brócolis, cozido | brócolis | brócolos
+  pt: Brócolis, cozidos | brócolis | brócolos
 
 - source: sr28:11090
   per100g: { protein: 2.82, fiber: 2.6, kcal: 34 }
@@ -377,7 +403,7 @@
   fr: Brocoli, cru
   es: Brócoli, crudo
   it: Broccoli, crudi
-  pt: Brócolis, cru | brócolos crus
+  pt: Brócolis, crus | brócolos crus
 
 - source: sr28:11093
   per100g: { protein: 3.1, fiber: 3, kcal: 28 }
@@ -390,7 +416,7 @@
   fr: Brocoli surgelé, cuit
   es: Brócoli congelado, cocido
   it: Broccoli surgelati, cotti
-  pt: Brócolis congelado, cozido | brócolos congelados
+  pt: Brócolis congelados, cozidos | brócolos congelados
 
 - source: sr28:11136
   per100g: { protein: 1.84, fiber: 2.3, kcal: 23 }
@@ -548,19 +574,6 @@
   it: Crauti
   pt: Chucrute
 
-- source: sr28:11118
-  per100g: { protein: 1.1, fiber: 1.6, kcal: 15 }
-  rank: 3
-  readyToEat: true
-  portions: { cup: 150, tbsp: 9.4 }
-  default: 0.5 cup
-  en: Kimchi
-  de: Kimchi
-  fr: Kimchi
-  es: Kimchi
-  it: Kimchi
-  pt: Kimchi
-
 - source: swiss:449
   per100g: { protein: 1.9, fiber: 1.4, kcal: 27 }
   rank: 3
@@ -639,6 +652,19 @@
   es: Tomates secos, sin aceite | tomates deshidratados
   it: Pomodori secchi, al naturale
   pt: Tomate seco, sem óleo | tomate desidratado
+
+- source: sr28:11956
+  per100g: { protein: 5.06, fiber: 5.8, kcal: 213 }
+  rank: 3
+  readyToEat: false
+  portions: { piece: 3, cup: 110 }
+  default: 5 piece
+  en: Sun-dried tomatoes in oil | sun-dried tomatoes
+  de: Getrocknete Tomaten in Öl | getrocknete Tomaten | Dörrtomaten
+  fr: Tomates séchées à l'huile | tomates séchées
+  es: Tomates secos en aceite | tomates secos
+  it: Pomodori secchi sott'olio | pomodori secchi
+  pt: Tomate seco em óleo | tomate seco
 
 - source: sr28:11954
   per100g: { protein: 0.96, fiber: 1.9, kcal: 32 }
@@ -731,6 +757,19 @@
   it: Peperoni in padella | peperoni fritti
   pt: Pimentão, refogado | pimentos salteados
 
+- source: sr28:11943
+  per100g: { protein: 1.1, fiber: 1.9, kcal: 23 }
+  rank: 4
+  readyToEat: true
+  portions: { piece: 66, cup: 192, tbsp: 12 }
+  default: 1 piece
+  en: Red peppers, jarred | roasted red peppers | pimentos
+  de: Paprika im Glas | geröstete Paprika
+  fr: Poivrons rouges en bocal | poivrons grillés
+  es: Pimientos rojos en conserva | pimientos del piquillo | pimientos asados
+  it: Peperoni rossi in vasetto | peperoni arrostiti
+  pt: Pimentão vermelho em conserva | pimentos assados
+
 - source: sr28:11819
   per100g: { protein: 1.87, fiber: 1.5, kcal: 40 }
   rank: 4
@@ -738,7 +777,7 @@
   portions: { piece: 45, tbsp: 9.4 }
   default: 1 tbsp
   en: Chili pepper, fresh | chilli pepper | red chili | hot pepper
-  de: Chilischote | Peperoni | Pfefferoni
+  de: Chilischote | Peperoni
   fr: Piment, frais | piment | piment rouge
   es: Chile, fresco | chile | guindilla | ají
   it: Peperoncino, fresco
@@ -1097,18 +1136,31 @@
   it: Sedano rapa, cotto | sedano rapa
   pt: Aipo-rábano, cozido | raiz de aipo
 
-- source: sr28:11438
-  per100g: { protein: 2.73, fiber: 3.1, kcal: 68 }
+- source: sr28:11141
+  per100g: { protein: 1.5, fiber: 1.8, kcal: 42 }
+  rank: 5
+  readyToEat: false
+  portions: { cup: 156 }
+  default: 0.5 cup
+  en: Celeriac, raw | raw celery root
+  de: Knollensellerie, roh | Zeller roh
+  fr: Céleri-rave, cru
+  es: Apionabo, crudo
+  it: Sedano rapa, crudo
+  pt: Aipo-rábano, cru
+
+- source: ciqual:20333
+  per100g: { protein: 2.63, fiber: 4.5, kcal: 56.9 }
   rank: 5
   readyToEat: true
   portions: { cup: 135 }
   default: 1 cup
   en: Salsify, cooked
-  de: Haferwurzel, gekocht | Schwarzwurzeln
+  de: Schwarzwurzeln, gekocht | Haferwurzel
   fr: Salsifis, cuits | salsifis
   es: Salsifí, cocido
-  it: Scorzobianca, cotta | scorzonera
-  pt: Cercefi, cozido
+  it: Scorzonera, cotta | scorzobianca
+  pt: Escorcioneira, cozida | cercefi
 
 - source: ciqual:20050
   per100g: { protein: 1.8, fiber: 2.2, kcal: 69.3 }
@@ -1188,6 +1240,19 @@
   es: Cebolla, sofrita | cebolla pochada | cebolla salteada
   it: Cipolle, soffritte | cipolle rosolate
   pt: Cebola, refogada
+
+- source: sr28:21130
+  per100g: { protein: 3.86, fiber: 2.7, kcal: 411 }
+  rank: 3
+  readyToEat: true
+  portions: { serving: 100 }
+  default: 1 serving
+  en: Onion rings, fried | onion rings
+  de: Zwiebelringe, frittiert | Onion Rings
+  fr: Rondelles d'oignon, frites | onion rings | beignets d'oignon
+  es: Aros de cebolla, fritos | aros de cebolla
+  it: Anelli di cipolla, fritti | anelli di cipolla
+  pt: Anéis de cebola, fritos | onion rings | cebola empanada
 
 - source: sr28:11291
   per100g: { protein: 1.83, fiber: 2.6, kcal: 32 }
@@ -1611,7 +1676,7 @@
 - source: sr28:11260
   per100g: { protein: 3.09, fiber: 1, kcal: 22 }
   rank: 4
-  readyToEat: true
+  readyToEat: false
   portions: { cup: 70, piece: 18 }
   default: 1 cup
   en: Mushrooms, raw | fresh mushrooms
@@ -1725,3 +1790,16 @@
   es: Alga nori, seca | algas | nori
   it: Alga nori, essiccata | alghe | nori
   pt: Alga nori, seca | algas | nori
+
+- source: sr28:11669
+  per100g: { protein: 3.03, fiber: 0.5, kcal: 45 }
+  rank: 5
+  readyToEat: false
+  portions: { tbsp: 5, cup: 80 }
+  default: 2 tbsp
+  en: Wakame seaweed, fresh | wakame
+  de: Wakame-Algen, frisch | Wakame
+  fr: Algue wakamé, fraîche | wakamé
+  es: Alga wakame, fresca | wakame
+  it: Alga wakame, fresca | wakame
+  pt: Alga wakame, fresca | wakame
