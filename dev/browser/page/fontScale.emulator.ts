@@ -1,0 +1,40 @@
+import { Dimensions } from 'react-native';
+import { TEXT_SIZES } from '../../../src/constants/typography.constant';
+import { previewSettings } from '../state/settings.state';
+import { appendStyleElement } from './root.page';
+
+/** App text is selected by its inline style: a Literata family and a size from `TEXT_SIZES`. */
+function createFontScaleCss(fontScale: number): string {
+  if (fontScale === 1) {
+    return '';
+  }
+  const rules = Object.values(TEXT_SIZES).map(({ fontSize, lineHeight, maxFontSizeMultiplier }) => {
+    const multiplier = Math.min(fontScale, maxFontSizeMultiplier);
+    const selector = `[style*="Literata"][style*="font-size: ${fontSize}px"]`;
+    return `
+      ${selector} { font-size: ${fontSize * multiplier}px !important; }
+      ${selector}[style*="line-height"] { line-height: ${lineHeight * multiplier}px !important; }`;
+  });
+  return rules.join('');
+}
+
+function overrideReportedFontScale(): void {
+  const { fontScale } = previewSettings.read();
+  Dimensions.get('window').fontScale = fontScale;
+  Dimensions.get('screen').fontScale = fontScale;
+}
+
+/** Applies the panel's text size as a phone would. react-native-web always uses a scale of 1. */
+export function emulateFontScale(): void {
+  const styleElement = appendStyleElement('');
+
+  function applyFontScale(): void {
+    styleElement.textContent = createFontScaleCss(previewSettings.read().fontScale);
+    window.visualViewport?.dispatchEvent(new Event('resize'));
+  }
+
+  // A resize replaces the dimension objects. This listener corrects them before the app's run.
+  Dimensions.addEventListener('change', overrideReportedFontScale);
+  previewSettings.subscribe(applyFontScale);
+  applyFontScale();
+}

@@ -1,0 +1,35 @@
+import { useState } from 'react';
+import { SAMPLE_DAY_COUNT_OPTIONS } from './options.constant';
+import { SelectField } from './SelectField';
+
+interface DiarySectionProps {
+  onLoadSample(dayCount: number): void;
+  onReset(): void;
+}
+
+const DEFAULT_SAMPLE_DAY_COUNT = 90;
+
+export function DiarySection({ onLoadSample, onReset }: DiarySectionProps) {
+  const [dayCount, setDayCount] = useState(DEFAULT_SAMPLE_DAY_COUNT);
+
+  return (
+    <section>
+      <h2>Diary</h2>
+      <SelectField
+        label="Sample length"
+        options={SAMPLE_DAY_COUNT_OPTIONS}
+        value={dayCount}
+        onChange={setDayCount}
+      />
+      <div className="actions">
+        <button className="primary" onClick={() => onLoadSample(dayCount)}>
+          Load sample diary
+        </button>
+        <button className="danger" onClick={onReset}>
+          Reset
+        </button>
+      </div>
+      <p>Both erase the diary in this browser.</p>
+    </section>
+  );
+}
