@@ -52,6 +52,19 @@
   it: Pasta alla carbonara | carbonara | spaghetti alla carbonara
   pt: Macarrão à carbonara | carbonara | massa carbonara | esparguete à carbonara
 
+- source: fndds:58147110
+  per100g: { protein: 5.23, fiber: 3, kcal: 125 }
+  rank: 3
+  readyToEat: true
+  portions: { plate: 300, cup: 227 }
+  default: 1 plate
+  en: Pasta with beans or lentils | pasta e fagioli
+  de: Nudeln mit Bohnen oder Linsen | Nudeln mit Linsenbolognese
+  fr: Pâtes aux haricots ou aux lentilles
+  es: Pasta con alubias o lentejas | pasta con frijoles
+  it: Pasta e fagioli | pasta e lenticchie | pasta e legumi
+  pt: Macarrão com feijão ou lentilhas | massa com feijão
+
 - source: fndds:58146382
   per100g: { protein: 4.03, fiber: 0.9, kcal: 154 }
   rank: 3
@@ -314,6 +327,19 @@
   it: Riso e fagioli
   pt: Arroz com feijão | arroz e feijão | arroz de feijão
 
+- source: fndds:58160805
+  per100g: { protein: 5.5, fiber: 4.1, kcal: 150 }
+  rank: 4
+  readyToEat: true
+  portions: { plate: 300, cup: 207 }
+  default: 1 plate
+  en: Rice and lentils | mujadara
+  de: Reis mit Linsen | Linsenreis
+  fr: Riz aux lentilles
+  es: Arroz con lentejas
+  it: Riso e lenticchie
+  pt: Arroz com lentilhas | mjadra
+
 - source: fndds:58163410
   per100g: { protein: 2.87, fiber: 1.1, kcal: 115 }
   rank: 3
@@ -496,6 +522,19 @@
   it: Noodles saltati con verdure | spaghetti saltati
   pt: Yakisoba de legumes | massa chinesa com legumes
 
+- source: ciqual:25243
+  per100g: { protein: 3.75, fiber: 1, kcal: 164 }
+  rank: 3
+  readyToEat: true
+  portions: { cup: 200, plate: 300 }
+  default: 1 cup
+  en: Instant noodles, cooked | instant noodles
+  de: Instantnudeln, gekocht | Instantnudeln
+  fr: Nouilles instantanées, cuites | nouilles instantanées
+  es: Fideos instantáneos, cocidos | fideos instantáneos
+  it: Noodles istantanei, cotti | noodles istantanei
+  pt: Macarrão instantâneo, cozido | macarrão instantâneo | miojo
+
 - source: fndds:58150100
   per100g: { protein: 5.5, fiber: 1.1, kcal: 76 }
   rank: 5
@@ -608,25 +647,25 @@
   readyToEat: true
   portions: { cup: 240, plate: 300 }
   default: 1 cup
-  en: Lentil curry | dal curry | tarka dal
-  de: Linsencurry
-  fr: Curry de lentilles
-  es: Curry de lentejas
-  it: Curry di lenticchie
-  pt: Curry de lentilhas | caril de lentilhas
+  en: Lentil curry | dal | dhal | daal | dahl | tarka dal
+  de: Linsencurry | Dal | Linsen-Dal | Dhal
+  fr: Curry de lentilles | dahl | dahl de lentilles | dal | dhal
+  es: Curry de lentejas | dal | dhal
+  it: Curry di lenticchie | dahl | dahl di lenticchie | dhal
+  pt: Curry de lentilhas | caril de lentilhas | dal | dahl
 
 - source: fndds:41305050
   per100g: { protein: 8.6, fiber: 7.5, kcal: 145 }
-  rank: 3
+  rank: 4
   readyToEat: true
   portions: { cup: 240, plate: 300 }
   default: 1 cup
-  en: Dal, thick | dal | dhal | daal | dahl
-  de: Dal | Linsen-Dal | Dhal
-  fr: Dahl de lentilles | dahl | dal | dhal
-  es: Dal de lentejas | dal | dhal
-  it: Dahl di lenticchie | dahl | dhal
-  pt: Dal de lentilhas | dal | dahl
+  en: Dal, thick
+  de: Dal, dick eingekocht
+  fr: Dahl épais
+  es: Dal espeso
+  it: Dahl denso
+  pt: Dal espesso
 
 - source: fndds:72125310
   per100g: { protein: 5.42, fiber: 0.9, kcal: 101 }
@@ -753,7 +792,7 @@
   readyToEat: true
   portions: { bowl: 350, cup: 255 }
   default: 1 bowl
-  en: Vegetarian chili | bean chili | veggie chilli
+  en: Vegetarian chili | veggie chilli
   de: Chili sin Carne | vegetarisches Chili
   fr: Chili sin carne | chili végétarien
   es: Chili vegetariano | chili sin carne
@@ -900,8 +939,8 @@
   de: Suppenfleisch mit Gemüse | Pot-au-feu | Siedfleisch mit Gemüse
   fr: Pot-au-feu | bouilli
   es: Carne cocida con verduras | puchero | pot-au-feu
-  it: Bollito con verdure | bollito | lesso
-  pt: Cozido de carne com legumes | cozido
+  it: Bollito con verdure | bollito
+  pt: Cozido de carne com legumes
 
 - source: ciqual:25071
   per100g: { protein: 7.28, fiber: 2.1, kcal: 115 }
@@ -951,9 +990,9 @@
   en: White bean and pork stew | sausage and bean casserole
   de: Weiße-Bohnen-Eintopf mit Schwein
   fr: Cassoulet au porc
-  es: Alubias guisadas con cerdo | fabada | judías con chorizo | guiso de porotos
+  es: Alubias guisadas con cerdo | judías con chorizo | guiso de porotos
   it: Fagioli in umido con maiale | fagioli con le cotiche | fagioli e salsiccia
-  pt: Feijoada de feijão-branco | feijoada branca | feijoada à portuguesa
+  pt: Feijoada de feijão-branco | feijoada branca
 
 - source: fndds:41208100
   per100g: { protein: 10.7, fiber: 7.1, kcal: 184 }
@@ -1113,6 +1152,32 @@
   it: Pollo alla parmigiana
   pt: Frango à parmegiana | parmegiana
 
+- source: swiss:1650
+  per100g: { protein: 23.2, fiber: 0.6, kcal: 241 }
+  rank: 3
+  readyToEat: true
+  portions: { piece: 229 }
+  default: 1 piece
+  en: Pork cordon bleu
+  de: Cordon bleu vom Schwein | Cordon bleu
+  fr: Cordon bleu de porc
+  es: Cordon bleu de cerdo
+  it: Cordon bleu di maiale
+  pt: Cordon bleu de porco
+
+- source: ciqual:25089
+  per100g: { protein: 14, fiber: 0.78, kcal: 226 }
+  rank: 3
+  readyToEat: true
+  portions: { piece: 100 }
+  default: 1 piece
+  en: Cordon bleu, packaged | cordon bleu
+  de: Cordon bleu, Fertigprodukt
+  fr: Cordon bleu, préemballé | cordon bleu
+  es: Cordon bleu, envasado | cordon bleu
+  it: Cordon bleu, confezionato | cordon bleu
+  pt: Cordon bleu, embalado | cordon bleu
+
 - source: swiss:1680
   per100g: { protein: 17.9, fiber: 0.2, kcal: 172 }
   rank: 5
@@ -1152,6 +1217,19 @@
   it: Pasticcio di carne e patate | shepherd's pie
   pt: Escondidinho de carne | escondidinho | empadão de carne
 
+- source: uk:16-458
+  per100g: { protein: 11.3, fiber: 0.7, kcal: 235 }
+  rank: 4
+  readyToEat: true
+  portions: { piece: 85 }
+  default: 2 piece
+  en: Cod fishcake | fishcake | fish cake
+  de: Fischfrikadelle
+  fr: Croquette de cabillaud | galette de poisson
+  es: Croqueta de bacalao | tortita de pescado
+  it: Polpetta di merluzzo | polpetta di pesce
+  pt: Bolinho de peixe | bolinho de bacalhau fresco
+
 - source: uk:16-460
   per100g: { protein: 8.6, fiber: 1, kcal: 101 }
   rank: 4
@@ -1175,7 +1253,7 @@
   de: Brandade | Stockfischpüree
   fr: Brandade de morue | brandade
   es: Brandada de bacalao | brandada
-  it: Brandade di baccalà | brandacujun
+  it: Brandade di baccalà
   pt: Brandade de bacalhau | empadão de bacalhau
 
 - source: fndds:27351040
@@ -1189,7 +1267,7 @@
   fr: Morue à la biscaïenne
   es: Bacalao a la vizcaína | bacalao con tomate
   it: Baccalà in umido | baccalà al pomodoro
-  pt: Bacalhau guisado com tomate | bacalhoada
+  pt: Bacalhau guisado com tomate
 
 - source: fndds:27151030
   per100g: { protein: 10.53, fiber: 0.5, kcal: 63 }
@@ -1204,7 +1282,7 @@
   it: Ceviche
   pt: Ceviche
 
-# Vegetable dishes
+# Vegetable, cheese and side dishes
 
 - source: ciqual:25018
   per100g: { protein: 1.22, fiber: 2.03, kcal: 57.1 }
@@ -1322,6 +1400,32 @@
   es: Verduras gratinadas
   it: Verdure gratinate
   pt: Legumes gratinados
+
+- source: ciqual:25137
+  per100g: { protein: 6, fiber: 0.8, kcal: 161 }
+  rank: 4
+  readyToEat: true
+  portions: { plate: 300 }
+  default: 1 plate
+  en: Tartiflette
+  de: Tartiflette
+  fr: Tartiflette
+  es: Tartiflette
+  it: Tartiflette
+  pt: Tartiflette
+
+- source: sr28:18082
+  per100g: { protein: 2.73, fiber: 0.8, kcal: 195 }
+  rank: 4
+  readyToEat: true
+  portions: { cup: 200 }
+  default: 0.5 cup
+  en: Bread stuffing | stuffing
+  de: Brotfüllung
+  fr: Farce au pain
+  es: Relleno de pan
+  it: Ripieno di pane
+  pt: Recheio de pão
 
 - source: swiss:1475
   per100g: { protein: 16.7, fiber: 0, kcal: 291 }
@@ -1548,7 +1652,7 @@
   it: Empanada di carne | empanada
   pt: Pastel de carne | pastel | empanada de carne
 
-# Dumplings and fritters
+# Dumplings, batters and fritters
 
 - source: fndds:58112510
   per100g: { protein: 6.9, fiber: 1.2, kcal: 113 }
@@ -1602,19 +1706,6 @@
   it: Samosa
   pt: Chamuça | samosa
 
-- source: ciqual:25571
-  per100g: { protein: 8.25, fiber: 7.7, kcal: 252 }
-  rank: 3
-  readyToEat: true
-  portions: { piece: 17 }
-  default: 6 piece
-  en: Falafel | felafel
-  de: Falafel | Kichererbsenbällchen
-  fr: Falafel
-  es: Falafel
-  it: Falafel | polpette di ceci
-  pt: Falafel
-
 - source: fndds:75440400
   per100g: { protein: 4.92, fiber: 3.2, kcal: 125 }
   rank: 5
@@ -1627,6 +1718,19 @@
   es: Pakora
   it: Pakora
   pt: Pakora
+
+- source: uk:11-1146
+  per100g: { protein: 6.7, fiber: 1.1, kcal: 211 }
+  rank: 4
+  readyToEat: true
+  portions: { piece: 31 }
+  default: 2 piece
+  en: Yorkshire pudding
+  de: Yorkshire Pudding
+  fr: Yorkshire pudding
+  es: Pudin de Yorkshire
+  it: Yorkshire pudding
+  pt: Pudim de Yorkshire
 
 - source: fndds:58121610
   per100g: { protein: 5.26, fiber: 0.9, kcal: 195 }

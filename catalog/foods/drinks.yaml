@@ -171,18 +171,18 @@
   it: Sciroppo diluito in acqua
   pt: Refresco de xarope diluído
 
-- source: sr28:14638
-  per100g: { protein: 0.48, fiber: 0, kcal: 54 }
-  rank: 4
+- source: fndds:42403010
+  per100g: { protein: 0.22, fiber: 0, kcal: 18 }
+  rank: 3
   readyToEat: true
-  portions: { glass: 260, ml: 1.04 }
+  portions: { glass: 250, carton: 330, ml: 1 }
   default: 1 glass
-  en: Rice horchata | horchata
-  de: Reis-Horchata | Horchata
-  fr: Horchata de riz | horchata
-  es: Agua de horchata | horchata
-  it: Horchata di riso | horchata
-  pt: Horchata de arroz | horchata
+  en: Coconut water
+  de: Kokoswasser
+  fr: Eau de coco
+  es: Agua de coco
+  it: Acqua di cocco
+  pt: Água de coco
 
 - source: fndds:92306920
   per100g: { protein: 0.1, fiber: 0, kcal: 16 }

@@ -60,7 +60,7 @@
   default: 1 medium
   en: Danish pastry with fruit | Danish | pastry
   de: Plundergebäck mit Obst | Plunder | Teilchen | süßes Stückchen
-  fr: Viennoiserie aux fruits | danoise | oranais
+  fr: Viennoiserie aux fruits | danoise
   es: Hojaldre danés con fruta | bollería | factura
   it: Danese alla frutta
   pt: Folhado doce com fruta
@@ -424,7 +424,7 @@
   per100g: { protein: 7.63, fiber: 1.4, kcal: 373 }
   rank: 4
   readyToEat: true
-  portions: { piece: 20 }
+  portions: { piece: 32 }
   default: 1 piece
   en: Biscotti | cantucci
   de: Cantuccini
@@ -563,7 +563,7 @@
   fr: Gâteau au chocolat avec glaçage
   es: Tarta de chocolate | pastel de chocolate | torta de chocolate
   it: Torta al cioccolato glassata
-  pt: Bolo de chocolate com cobertura | bolo de brigadeiro
+  pt: Bolo de chocolate com cobertura
 
 - source: fndds:53120270
   per100g: { protein: 2.4, fiber: 0.4, kcal: 359 }

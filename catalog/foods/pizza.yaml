@@ -73,7 +73,7 @@
   de: Pizza mit Schinken und Pilzen | Pizza Prosciutto e Funghi
   fr: Pizza reine | pizza jambon-champignons | pizza regina
   es: Pizza de jamón y champiñones
-  it: Pizza prosciutto e funghi | pizza capricciosa
+  it: Pizza prosciutto e funghi
   pt: Pizza de presunto e cogumelos
 
 - source: swiss:1534
@@ -145,7 +145,7 @@
   per100g: { protein: 11.5, fiber: 2.3, kcal: 280 }
   rank: 3
   readyToEat: true
-  portions: { slice: 130, piece: 320, half: 160 }
+  portions: { slice: 138, piece: 320, half: 160 }
   default: 2 slice
   en: Sausage pizza | meat pizza
   de: Pizza mit Hackfleisch oder Wurst

@@ -420,11 +420,11 @@
 
 # Wraps and kebabs
 
-- source: ciqual:25428
-  per100g: { protein: 15.2, fiber: 2.3, kcal: 232 }
+- source: fineli:30200
+  per100g: { protein: 9, fiber: 1.1, kcal: 194 }
   rank: 2
   readyToEat: true
-  portions: { piece: 300, small: 200 }
+  portions: { piece: 350, small: 200, large: 450 }
   default: 1 piece
   en: Doner kebab | kebab | doner | shawarma
   de: Döner Kebab | Döner | Kebap | Dürüm

@@ -251,6 +251,19 @@
   it: Cracker al formaggio
   pt: Biscoito salgado de queijo
 
+- source: uk:11-823
+  per100g: { protein: 9.3, fiber: 9.4, kcal: 453 }
+  rank: 4
+  readyToEat: true
+  portions: { piece: 10 }
+  default: 3 piece
+  en: Oatcake | oat cracker
+  de: Hafercracker
+  fr: Cracker à l'avoine
+  es: Cracker de avena
+  it: Cracker d'avena
+  pt: Biscoito salgado de aveia
+
 - source: fndds:54318500
   per100g: { protein: 7.1, fiber: 4.2, kcal: 392 }
   rank: 2

@@ -50,7 +50,7 @@
   fr: Soupe aux haricots et au lard
   es: Sopa de alubias con carne | sopa de frijoles con carne
   it: Zuppa di fagioli con carne
-  pt: Sopa de feijão com carne | sopa da pedra
+  pt: Sopa de feijão com carne
 
 - source: sr28:36413
   per100g: { protein: 5.1, fiber: 4.9, kcal: 103 }
@@ -340,7 +340,7 @@
   fr: Soupe au riz
   es: Sopa de arroz
   it: Riso in brodo | minestra di riso
-  pt: Canja | canja de galinha | sopa de arroz
+  pt: Sopa de arroz | canja | canja de galinha
 
 - source: fndds:28345110
   per100g: { protein: 4, fiber: 0.9, kcal: 91 }
@@ -547,7 +547,7 @@
   readyToEat: true
   portions: { cup: 240, bowl: 350, ml: 1 }
   default: 1 cup
-  en: Chicken broth | broth | chicken stock | stock | chicken bouillon
+  en: Chicken broth | broth | chicken stock | stock
   de: Hühnerbrühe | Brühe | Geflügelfond | Hühnerbouillon
   fr: Bouillon de volaille | bouillon | bouillon de poulet
   es: Caldo de pollo | caldo | consomé
@@ -560,7 +560,7 @@
   readyToEat: true
   portions: { cup: 240, bowl: 350, ml: 1 }
   default: 1 cup
-  en: Beef broth | beef stock | beef bouillon
+  en: Beef broth | beef stock
   de: Rinderbrühe | Fleischbrühe | Rindsuppe | Rinderfond
   fr: Bouillon de bœuf
   es: Caldo de carne | consomé de res

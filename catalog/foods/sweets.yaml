@@ -119,6 +119,19 @@
   it: Cioccolato alle nocciole
   pt: Chocolate com avelãs | chocolate com castanhas
 
+- source: ciqual:31066
+  per100g: { protein: 6.53, fiber: 3.88, kcal: 558 }
+  rank: 3
+  readyToEat: true
+  portions: { piece: 8 }
+  default: 3 piece
+  en: Chocolates with praline filling | pralines | chocolate truffle
+  de: Praline mit Nougatfüllung | Praline | Konfekt
+  fr: Bonbon de chocolat au praliné | praliné | rocher
+  es: Bombón de praliné | bombón
+  it: Cioccolatino pralinato | cioccolatino | pralina
+  pt: Bombom de praliné | bombom
+
 - source: sr28:19155
   per100g: { protein: 7.53, fiber: 2.3, kcal: 491 }
   rank: 3
@@ -255,7 +268,7 @@
   per100g: { protein: 0, fiber: 2.4, kcal: 268 }
   rank: 4
   readyToEat: false
-  portions: { piece: 1.4, stick: 3 }
+  portions: { piece: 1.6, stick: 3 }
   default: 1 piece
   en: Chewing gum, sugar-free | gum | chewing gum
   de: Kaugummi, zuckerfrei | Kaugummi
@@ -268,7 +281,7 @@
   per100g: { protein: 8, fiber: 4.9, kcal: 474 }
   rank: 4
   readyToEat: true
-  portions: { piece: 25 }
+  portions: { piece: 20 }
   default: 1 piece
   en: Marzipan
   de: Marzipan
@@ -286,7 +299,7 @@
   en: Nougat
   de: Weißer Nougat | türkischer Honig
   fr: Nougat
-  es: Turrón nougat | nougat
+  es: Nougat | turrón de miel
   it: Torrone morbido | torrone
   pt: Torrone | nogado
 
@@ -302,19 +315,6 @@
   es: Halva
   it: Halva
   pt: Halva | halawi
-
-- source: fndds:91407100
-  per100g: { protein: 0.1, fiber: 1.1, kcal: 292 }
-  rank: 4
-  readyToEat: true
-  portions: { slice: 32, thinSlice: 16 }
-  default: 1 slice
-  en: Guava paste
-  de: Guavenpaste
-  fr: Pâte de goyave
-  es: Dulce de guayaba | ate de guayaba
-  it: Pasta di guava
-  pt: Goiabada
 
 - source: ciqual:24520
   per100g: { protein: 4.82, fiber: 0, kcal: 396 }
