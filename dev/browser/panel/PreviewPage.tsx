@@ -29,6 +29,7 @@ export function PreviewPage() {
   }
 
   function loadSampleDiary(sampleDayCount: number): void {
+    changeSettings({ isDiskFull: false });
     reinstallApp({ storedValues: COMPLETED_WELCOME_VALUES, sampleDayCount });
   }
 

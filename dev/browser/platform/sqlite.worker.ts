@@ -62,11 +62,15 @@ async function openStorage(options: StorageOptions) {
     installFilePool(sqlite3, options),
     loadCatalog(sqlite3),
   ]);
+  let activeDiary: Database | undefined;
 
   return proxy({
     queryCatalog: createStatementRunner(sqlite3, catalog),
     async openDiary(filePath: string) {
+      // The pool does not lock files, so two connections could corrupt the diary.
+      activeDiary?.close();
       const diary = await openDiaryFile(pool, filePath);
+      activeDiary = diary;
       return proxy({ execute: createStatementRunner(sqlite3, diary), close: () => diary.close() });
     },
   });
