@@ -2254,7 +2254,7 @@
   per100g: { protein: 0.9, fiber: 1.6, kcal: 24 }
   rank: 4
   readyToEat: false
-  portions: { tbsp: 10, piece: 15 }
+  portions: { tbsp: 10 }
   default: 2 tbsp
   en: Pickled onions | cocktail onions | silverskin onions
   de: Silberzwiebeln | Perlzwiebeln | eingelegte Zwiebeln
