@@ -1,0 +1,86 @@
+import { uniq } from 'es-toolkit';
+import { LANGUAGES } from '../constants/language.constant';
+import { isWithinOneEdit, splitAroundMiddle } from './searchCorrection.rule';
+import { createSpellingKey, stemWord } from './searchStem.rule';
+import { listSpellings, removeStopWords, splitQuery, splitWords } from './searchText.rule';
+
+/** A shorter word occurs by chance inside unrelated words. */
+const MIN_INFIX_LENGTH = 4;
+
+/** These matches are shown above the catalog's, so "beer" must not find "beef". */
+const MIN_TYPO_LENGTH = 6;
+
+const MAX_ENDING_LENGTH = 3;
+const MAX_CACHED_NAME_COUNT = 5000;
+
+interface FoldedName {
+  words: string[];
+  /** One for each spelling of the name. */
+  spellingKeys: string[];
+}
+
+type NameMatcher = (name: FoldedName) => boolean;
+
+const foldedNames = new Map<string, FoldedName>();
+
+/**
+ * Returns the `items` whose name matches `query`: exact names first, then names that start with
+ * it, then the others, each in their given order. A blank query matches every item.
+ */
+export function filterByName<T>(items: T[], query: string, getName: (item: T) => string): T[] {
+  const words = splitQuery(query);
+  if (words.length === 0) return items.filter(item => getName(item).includes(query.trim()));
+
+  const entries = items.map(item => ({ item, name: foldName(getName(item)) }));
+  const filterEntries = (createMatcher: (word: string) => NameMatcher) => {
+    const matchers = removeStopWords(words).map(createMatcher);
+    return entries.filter(({ name }) => matchers.every(isMatch => isMatch(name)));
+  };
+  const literalEntries = filterEntries(createLiteralMatcher);
+  const matches = literalEntries.length > 0 ? literalEntries : filterEntries(createTypoMatcher);
+
+  const queryKey = createSpellingKey(words);
+  const exactMatches = matches.filter(({ name }) => name.spellingKeys.includes(queryKey));
+  const prefixMatches = matches.filter(({ name }) =>
+    name.spellingKeys.some(key => key.startsWith(queryKey)),
+  );
+  return uniq([...exactMatches, ...prefixMatches, ...matches]).map(({ item }) => item);
+}
+
+function createLiteralMatcher(word: string): NameMatcher {
+  const stems = LANGUAGES.map(language => ({ language, stem: stemWord(word, language) }));
+  const root = word.slice(0, Math.max(2, word.length - MAX_ENDING_LENGTH));
+  const isInflection = (nameWord: string) =>
+    nameWord.startsWith(root) &&
+    Math.abs(nameWord.length - word.length) <= MAX_ENDING_LENGTH &&
+    stems.some(({ language, stem }) => stemWord(nameWord, language) === stem);
+
+  return name =>
+    (word.length >= MIN_INFIX_LENGTH && name.spellingKeys.some(key => key.includes(word))) ||
+    name.words.some(nameWord => nameWord.startsWith(word) || isInflection(nameWord));
+}
+
+function createTypoMatcher(word: string): NameMatcher {
+  const isLiteralMatch = createLiteralMatcher(word);
+  if (word.length < MIN_TYPO_LENGTH) return isLiteralMatch;
+
+  const { start, end } = splitAroundMiddle(word);
+  const isCorrection = (nameWord: string) =>
+    (nameWord.startsWith(start) || nameWord.endsWith(end)) && isWithinOneEdit(word, nameWord);
+  return name => name.words.some(isCorrection) || isLiteralMatch(name);
+}
+
+/** Cached, because every keystroke filters the same names. */
+function foldName(name: string): FoldedName {
+  const cachedName = foldedNames.get(name);
+  if (cachedName) return cachedName;
+
+  const spellings = listSpellings(name).map(splitWords);
+  const foldedName = {
+    words: uniq(spellings.flat()),
+    spellingKeys: spellings.map(createSpellingKey),
+  };
+  if (foldedNames.size >= MAX_CACHED_NAME_COUNT) foldedNames.clear();
+  foldedNames.set(name, foldedName);
+  return foldedName;
+}

@@ -1,0 +1,95 @@
+import measureEditDistance from 'damerau-levenshtein';
+import { range, sortBy, uniq } from 'es-toolkit';
+import type { Language } from '../types/language.type';
+import type { Term, TermMatch } from '../types/search.type';
+import { stemWord } from './searchStem.rule';
+
+/** In a shorter word, one edit leads to too many unrelated words. */
+const MIN_CORRECTED_WORD_LENGTH = 4;
+const MAX_CORRECTED_WORD_LENGTH = 32;
+const MIN_PART_LENGTH = 3;
+
+/** Words that people add to a food's name, and that the catalog's names mostly leave out. */
+const DESCRIPTIVE_WORDS: Record<Language, string> = {
+  en: 'fresh plain organic natural regular homemade ripe small medium large big sliced chopped piece cup glass bowl',
+  de: 'frisch natur bio normal selbstgemacht hausgemacht reif klein gross scheibe stuck tasse glas',
+  fr: 'frais fraiche nature bio maison petit grand gros tranche morceau tasse verre bol',
+  es: 'fresco natural ecologico organico normal casero maduro pequeno mediano grande rebanada loncha trozo taza vaso',
+  it: 'fresco naturale bio biologico normale casalingo maturo piccolo medio grande fetta pezzo tazza bicchiere',
+  pt: 'fresco natural organico biologico normal caseiro maduro pequeno medio grande fatia pedaco xicara copo',
+};
+
+export function removeDescriptiveWords(words: string[], language: Language): string[] {
+  const stems = DESCRIPTIVE_WORDS[language].split(' ').map(word => stemWord(word, language));
+  return words.filter(word => !stems.includes(stemWord(word, language)));
+}
+
+export function isCorrectable(word: string): boolean {
+  const hasValidLength =
+    word.length >= MIN_CORRECTED_WORD_LENGTH && word.length <= MAX_CORRECTED_WORD_LENGTH;
+  return hasValidLength && !/\d/.test(word);
+}
+
+/** An edit is a missing, extra or wrong letter, or two swapped letters. */
+export function isWithinOneEdit(first: string, second: string): boolean {
+  return (
+    Math.abs(first.length - second.length) <= 1 && measureEditDistance(first, second).steps <= 1
+  );
+}
+
+/** One edit leaves at least one of these two parts of `word` unchanged. */
+export function splitAroundMiddle(word: string): { start: string; end: string } {
+  const middleIndex = Math.floor(word.length / 2);
+  return { start: word.slice(0, middleIndex), end: word.slice(middleIndex + 1) };
+}
+
+/** Lists the `candidates` that `word` is a misspelling of, the most likely first. */
+export function listTypoCorrections(word: string, candidates: Term[], language: Language) {
+  const terms = candidates.filter(term => term.text !== word && isWithinOneEdit(word, term.text));
+  return sortByLikelihood(terms, word, language);
+}
+
+/** Lists the `candidates` that `word` is the misspelled start of, the most likely first. */
+export function listTypoCompletions(word: string, candidates: Term[], language: Language) {
+  if (word.length <= MIN_CORRECTED_WORD_LENGTH) return [];
+  const terms = candidates.filter(
+    ({ text, popularity }) =>
+      popularity > 0 &&
+      text[0] === word[0] &&
+      [word.length, word.length + 1].some(length => isWithinOneEdit(word, text.slice(0, length))),
+  );
+  return sortByLikelihood(terms, word, language);
+}
+
+/** Lists each way to cut `word` in two, also without the linking "s" of a German compound. */
+export function listSplits(word: string): [string, string][] {
+  const cutCount = Math.max(0, word.length - 2 * MIN_PART_LENGTH + 1);
+  return range(cutCount).flatMap(offset => {
+    const start = word.slice(0, MIN_PART_LENGTH + offset);
+    const end = word.slice(start.length);
+    const starts = uniq([start, start.replace(/(...)s$/, '$1')]);
+    return starts.map((text): [string, string] => [text, end]);
+  });
+}
+
+/** Keeps the `splits` that are a word plus a word or, after those, a word plus a word's start. */
+export function filterKnownSplits(splits: [string, string][], matches: TermMatch[]) {
+  const prefixes = new Set(matches.map(match => match.word));
+  const words = new Set(matches.filter(match => match.kind !== 'prefix').map(match => match.word));
+  const knownSplits = splits.filter(([start, end]) => words.has(start) && prefixes.has(end));
+  return sortBy(knownSplits, [
+    ([, end]) => (words.has(end) ? 0 : 1),
+    ([start, end]) => -Math.min(start.length, end.length),
+  ]);
+}
+
+function sortByLikelihood(terms: Term[], word: string, language: Language): string[] {
+  const sortedTerms = sortBy(terms, [
+    term => (term.popularity > 0 ? 0 : 1),
+    term => (term.language === language ? 0 : 1),
+    term => (term.text[0] === word[0] ? 0 : 1),
+    term => -term.popularity,
+    term => -term.recordCount,
+  ]);
+  return uniq(sortedTerms.map(term => term.text));
+}

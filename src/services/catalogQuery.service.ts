@@ -1,0 +1,72 @@
+import type { SqlExecutor } from '../platform/database.interface';
+import {
+  filterKnownSplits,
+  isCorrectable,
+  listSplits,
+  listTypoCompletions,
+  listTypoCorrections,
+} from '../rules/searchCorrection.rule';
+import { createResolvedQuery, listPhrases } from '../rules/searchQuery.rule';
+import { removeStopWords } from '../rules/searchText.rule';
+import {
+  selectSimilarTerms,
+  selectTermMatches,
+  selectTranslations,
+} from '../storage/catalogVocabulary.storage';
+import type { Language } from '../types/language.type';
+import type { ResolvedQuery } from '../types/search.type';
+
+/** These limits bound the statements that a query without a match can cause. */
+const MAX_SUSPECT_WORD_COUNT = 2;
+const MAX_CORRECTION_COUNT = 2;
+
+export async function resolveQuery(
+  catalog: SqlExecutor,
+  words: string[],
+  language: Language,
+): Promise<ResolvedQuery> {
+  const contentWords = removeStopWords(words);
+  const stemKeys = listPhrases(contentWords, language).map(phrase => phrase.stemKey);
+  const [matches, translations] = await Promise.all([
+    selectTermMatches(catalog, contentWords, language),
+    selectTranslations(catalog, stemKeys, language),
+  ]);
+  return createResolvedQuery(words, language, { matches, translations });
+}
+
+/** Lists variants of `words` in which one word is respelled or split, the most likely first. */
+export async function listCorrectedQueries(
+  catalog: SqlExecutor,
+  words: string[],
+  query: ResolvedQuery,
+): Promise<string[][]> {
+  const unknownWords = query.words.filter(word => word.matches.length === 0);
+  if (unknownWords.length > 1) return [];
+
+  const suspectWords = (unknownWords.length > 0 ? unknownWords : query.words)
+    .map(word => word.text)
+    .filter(isCorrectable)
+    .slice(0, MAX_SUSPECT_WORD_COUNT);
+  const variants = await Promise.all(
+    suspectWords.map(async suspectWord => {
+      const corrections = await listWordCorrections(catalog, suspectWord, query.language);
+      return corrections.map(correction =>
+        words.flatMap(word => (word === suspectWord ? correction : word)),
+      );
+    }),
+  );
+  return variants.flat();
+}
+
+async function listWordCorrections(catalog: SqlExecutor, word: string, language: Language) {
+  const splits = listSplits(word);
+  const [similarTerms, partMatches] = await Promise.all([
+    selectSimilarTerms(catalog, word, language),
+    selectTermMatches(catalog, splits.flat(), language),
+  ]);
+  return [
+    ...listTypoCorrections(word, similarTerms, language).slice(0, MAX_CORRECTION_COUNT),
+    ...filterKnownSplits(splits, partMatches).slice(0, MAX_CORRECTION_COUNT),
+    ...listTypoCompletions(word, similarTerms, language).slice(0, 1),
+  ];
+}
