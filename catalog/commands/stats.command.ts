@@ -13,7 +13,8 @@ runCommand(async () => {
   const everydayFoods = await catalog.execute<{ food_group: string }>(
     'SELECT food_group FROM everyday_food JOIN food USING (food_number)',
   );
-  const countGroup = (group: string) => everydayFoods.filter(row => row.food_group === group).length;
+  const countGroup = (group: string) =>
+    everydayFoods.filter(row => row.food_group === group).length;
 
   console.log(
     JSON.stringify({

@@ -5,6 +5,7 @@ import { parse } from 'yaml';
 import { z } from 'zod';
 import { CATALOG_GROUPS } from '../../src/constants/food.constant';
 import { LANGUAGES } from '../../src/constants/language.constant';
+import type { BaseUnit } from '../../src/types/food.type';
 import type { CatalogGroup, EverydayFood } from '../catalog.type';
 import { getSourceTable } from '../records/source.rule';
 import { everydayRowSchema, type EverydayRow } from './everyday.schema';
@@ -40,14 +41,15 @@ export function readEverydayFoods(directory: string): EverydayFood[] {
 
 function createEverydayFood(row: EverydayRow, group: CatalogGroup): EverydayFood {
   const phrases = pick(row, LANGUAGES);
-  const { protein = null, fiber = null, kcal = null } = row.per100g ?? row.perServing ?? {};
+  const figures = row.per100g ?? row.per100ml ?? row.perServing;
+  const { protein = null, fiber = null, kcal = null } = figures ?? {};
   return {
     food: {
       ref: { kind: 'catalog', id: row.source },
       names: mapValues(phrases, ([displayName]) => displayName),
       source: getSourceTable(row.source),
       group,
-      baseUnit: row.per100g ? 'g' : 'serving',
+      baseUnit: getBaseUnit(row),
       nutrients: { protein, fiber, kcal, lowerBounds: [] },
       portions: row.portions,
       defaultAmount: row.default,
@@ -56,4 +58,9 @@ function createEverydayFood(row: EverydayRow, group: CatalogGroup): EverydayFood
     isReadyToEat: row.readyToEat,
     phrases,
   };
+}
+
+function getBaseUnit(row: EverydayRow): BaseUnit {
+  if (row.per100g) return 'g';
+  return row.per100ml ? 'ml' : 'serving';
 }

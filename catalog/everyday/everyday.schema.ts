@@ -54,6 +54,7 @@ export const everydayRowSchema = z
     source: z.string().regex(/^(sr28|fndds|ciqual|swiss|uk|fineli|curated):[a-z0-9-]+$/),
     citation: z.string().min(1).optional(),
     per100g: nutrientsSchema.optional(),
+    per100ml: nutrientsSchema.optional(),
     perServing: nutrientsSchema.optional(),
     rank: z.int().min(1).max(5),
     readyToEat: z.boolean().default(false),
@@ -66,8 +67,8 @@ export const everydayRowSchema = z
     it: phrasesSchema,
     pt: phrasesSchema,
   })
-  .refine(row => (row.per100g === undefined) !== (row.perServing === undefined), {
-    error: 'exactly one of per100g and perServing is required',
+  .refine(row => [row.per100g, row.per100ml, row.perServing].filter(Boolean).length === 1, {
+    error: 'exactly one of per100g, per100ml and perServing is required',
   })
   .refine(row => !row.source.startsWith('curated:') || row.citation !== undefined, {
     error: 'a curated food requires a citation',

@@ -11,7 +11,11 @@ const GERMAN_LINKING_LETTERS = ['s', 'n', 'e', 'en', 'er'];
  * Splits an English or German compound into its parts: "vollkornbrot" gives `vollkorn` and `brot`,
  * and the parts of those. Returns an empty list for any other word.
  */
-export function splitCompound(word: string, language: TermLanguage, vocabulary: Set<string>): string[] {
+export function splitCompound(
+  word: string,
+  language: TermLanguage,
+  vocabulary: Set<string>,
+): string[] {
   if (language !== 'en' && language !== 'de') return [];
 
   for (let index = MIN_PART_LENGTH; index < word.length - 1; index++) {

@@ -52,7 +52,10 @@ export interface RecordIndex {
 
 type Vocabularies = Partial<Record<TermLanguage, Set<string>>>;
 
-export function createRecordIndex(entries: CatalogEntry[], vocabularies: Vocabularies): RecordIndex {
+export function createRecordIndex(
+  entries: CatalogEntry[],
+  vocabularies: Vocabularies,
+): RecordIndex {
   const twinNumbers = findTwins(
     sortBy(
       entries.map(entry => ({ entry, cost: entry.everyday ? 0 : getRecordCost(entry) })),
@@ -79,7 +82,10 @@ export function listNameLanguages(names: LocalizedText): Language[] {
 
 /** Of an everyday food's own names only the English one is needed, as a target of translations. */
 function listNames({ food, record, everyday }: CatalogEntry): Alias[] {
-  const nameMaps = [everyday ? { en: food.names.en } : food.names, ...(record ? [record.names] : [])];
+  const nameMaps = [
+    everyday ? { en: food.names.en } : food.names,
+    ...(record ? [record.names] : []),
+  ];
   const names = nameMaps.flatMap((nameMap: LocalizedText) =>
     listNameLanguages(nameMap).map(language => ({ language, text: nameMap[language] ?? '' })),
   );
@@ -120,7 +126,10 @@ function addCanonicalTerms(terms: RecordTerm[], canonicalTerms: Map<string, stri
   const additions = terms
     .filter(term => term.language === 'en')
     .map(term => ({ ...term, text: canonicalTerms.get(stemWord(term.text, 'en')) ?? term.text }));
-  return uniqBy(sortBy([...terms, ...additions], ['cost']), term => `${term.language} ${term.text}`);
+  return uniqBy(
+    sortBy([...terms, ...additions], ['cost']),
+    term => `${term.language} ${term.text}`,
+  );
 }
 
 function mapTermsToFoodNumbers(records: IndexedRecord[]): Map<string, Set<number>> {
@@ -137,7 +146,8 @@ function mapTermsToFoodNumbers(records: IndexedRecord[]): Map<string, Set<number
 function getRecordCost({ food, record, everyday }: CatalogEntry): number {
   const { nutrients } = food;
   const hasIncompleteFigures =
-    nutrients.lowerBounds.length > 0 || GOAL_NUTRIENTS.some(nutrient => nutrients[nutrient] === null);
+    nutrients.lowerBounds.length > 0 ||
+    GOAL_NUTRIENTS.some(nutrient => nutrients[nutrient] === null);
   // SR28 writes brand names in capitals.
   const isBranded = record?.table === 'sr28' && /[A-Z]{4}/.test(record.names.en);
   return (

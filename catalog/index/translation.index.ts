@@ -57,7 +57,10 @@ function createCorpus(phrases: Phrase[], language: Language): Corpus {
   const foodNumbersByStem = new Map<string, Set<number>>();
   for (const { contentWords, foodNumber } of phrases) {
     for (const stem of stemWords(contentWords, language)) {
-      foodNumbersByStem.set(stem, (foodNumbersByStem.get(stem) ?? new Set<number>()).add(foodNumber));
+      foodNumbersByStem.set(
+        stem,
+        (foodNumbersByStem.get(stem) ?? new Set<number>()).add(foodNumber),
+      );
     }
   }
   return { foodNumbersByStem, phrasesByFoodNumber: groupBy(phrases, phrase => phrase.foodNumber) };
@@ -115,7 +118,9 @@ function createTranslation(stemKey: string, stems: string[], index: RecordIndex)
 
   const countRecords = (term: string) => index.foodNumbersByTerm.get(term)?.size ?? 0;
   const english = terms.toSorted((first, second) => countRecords(first) - countRecords(second));
-  return [{ stemKey, english: english.join(' '), recordCount: Math.min(...terms.map(countRecords)) }];
+  return [
+    { stemKey, english: english.join(' '), recordCount: Math.min(...terms.map(countRecords)) },
+  ];
 }
 
 /** Returns the food numbers that all of `keys` have. */

@@ -46,7 +46,9 @@ export function findTwins(entries: CatalogEntry[]): Set<number> {
 }
 
 function createTwinKey(name: string): string {
-  const words = splitContentWords(name).filter(word => !NEUTRAL_WORDS.has(word) && !/\d/.test(word));
+  const words = splitContentWords(name).filter(
+    word => !NEUTRAL_WORDS.has(word) && !/\d/.test(word),
+  );
   return createStemKey(uniq(words), 'en');
 }
 

@@ -9,8 +9,16 @@ const REFINEMENTS: [from: CatalogGroup[], name: RegExp, to: CatalogGroup][] = [
   [['dairy'], /^(cream )?cheese\b/i, 'cheese'],
   [['dairy'], /^(butter)?milk(,| shake)|^kefir/i, 'milks'],
   [['dairy'], /^ice cream/i, 'sweets'],
-  [['legumes', 'drinks', 'juices'], /soymilk|^silk (?!.*yogurt)|(almond|oat|rice|soya?) (milk|drink)/i, 'milks'],
-  [['legumes'], /tofu|tempeh|meatless|veggie|vegetarian|morningstar|worthington|loma linda|gardenburger/i, 'plantProteins'],
+  [
+    ['legumes', 'drinks', 'juices'],
+    /soymilk|^silk (?!.*yogurt)|(almond|oat|rice|soya?) (milk|drink)/i,
+    'milks',
+  ],
+  [
+    ['legumes'],
+    /tofu|tempeh|meatless|veggie|vegetarian|morningstar|worthington|loma linda|gardenburger/i,
+    'plantProteins',
+  ],
   [['legumes'], /^peanut/i, 'nuts'],
   [['fats'], /dressing|mayonnaise/i, 'sauces'],
   [['soups'], /^(?!.*soup).*(sauce|gravy|salsa|\bdip\b|prego)/i, 'sauces'],
@@ -32,14 +40,18 @@ export function getRecordGroup({ table, category, names }: TableRecord): Catalog
   // A Swiss record can have several categories, each written as "category/subcategory".
   const [mainCategory = '', subcategory = ''] = category.replace(/;.*/, '').split('/');
   const group = findGroup(table, subcategory) ?? findGroup(table, mainCategory) ?? 'other';
-  const refinement = REFINEMENTS.find(([from, name]) => from.includes(group) && name.test(names.en));
+  const refinement = REFINEMENTS.find(
+    ([from, name]) => from.includes(group) && name.test(names.en),
+  );
   return refinement?.[2] ?? group;
 }
 
 function findGroup(table: TableId, category: string): CatalogGroup | undefined {
   const matches = CATALOG_GROUPS.flatMap(group => {
     const prefixes = CATEGORY_PREFIXES[table][group]?.split('|') ?? [];
-    return prefixes.filter(prefix => category.startsWith(prefix)).map(prefix => ({ group, prefix }));
+    return prefixes
+      .filter(prefix => category.startsWith(prefix))
+      .map(prefix => ({ group, prefix }));
   });
   return maxBy(matches, match => match.prefix.length)?.group;
 }

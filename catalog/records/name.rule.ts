@@ -13,7 +13,10 @@ const TABLE_REPLACEMENTS: Record<TableId, Replacement[]> = {
     [/^Babyfood/, 'Baby food'],
     [/^(Fast food|Restaurant)s?, (.+)/i, '$2 ($1)'],
     [/\(includes [^)]*\)|USDA Commodity,?/gi, ''],
-    [/, (broilers? or fryers|variety meats and by-products|mixed species|all grades|all classes)/g, ''],
+    [
+      /, (broilers? or fryers|variety meats and by-products|mixed species|all grades|all classes)/g,
+      '',
+    ],
     [/, (mature seeds|year round average|all commercial varieties|single brand)/g, ''],
     [/composite of trimmed (retail )?cuts/, 'mixed cuts'],
     [/\bseparable /g, ''],
@@ -21,7 +24,10 @@ const TABLE_REPLACEMENTS: Record<TableId, Replacement[]> = {
     [/drained solids/, 'drained'],
     [/(home-)?prepared[ -]from[ -]recipe/, 'homemade'],
     [/commercially prepared/, 'store-bought'],
-    [/cooked, (?=(boiled|braised|broiled|roasted|grilled|fried|pan-|baked|steamed|stewed|simmered))/, ''],
+    [
+      /cooked, (?=(boiled|braised|broiled|roasted|grilled|fried|pan-|baked|steamed|stewed|simmered))/,
+      '',
+    ],
     [/KELLOGG, (?=KELLOGG)/, ''],
     [/ -- /g, ', '],
     [/\bw\/o /g, 'without '],

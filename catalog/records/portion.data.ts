@@ -14,7 +14,10 @@ export const PORTION_PATTERNS: [RegExp, PortionUnit][] = [
   [/\bthick\b.*slice/, 'thickSlice'],
   [/^(medium |regular |medium or regular |piece\/)?slices?\b/, 'slice'],
   [/^(small\/regular |medium )?fillet/, 'fillet'],
-  [/^(medium single serving |individual |single serving )?(package|bag|box|pouch|container|tub)\b/, 'package'],
+  [
+    /^(medium single serving |individual |single serving )?(package|bag|box|pouch|container|tub)\b/,
+    'package',
+  ],
   [/^(individual )?(packet|envelope)/, 'sachet'],
   [/^small\b(?!.*(slice|bag|fillet))/, 'small'],
   [/^medium\b/, 'medium'],

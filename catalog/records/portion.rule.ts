@@ -28,15 +28,36 @@ const DRINK_SERVINGS: Partial<Record<CatalogGroup, { unit: PortionUnit; ml: numb
 
 const CONCENTRATE_PATTERN =
   /powder|\b(dried|dry|mix|instant|ground|condensed|evaporated|syrup|undiluted|dehydrated|leaf)\b|(?<!from )concentrate/i;
-const PREPARED_PATTERN = /\b(prepared|diluted|made up|ready.to.drink|brewed)|(?<!not )reconstituted/i;
+const PREPARED_PATTERN =
+  /\b(prepared|diluted|made up|ready.to.drink|brewed)|(?<!not )reconstituted/i;
 
 const DEFAULT_UNITS: PortionUnit[] = [
-  'serving', 'glass', 'medium', 'piece', 'slice', 'fillet', 'chop', 'patty', 'steak', 'bar', 'cup', 'sachet', 'jar', 'scoop',
+  'serving',
+  'glass',
+  'medium',
+  'piece',
+  'slice',
+  'fillet',
+  'chop',
+  'patty',
+  'steak',
+  'bar',
+  'cup',
+  'sachet',
+  'jar',
+  'scoop',
 ];
 
 /** The default weight in groups that are eaten in small amounts. Other groups have 100 g. */
 const SMALL_DEFAULT_GRAMS: Partial<Record<CatalogGroup, number>> = {
-  spices: 2, fats: 10, sauces: 20, cheese: 30, nuts: 30, snacks: 30, supplements: 30, sweets: 30,
+  spices: 2,
+  fats: 10,
+  sauces: 20,
+  cheese: 30,
+  nuts: 30,
+  snacks: 30,
+  supplements: 30,
+  sweets: 30,
 };
 
 export function convertPortions(
@@ -91,7 +112,9 @@ function isDrink({ names }: TableRecord, group: CatalogGroup): boolean {
 
 function createDrinkPortions(record: TableRecord, group: CatalogGroup): Portion[] {
   const [density = WATER_DENSITY] = VOLUMES.flatMap(([pattern, ml]) =>
-    record.portions.filter(portion => pattern.test(portion.description)).map(({ grams }) => grams / ml),
+    record.portions
+      .filter(portion => pattern.test(portion.description))
+      .map(({ grams }) => grams / ml),
   );
   const serving = DRINK_SERVINGS[group];
   const milliliter: Portion = { unit: 'ml', size: density };
