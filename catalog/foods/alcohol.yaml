@@ -40,7 +40,7 @@
   pt: Cerveja forte | IPA | cerveja artesanal
 
 - source: uk:17-767
-  per100g: { protein: 0.4, fiber: 0, kcal: 37 }
+  per100ml: { protein: 0.4, fiber: 0, kcal: 37 }
   rank: 4
   readyToEat: false
   portions: { can: 440, glass: 250, large: 568, ml: 1 }
@@ -146,7 +146,7 @@
   pt: Espumante | champanhe | prosecco
 
 - source: uk:17-234
-  per100g: { protein: 0.1, fiber: 0, kcal: 157 }
+  per100ml: { protein: 0.1, fiber: 0, kcal: 157 }
   rank: 5
   readyToEat: false
   portions: { glass: 50, ml: 1 }
@@ -172,7 +172,7 @@
   pt: Sangria
 
 - source: uk:17-812
-  per100g: { protein: 0.3, fiber: 0.4, kcal: 155 }
+  per100ml: { protein: 0.3, fiber: 0.4, kcal: 155 }
   rank: 5
   readyToEat: false
   portions: { cup: 200, ml: 1 }
