@@ -928,3 +928,44 @@
   es: Pan rallado | pan molido
   it: Pangrattato | pane grattugiato
   pt: Farinha de rosca | pão ralado
+
+# Doughs
+
+- source: ciqual:37001
+  per100g: { protein: 7.05, fiber: 2.2, kcal: 240 }
+  rank: 4
+  readyToEat: false
+  portions: { serving: 100, package: 260 }
+  default: 1 serving
+  en: Pizza dough, raw
+  de: Pizzateig, roh
+  fr: Pâte à pizza, crue
+  es: Masa de pizza, cruda
+  it: Impasto per pizza, crudo
+  pt: Massa de pizza, crua
+
+- source: ciqual:23420
+  per100g: { protein: 5.75, fiber: 1.5, kcal: 385 }
+  rank: 4
+  readyToEat: false
+  portions: { serving: 58, package: 230 }
+  default: 1 serving
+  en: Puff pastry, raw
+  de: Blätterteig, roh
+  fr: Pâte feuilletée, crue
+  es: Masa de hojaldre, cruda | hojaldre
+  it: Pasta sfoglia, cruda
+  pt: Massa folhada, crua
+
+- source: ciqual:23414
+  per100g: { protein: 5.93, fiber: 2, kcal: 390 }
+  rank: 4
+  readyToEat: false
+  portions: { serving: 58, package: 230 }
+  default: 1 serving
+  en: Shortcrust pastry, raw | pie crust dough
+  de: Mürbeteig, ungesüßt, roh | Quicheteig
+  fr: Pâte brisée, crue
+  es: Masa quebrada, cruda | masa brisa
+  it: Pasta brisée, cruda
+  pt: Massa quebrada, crua | massa podre

@@ -537,6 +537,19 @@
   it: Farina di riso
   pt: Farinha de arroz
 
+- source: sr28:16157
+  per100g: { protein: 22.39, fiber: 10.8, kcal: 387 }
+  rank: 4
+  readyToEat: false
+  portions: { tbsp: 5.8, cup: 92 }
+  default: 2 tbsp
+  en: Chickpea flour | gram flour | besan
+  de: Kichererbsenmehl
+  fr: Farine de pois chiche
+  es: Harina de garbanzo
+  it: Farina di ceci
+  pt: Farinha de grão-de-bico
+
 - source: sr28:20022
   per100g: { protein: 7.11, fiber: 3.9, kcal: 370 }
   rank: 5

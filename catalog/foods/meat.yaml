@@ -314,6 +314,19 @@
   it: Polpette di manzo, cotte | polpette | polpette di carne
   pt: Almôndegas bovinas, sem molho | almôndegas
 
+- source: fineli:7022
+  per100g: { protein: 16.6, fiber: 0.4, kcal: 295 }
+  rank: 3
+  readyToEat: true
+  portions: { patty: 85, ball: 30 }
+  default: 1 patty
+  en: Pork and beef rissole, fried | rissole | pork and beef meatball
+  de: Frikadelle | Bulette | Fleischpflanzerl | Fleischlaibchen | Fleischküchle | Hacktätschli
+  fr: Boulette porc et bœuf, poêlée | fricadelle
+  es: Filete ruso | albóndiga mixta
+  it: Polpetta di manzo e maiale, fritta
+  pt: Bolinho de carne, frito | almôndega mista
+
 # Pork
 
 - source: fndds:22000100
@@ -1283,7 +1296,7 @@
   default: 1 slice
   en: Country pâté | pâté | terrine
   de: Landpastete | Pastete | Terrine
-  fr: Pâté de campagne | terrine | terrine de campagne
+  fr: Pâté de campagne | pâté | terrine | terrine de campagne
   es: Paté de campaña
   it: Pâté di campagna | terrina
   pt: Patê de campanha | terrina
