@@ -605,7 +605,7 @@
   readyToEat: true
   portions: { cup: 172, tbsp: 10.7 }
   default: 0.5 cup
-  en: Soybeans, cooked | soybeans | soya beans | soy
+  en: Soybeans, cooked | soybeans | soya beans | soy | soya
   de: Sojabohnen, gekocht | Sojabohnen | Soja
   fr: Graines de soja, cuites | soja | fèves de soya
   es: Soja en grano, cocida | soja | soya | frijol de soya | habas de soja
