@@ -1,0 +1,55 @@
+import type { TFunction } from 'i18next';
+import { GRAMS_PER_OUNCE } from '../constants/unit.constant';
+import { isMeasuredUnit } from '../rules/amount.rule';
+import type { Amount, Food, FoodAmount, WeightUnit } from '../types/food.type';
+import type { Language } from '../types/language.type';
+import type { MealTitle } from '../types/meal.type';
+import type { NumberFormatter } from './numberFormat.helper';
+
+export function createFoodFormatter(
+  t: TFunction,
+  language: Language,
+  { formatNumber, formatFraction }: NumberFormatter,
+) {
+  function formatFoodName(food: Food): string {
+    return food.names[language] ?? food.names.en;
+  }
+
+  /** Food names contain commas, so the list is separated by dots. */
+  function formatFoodNames(items: FoodAmount[]): string {
+    return items.map(item => formatFoodName(item.food)).join(' · ');
+  }
+
+  function formatMealName({ name, period }: MealTitle): string {
+    return name ?? t(`meal.periods.${period}`);
+  }
+
+  /** The unit alone, inflected for `quantity`. A fraction of one takes the singular: "½ cup". */
+  function formatUnit({ quantity, unit }: Amount): string {
+    return t(`units.${unit}`, { count: Math.max(quantity, 1) });
+  }
+
+  /** "1½ cups", "150 g". */
+  function formatAmount(amount: Amount): string {
+    const { quantity, unit } = amount;
+    const quantityText = isMeasuredUnit(unit)
+      ? formatNumber(quantity, 2)
+      : formatFraction(quantity);
+    return `${quantityText} ${formatUnit(amount)}`;
+  }
+
+  /** A weight in the user's unit: "198 g", "7 oz". */
+  function formatWeight(grams: number, unit: WeightUnit): string {
+    const quantity = unit === 'oz' ? grams / GRAMS_PER_OUNCE : grams;
+    return `${formatNumber(quantity, quantity < 1 ? 2 : 1)}\u00A0${unit}`;
+  }
+
+  return {
+    formatFoodName,
+    formatFoodNames,
+    formatMealName,
+    formatUnit,
+    formatAmount,
+    formatWeight,
+  };
+}

@@ -1,0 +1,34 @@
+import { round } from 'es-toolkit';
+import { GOAL_RANGES } from '../constants/limits.constant';
+import { parseNumber } from '../helpers/number.helper';
+import type { DateKey } from '../types/date.type';
+import type { DatedGoals } from '../types/goal.type';
+import type { Parsed } from '../types/input.type';
+import type { GoalNutrient } from '../types/nutrient.type';
+import { FLOAT_TOLERANCE } from './nutrient.rule';
+
+export function isGoalMet(total: number | null, goal: number): boolean {
+  return total !== null && total + FLOAT_TOLERANCE >= goal;
+}
+
+/** Returns a value from 0 to 1, which is 1 only when the goal is met. */
+export function getGoalProgress(total: number | null, goal: number): number {
+  return isGoalMet(total, goal) ? 1 : (total ?? 0) / goal;
+}
+
+/** `history` is sorted by `effectiveFrom`. Its first entry also covers all earlier days. */
+export function findGoalsForDate(history: DatedGoals[], date: DateKey): DatedGoals | null {
+  return history.filter(goals => goals.effectiveFrom <= date).at(-1) ?? history[0] ?? null;
+}
+
+/** A goal keeps one decimal, the precision at which totals are shown. */
+export function parseGoal(text: string, nutrient: GoalNutrient): Parsed<number> {
+  const { value: grams, error } = parseNumber(text, 'g');
+  if (error) {
+    return { error };
+  }
+  const { min, max } = GOAL_RANGES[nutrient];
+  return grams < min || grams > max
+    ? { error: { code: 'outOfRange', parameters: { min, max } } }
+    : { value: round(grams, 1) };
+}

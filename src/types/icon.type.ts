@@ -1,0 +1,1 @@
+export type { MaterialDesignIconsIconName as IconName } from '@react-native-vector-icons/material-design-icons/static';
