@@ -1,0 +1,23 @@
+import type { CatalogMatches } from '../types/foodList.type';
+import type { Language } from '../types/language.type';
+import { filterCatalogIds, searchCatalog } from './catalog.service';
+import type { ServiceContext } from './context.service';
+
+interface FoodSearchRequest {
+  query: string;
+  language: Language;
+  limit: number;
+  /** The ids of the user's recent catalog foods. */
+  recentIds: string[];
+}
+
+export async function searchFoods(
+  { catalog }: ServiceContext,
+  { query, language, limit, recentIds }: FoodSearchRequest,
+): Promise<CatalogMatches> {
+  const [foods, matchingIds] = await Promise.all([
+    searchCatalog(catalog, { query, language, limit }),
+    filterCatalogIds(catalog, { query, language, ids: recentIds }),
+  ]);
+  return { query, foods, recentIds: matchingIds };
+}

@@ -1,0 +1,57 @@
+import type { SqlExecutor } from '../platform/database.interface';
+import type { SavedMeal } from '../types/savedMeal.type';
+import { decodeItems, encodeItems } from './item.storage';
+import { defineTable } from './table.storage';
+
+type SavedMealRow = Omit<SavedMeal, 'items' | 'tags'> & { items: string; tags: string };
+
+const table = defineTable<SavedMealRow>('saved_meals', [
+  'id',
+  'kind',
+  'name',
+  'items',
+  'portions',
+  'folderId',
+  'tags',
+  'coverFileName',
+  'createdAt',
+  'updatedAt',
+]);
+
+async function decodeRows(sql: SqlExecutor, rows: SavedMealRow[]): Promise<SavedMeal[]> {
+  const savedMeals = await decodeItems(sql, rows);
+  return savedMeals.map(row => ({ ...row, tags: JSON.parse(row.tags) as string[] }));
+}
+
+/** Returns all saved meals, newest first. */
+export async function selectSavedMeals(sql: SqlExecutor): Promise<SavedMeal[]> {
+  return decodeRows(sql, await table.selectRows(sql, 'ORDER BY created_at DESC, id'));
+}
+
+export async function findSavedMeals(sql: SqlExecutor, ids: string[]): Promise<SavedMeal[]> {
+  return decodeRows(sql, await table.findRows(sql, ids));
+}
+
+/** Returns the names of the favorites in `ids` and of the `newestCount` newest ones. */
+export function selectFavoriteNames(sql: SqlExecutor, ids: string[], newestCount: number) {
+  return sql.execute<Pick<SavedMeal, 'id' | 'name'>>(
+    `SELECT id, name FROM saved_meals
+     WHERE id IN (
+       SELECT value FROM json_each(?)
+       UNION
+       SELECT id FROM (
+         SELECT id FROM saved_meals WHERE kind = 'favorite' ORDER BY created_at DESC LIMIT ?
+       )
+     )
+     ORDER BY created_at DESC`,
+    [JSON.stringify(ids), newestCount],
+  );
+}
+
+export async function upsertSavedMeals(sql: SqlExecutor, savedMeals: SavedMeal[]): Promise<void> {
+  const encodedMeals = await encodeItems(sql, savedMeals);
+  const rows = encodedMeals.map(row => ({ ...row, tags: JSON.stringify(row.tags) }));
+  await table.upsertRows(sql, rows);
+}
+
+export const deleteSavedMeals = table.deleteRows;
