@@ -1,0 +1,43 @@
+// Hermes has no Intl.PluralRules. The forced polyfill makes every platform use the same rules.
+import '@formatjs/intl-pluralrules/polyfill-force.js';
+import '@formatjs/intl-pluralrules/locale-data/de.js';
+import '@formatjs/intl-pluralrules/locale-data/en.js';
+import '@formatjs/intl-pluralrules/locale-data/es.js';
+import '@formatjs/intl-pluralrules/locale-data/fr.js';
+import '@formatjs/intl-pluralrules/locale-data/it.js';
+import '@formatjs/intl-pluralrules/locale-data/pt.js';
+import { createInstance } from 'i18next';
+import { FALLBACK_LANGUAGE } from '../constants/language.constant';
+import type { Language } from '../types/language.type';
+import de from './de';
+import en from './en';
+import es from './es';
+import fr from './fr';
+import it from './it';
+import pt from './pt';
+
+declare module 'i18next' {
+  interface CustomTypeOptions {
+    resources: { translation: typeof en };
+  }
+}
+
+const resources: Record<Language, { translation: typeof en }> = {
+  en: { translation: en },
+  de: { translation: de },
+  fr: { translation: fr },
+  es: { translation: es },
+  it: { translation: it },
+  pt: { translation: pt },
+};
+
+export const i18n = createInstance();
+
+i18n.init({
+  resources,
+  lng: FALLBACK_LANGUAGE,
+  fallbackLng: FALLBACK_LANGUAGE,
+  initAsync: false,
+  // Native text is not markup. Code that builds HTML escapes the finished text itself.
+  interpolation: { escapeValue: false },
+});

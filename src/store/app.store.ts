@@ -1,0 +1,44 @@
+import { configureStore, createListenerMiddleware } from '@reduxjs/toolkit';
+import type { AppPlatform } from '../platform/platform.interface';
+import { createServiceContext, type ServiceContext } from '../services/context.service';
+import { readPreferences } from '../storage/preference.storage';
+import { baseApi } from './base.api';
+import { startDraftListener } from './draft.listener';
+import { readEnvironment } from './environment.slice';
+import { startLanguageListener } from './language.listener';
+import { startApp } from './lifecycle.action';
+import { rootReducer, type AppDispatch, type RootState } from './root.reducer';
+
+export type AppStore = Awaited<ReturnType<typeof createAppStore>>;
+
+export async function createAppStore(platform: AppPlatform) {
+  const context = createServiceContext(platform);
+  const { middleware: listenerMiddleware, startListening } = createListenerMiddleware<
+    RootState,
+    AppDispatch,
+    ServiceContext
+  >({ extra: context });
+  startDraftListener(startListening);
+  startLanguageListener(startListening);
+
+  const store = configureStore({
+    reducer: rootReducer,
+    preloadedState: {
+      preferences: await readPreferences(platform.keyValueStore),
+      environment: readEnvironment(platform),
+    },
+    middleware: getDefaultMiddleware =>
+      getDefaultMiddleware({
+        thunk: { extraArgument: context },
+        // These debug checks traverse every cached meal on each action.
+        immutableCheck: false,
+        serializableCheck: false,
+      })
+        .prepend(listenerMiddleware)
+        .concat(baseApi.middleware),
+    // The default batching waits for an animation frame, which delays each search result.
+    enhancers: getDefaultEnhancers => getDefaultEnhancers({ autoBatch: { type: 'tick' } }),
+  });
+  store.dispatch(startApp());
+  return store;
+}

@@ -1,0 +1,47 @@
+import { getDay, getDays } from '../services/day.service';
+import { saveGoals } from '../services/goal.service';
+import { getLogAgainSuggestions } from '../services/logAgain.service';
+import { removeMeal, restoreMeal, saveMeal } from '../services/meal.service';
+import { quickLog, undoQuickLog } from '../services/quickLog.service';
+import type { DateKey } from '../types/date.type';
+import type { LogAgainSuggestion } from '../types/meal.type';
+import { baseApi, callService } from './base.api';
+
+const diaryApi = baseApi.injectEndpoints({
+  endpoints: build => ({
+    getDay: build.query({ queryFn: callService(getDay), providesTags: ['Meals', 'Goals'] }),
+    getDays: build.query({ queryFn: callService(getDays), providesTags: ['Meals', 'Goals'] }),
+    // The argument is only the cache key: the ranking is recomputed when the hour changes.
+    getLogAgainSuggestions: build.query<LogAgainSuggestion[], { today: DateKey; hour: number }>({
+      queryFn: callService(getLogAgainSuggestions),
+      providesTags: ['Meals', 'Recents', 'SavedMeals', 'LabelFoods'],
+    }),
+    saveMeal: build.mutation({
+      queryFn: callService(saveMeal),
+      invalidatesTags: ['Meals', 'Recents'],
+    }),
+    removeMeal: build.mutation({ queryFn: callService(removeMeal), invalidatesTags: ['Meals'] }),
+    restoreMeal: build.mutation({ queryFn: callService(restoreMeal), invalidatesTags: ['Meals'] }),
+    quickLog: build.mutation({
+      queryFn: callService(quickLog),
+      invalidatesTags: ['Meals', 'Recents'],
+    }),
+    undoQuickLog: build.mutation({
+      queryFn: callService(undoQuickLog),
+      invalidatesTags: ['Meals', 'Recents'],
+    }),
+    saveGoals: build.mutation({ queryFn: callService(saveGoals), invalidatesTags: ['Goals'] }),
+  }),
+});
+
+export const {
+  useGetDayQuery,
+  useGetDaysQuery,
+  useGetLogAgainSuggestionsQuery,
+  useSaveMealMutation,
+  useRemoveMealMutation,
+  useRestoreMealMutation,
+  useQuickLogMutation,
+  useUndoQuickLogMutation,
+  useSaveGoalsMutation,
+} = diaryApi;
