@@ -1,0 +1,104 @@
+import { ActivityIndicator } from 'react-native';
+import { RADII, SPACING } from '../constants/layout.constant';
+import { useTheme } from '../hooks/useTheme';
+import type { IconName } from '../types/icon.type';
+import type { ColorToken } from '../types/theme.type';
+import { AppText } from './AppText';
+import { Box } from './Box';
+import { Icon } from './Icon';
+import { Touchable, type TouchableProps } from './Touchable';
+
+interface ButtonColors {
+  content: ColorToken;
+  background?: ColorToken;
+  border?: ColorToken;
+}
+
+const BUTTON_VARIANTS = {
+  primary: { content: 'onPrimary', background: 'primary' },
+  tinted: { content: 'onTint', background: 'tint' },
+  outlined: { content: 'primary', background: 'card', border: 'rule' },
+  neutral: { content: 'text', background: 'rule' },
+  danger: { content: 'onDanger', background: 'danger' },
+  plain: { content: 'primary' },
+  muted: { content: 'muted' },
+  panelAction: { content: 'onPanelAction', background: 'panelAction' },
+  panelTinted: { content: 'onPanelAction', background: 'panelTint' },
+  panelOutlined: { content: 'onPanel', border: 'onPanelMuted' },
+} satisfies Record<string, ButtonColors>;
+
+interface BaseButtonProps extends Omit<TouchableProps, 'children'> {
+  label: string;
+  variant?: keyof typeof BUTTON_VARIANTS;
+  isRound?: boolean;
+}
+
+function useButtonAppearance(variant: keyof typeof BUTTON_VARIANTS, isRound: boolean) {
+  const { colors } = useTheme();
+  const { content, background, border }: ButtonColors = BUTTON_VARIANTS[variant];
+  const frameStyle = {
+    backgroundColor: background && colors[background],
+    borderColor: border && colors[border],
+    borderWidth: border && 1.5,
+    borderRadius: isRound ? RADII.pill : RADII.control,
+  };
+  return { contentColor: content, frameStyle };
+}
+
+interface ButtonProps extends BaseButtonProps {
+  icon?: IconName;
+  /** Shows a spinner and ignores presses. */
+  isBusy?: boolean;
+}
+
+export function Button({
+  label,
+  icon,
+  variant = 'primary',
+  isRound = false,
+  isBusy = false,
+  onPress,
+  style,
+  ...props
+}: ButtonProps) {
+  const { colors } = useTheme();
+  const { contentColor, frameStyle } = useButtonAppearance(variant, isRound);
+  return (
+    <Touchable
+      aria-busy={isBusy}
+      aria-label={label}
+      onPress={() => !isBusy && onPress()}
+      style={[frameStyle, { paddingHorizontal: SPACING.md, maxWidth: '100%' }, style]}
+      {...props}
+    >
+      <Box row gap="xs" justify="center" paddingY="sm">
+        {isBusy && <ActivityIndicator aria-hidden color={colors[contentColor]} />}
+        {icon && !isBusy && <Icon color={contentColor} name={icon} size={20} />}
+        <AppText align="center" color={contentColor} weight="bold">
+          {label}
+        </AppText>
+      </Box>
+    </Touchable>
+  );
+}
+
+interface IconButtonProps extends BaseButtonProps {
+  icon: IconName;
+}
+
+/** `label` is the name that screen readers speak. */
+export function IconButton({
+  icon,
+  label,
+  variant = 'outlined',
+  isRound = false,
+  style,
+  ...props
+}: IconButtonProps) {
+  const { contentColor, frameStyle } = useButtonAppearance(variant, isRound);
+  return (
+    <Touchable aria-label={label} style={[frameStyle, { alignItems: 'center' }, style]} {...props}>
+      <Icon color={contentColor} name={icon} size={26} />
+    </Touchable>
+  );
+}

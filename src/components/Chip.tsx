@@ -1,0 +1,65 @@
+import type { PropsWithChildren } from 'react';
+import { ScrollView } from 'react-native';
+import { RADII, SPACING } from '../constants/layout.constant';
+import { useTheme } from '../hooks/useTheme';
+import type { IconName } from '../types/icon.type';
+import { AppText } from './AppText';
+import { Box } from './Box';
+import { Icon } from './Icon';
+import { Touchable, type TouchableProps } from './Touchable';
+
+interface ChipProps extends Omit<TouchableProps, 'children' | 'style'> {
+  label: string;
+  detail?: string;
+  icon?: IconName;
+  /** Set it, to true or false, on a chip that toggles. */
+  isSelected?: boolean;
+}
+
+export function Chip({ label, detail, icon, isSelected, ...props }: ChipProps) {
+  const { colors } = useTheme();
+  const iconName = isSelected ? 'check' : icon;
+  return (
+    <Touchable
+      aria-checked={isSelected}
+      role={isSelected === undefined ? 'button' : 'checkbox'}
+      style={{
+        paddingHorizontal: SPACING.md,
+        borderRadius: RADII.pill,
+        borderWidth: 1,
+        borderColor: isSelected ? colors.primary : colors.outline,
+        backgroundColor: isSelected ? colors.primary : colors.tint,
+      }}
+      {...props}
+    >
+      <Box row gap="xs" paddingY="xs">
+        {iconName && (
+          <Icon color={isSelected ? 'onPrimary' : 'primary'} name={iconName} size={20} />
+        )}
+        <AppText color={isSelected ? 'onPrimary' : 'text'} weight="semibold">
+          {label}
+        </AppText>
+        {detail !== undefined && (
+          <AppText color={isSelected ? 'onPrimary' : 'muted'} size="caption">
+            {detail}
+          </AppText>
+        )}
+      </Box>
+    </Touchable>
+  );
+}
+
+/** One line of chips that scrolls sideways, out to the edges of the screen. */
+export function ChipRow({ children }: PropsWithChildren) {
+  return (
+    <ScrollView
+      horizontal
+      contentContainerStyle={{ gap: SPACING.sm, paddingHorizontal: SPACING.md }}
+      keyboardShouldPersistTaps="handled"
+      showsHorizontalScrollIndicator={false}
+      style={{ flexGrow: 0, flexShrink: 0, marginHorizontal: -SPACING.md }}
+    >
+      {children}
+    </ScrollView>
+  );
+}

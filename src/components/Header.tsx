@@ -1,0 +1,55 @@
+import { useNavigation } from '@react-navigation/native';
+import type { PropsWithChildren, ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { MIN_TOUCH_SIZE } from '../constants/layout.constant';
+import { AppText } from './AppText';
+import { Box } from './Box';
+import { IconButton } from './Button';
+import { Divider } from './Divider';
+
+/** The row over a rule at the top of every screen. */
+export function HeaderBar({ children }: PropsWithChildren) {
+  return (
+    <Box paddingX="md">
+      <Box paddingY="sm">
+        <Box row gap="sm" style={{ minHeight: MIN_TOUCH_SIZE }}>
+          {children}
+        </Box>
+      </Box>
+      <Divider thickness={2} />
+    </Box>
+  );
+}
+
+export function BackButton() {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  return <IconButton icon="chevron-left" label={t('common.back')} onPress={navigation.goBack} />;
+}
+
+interface HeaderProps {
+  title: string;
+  subtitle?: string;
+  /** A tab's header has a larger title and no back button. */
+  isTab?: boolean;
+  actions?: ReactNode;
+}
+
+export function Header({ title, subtitle, isTab, actions }: HeaderProps) {
+  return (
+    <HeaderBar>
+      {!isTab && <BackButton />}
+      <Box fill>
+        <AppText numberOfLines={2} role="heading" size={isTab ? 'title' : 'heading'}>
+          {title}
+        </AppText>
+        {subtitle !== undefined && (
+          <AppText color="muted" size="caption">
+            {subtitle}
+          </AppText>
+        )}
+      </Box>
+      {actions}
+    </HeaderBar>
+  );
+}

@@ -1,0 +1,51 @@
+import { useNavigation, usePreventRemove, type NavigationAction } from '@react-navigation/native';
+import { StackActions } from '@react-navigation/native';
+import { useEffect } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Keyboard } from 'react-native';
+import { useSheet } from '../hooks/useSheet';
+import { ConfirmDialog } from './ConfirmDialog';
+
+interface LeaveGuardProps {
+  hasUnsavedChanges: boolean;
+  /** Once true, the screen closes without asking. */
+  isFinished: boolean;
+  onDiscard?: () => void;
+}
+
+/** Asks before the user leaves a screen with unsaved changes, by button, gesture or link. */
+export function LeaveGuard({ hasUnsavedChanges, isFinished, onDiscard }: LeaveGuardProps) {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const dialog = useSheet<NavigationAction>();
+
+  usePreventRemove(hasUnsavedChanges && !isFinished, ({ data }) => {
+    Keyboard.dismiss();
+    dialog.open(data.action);
+  });
+
+  useEffect(() => {
+    if (isFinished) {
+      navigation.dispatch(StackActions.pop());
+    }
+  }, [isFinished, navigation]);
+
+  function discardChanges(): void {
+    if (dialog.value) {
+      navigation.dispatch(dialog.value);
+      onDiscard?.();
+    }
+  }
+
+  return (
+    <ConfirmDialog
+      cancelLabel={t('common.discard.keep')}
+      confirmLabel={t('common.discard.confirm')}
+      isVisible={dialog.isVisible}
+      message={t('common.discard.message')}
+      title={t('common.discard.title')}
+      onClose={dialog.close}
+      onConfirm={discardChanges}
+    />
+  );
+}

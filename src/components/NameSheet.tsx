@@ -1,0 +1,65 @@
+import type { PropsWithChildren } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useParsedForm } from '../hooks/useParsedForm';
+import { useWriteFeedback } from '../hooks/useWriteFeedback';
+import { parseName } from '../rules/name.rule';
+import type { ParsedForm } from '../types/input.type';
+import { Button } from './Button';
+import { FormField } from './FormField';
+import type { OverlayControls } from './Overlay';
+import { Sheet, SheetBody } from './Sheet';
+
+interface NameFormProps extends PropsWithChildren {
+  initialName: string;
+  /** If the returned promise rejects, the sheet stays open with the reason beside the field. */
+  onSubmit: (name: string) => unknown;
+  onClose: () => void;
+}
+
+type NameSheetProps = NameFormProps & OverlayControls & { title: string };
+
+/** Asks for a name of 1 to 60 characters. Its children show under the field. */
+export function NameSheet({ title, isVisible, onHidden, ...formProps }: NameSheetProps) {
+  return (
+    <Sheet isVisible={isVisible} title={title} onClose={formProps.onClose} onHidden={onHidden}>
+      <NameForm {...formProps} />
+    </Sheet>
+  );
+}
+
+function parseNameForm(form: { name: string }): ParsedForm<typeof form, string> {
+  const { value, error } = parseName(form.name);
+  return error ? { errors: { name: error } } : { value };
+}
+
+function NameForm({ initialName, onSubmit, onClose, children }: NameFormProps) {
+  const { t } = useTranslation();
+  const { describeFailure } = useWriteFeedback();
+  const form = useParsedForm(parseNameForm, { name: initialName });
+
+  const submitName = form.handleSubmit(async name => {
+    try {
+      await onSubmit(name);
+      onClose();
+    } catch (error) {
+      form.setError('name', { message: describeFailure(error) });
+    }
+  });
+
+  const { isSubmitting, isSubmitSuccessful } = form.formState;
+  const isBusy = isSubmitting || isSubmitSuccessful;
+  return (
+    <SheetBody footer={<Button isBusy={isBusy} label={t('common.save')} onPress={submitName} />}>
+      <FormField
+        autoFocus
+        selectTextOnFocus
+        control={form.control}
+        enterKeyHint="done"
+        label={t('common.name')}
+        name="name"
+        onSubmitEditing={() => submitName()}
+      />
+      {children}
+    </SheetBody>
+  );
+}

@@ -1,0 +1,14 @@
+import { SPACING } from '../constants/layout.constant';
+import { AppText } from './AppText';
+import { Box } from './Box';
+
+export function SectionTitle({ title }: { title: string }) {
+  return (
+    <Box row gap="sm" style={{ marginTop: SPACING.xs }}>
+      <Box background="accent" style={{ width: 4, height: 20 }} />
+      <AppText role="heading" size="subheading">
+        {title}
+      </AppText>
+    </Box>
+  );
+}

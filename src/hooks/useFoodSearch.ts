@@ -1,0 +1,59 @@
+import { skipToken } from '@reduxjs/toolkit/query';
+import { useMemo, useState } from 'react';
+import { listFoodIds } from '../rules/food.rule';
+import { createUserEntries, listEntries } from '../rules/foodList.rule';
+import { useListLabelFoodsQuery } from '../store/labelFood.api';
+import { selectLanguage } from '../store/language.selector';
+import { useListSavedMealsQuery } from '../store/savedMeal.api';
+import { useGetRecentFoodsQuery, useSearchFoodsQuery } from '../store/search.api';
+import type { SearchScope } from '../types/foodList.type';
+import { useAppSelector } from './useStore';
+
+const PAGE_SIZE = 20;
+
+/**
+ * The rows for a query. They stay on screen until the next query's rows arrive, and a slow answer
+ * to an older query is ignored. `entries` is `undefined` before the first answer and on failure.
+ */
+export function useFoodSearch(query: string, scope: SearchScope) {
+  const language = useAppSelector(selectLanguage);
+  const [paging, setPaging] = useState({ query, limit: PAGE_SIZE });
+  const limit = paging.query === query ? paging.limit : PAGE_SIZE;
+
+  const recents = useGetRecentFoodsQuery();
+  const savedMeals = useListSavedMealsQuery();
+  const labelFoods = useListLabelFoodsQuery();
+  const recentRefs = recents.data?.foods.map(food => food.ref);
+  const matches = useSearchFoodsQuery(
+    recentRefs
+      ? { query, language, limit, recentIds: listFoodIds(recentRefs, 'catalog') }
+      : skipToken,
+  );
+  const failedQueries = [recents, savedMeals, labelFoods, matches].filter(({ isError }) => isError);
+
+  const userEntries = useMemo(
+    () =>
+      createUserEntries(recents.data?.foods ?? [], savedMeals.data ?? [], labelFoods.data ?? []),
+    [recents.data, savedMeals.data, labelFoods.data],
+  );
+  const entries = useMemo(
+    () => matches.data && listEntries(scope, userEntries, matches.data),
+    [scope, userEntries, matches.data],
+  );
+
+  function loadNextPage(): void {
+    if (scope === 'all' && matches.currentData?.foods.length === limit) {
+      setPaging({ query, limit: limit + PAGE_SIZE });
+    }
+  }
+
+  return {
+    entries: failedQueries.length === 0 ? entries : undefined,
+    /** The query that `entries` answer. */
+    answeredQuery: matches.data?.query ?? '',
+    lastAmounts: recents.data?.lastAmounts,
+    loadNextPage,
+    isError: failedQueries.length > 0,
+    refetch: () => failedQueries.forEach(failedQuery => failedQuery.refetch()),
+  };
+}

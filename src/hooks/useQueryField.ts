@@ -1,0 +1,26 @@
+import { useCallback, useRef, useState } from 'react';
+import type { TextInput } from 'react-native';
+
+/** The state of a search field whose text can be selected, so that the next typing replaces it. */
+export function useQueryField() {
+  const ref = useRef<TextInput>(null);
+  const [text, setText] = useState('');
+  const [isSelectionPending, setIsSelectionPending] = useState(false);
+
+  const selectText = useCallback(() => {
+    ref.current?.focus();
+    setIsSelectionPending(true);
+  }, []);
+
+  const fieldProps = {
+    ref,
+    value: text,
+    selection: isSelectionPending ? { start: 0, end: text.length } : undefined,
+    onSelectionChange: () => setIsSelectionPending(false),
+    onChangeText: (nextText: string) => {
+      setIsSelectionPending(false);
+      setText(nextText);
+    },
+  };
+  return { query: text.trim(), fieldProps, selectText };
+}
