@@ -1,0 +1,61 @@
+import { useNavigation } from '@react-navigation/native';
+import { GOAL_NUTRIENTS } from '../../constants/food.constant';
+import { useFormatter } from '../../hooks/useFormatter';
+import { useIsLargeText } from '../../hooks/useIsLargeText';
+import { usePlusGate } from '../../hooks/usePlusGate';
+import { useAppSelector } from '../../hooks/useStore';
+import { selectToday } from '../../store/environment.slice';
+import type { Day } from '../../types/meal.type';
+import { AppText } from '../AppText';
+import { Box } from '../Box';
+import { Button } from '../Button';
+import { Panel } from '../Card';
+import { PanelDivider } from '../Divider';
+import { UnknownMarker } from '../UnknownMarker';
+import { GoalRing } from './GoalRing';
+
+export function SummaryCard({ day: { date, totals, goals } }: { day: Day }) {
+  const { t, formatKcal, formatRelativeDate } = useFormatter();
+  const navigation = useNavigation();
+  const requirePlus = usePlusGate();
+  const today = useAppSelector(selectToday);
+  const isLargeText = useIsLargeText();
+
+  return (
+    <Panel gap="sm" paddingY="sm" testID="day-summary">
+      <Box row wrap gap="xs" justify="space-between">
+        <AppText color="onPanel" size="subheading">
+          {formatRelativeDate(date, today)}
+        </AppText>
+        <Button
+          isRound
+          icon="target"
+          label={goals ? t('today.goals') : t('today.setGoals')}
+          variant={goals ? 'panelOutlined' : 'panelAction'}
+          onPress={() => navigation.navigate('Goals')}
+        />
+      </Box>
+      <Box align="stretch" gap="sm" row={!isLargeText}>
+        {GOAL_NUTRIENTS.map(nutrient => (
+          <GoalRing key={nutrient} goal={goals?.[nutrient]} nutrient={nutrient} totals={totals} />
+        ))}
+      </Box>
+      <UnknownMarker isOnPanel nutrients={totals} />
+      <PanelDivider />
+      <Box row wrap gap="xs" justify="space-between" paddingY="xxs">
+        <AppText color="kcalOnPanel" weight="semibold">
+          {formatKcal(totals)}
+        </AppText>
+        {date === today && (
+          <Button
+            isRound
+            icon="auto-fix"
+            label={t('today.closeGap')}
+            variant="panelTinted"
+            onPress={() => requirePlus(() => navigation.navigate('CloseGap'))}
+          />
+        )}
+      </Box>
+    </Panel>
+  );
+}

@@ -1,0 +1,65 @@
+import { isEqual } from 'es-toolkit';
+import { memo } from 'react';
+import { useDraftItemActions } from '../../hooks/useDraftItemActions';
+import { useFormatter } from '../../hooks/useFormatter';
+import { useAppSelector } from '../../hooks/useStore';
+import { getItemNutrients, getReferenceAmount } from '../../rules/amount.rule';
+import { getInitialAmount } from '../../rules/amountInput.rule';
+import { selectDraft } from '../../store/draft.slice';
+import { selectSettings } from '../../store/preference.slice';
+import type { Amount, Food } from '../../types/food.type';
+import type { AmountRequest } from '../AmountPicker/AmountPicker';
+import { ResultRow } from './ResultRow';
+
+interface FoodResultProps {
+  food: Food;
+  lastAmount: Amount | undefined;
+  onPickAmount: (request: AmountRequest) => void;
+  onAdded: () => void;
+}
+
+/** Once the food is in the draft, the row shows that item, and changes or removes it. */
+export const FoodResult = memo(function FoodResult(props: FoodResultProps) {
+  const { food, lastAmount, onPickAmount, onAdded } = props;
+  const { t, formatAmount, formatFoodName } = useFormatter();
+  const { addItems, removeItem } = useDraftItemActions();
+  const weightUnit = useAppSelector(state => selectSettings(state).unit);
+  const draftItem = useAppSelector(state =>
+    selectDraft(state).record.items.find(item => isEqual(item.food.ref, food.ref)),
+  );
+  const amount = draftItem?.amount ?? getInitialAmount(food, lastAmount, weightUnit);
+  const referenceAmount = getReferenceAmount(food);
+
+  function toggleFood(): void {
+    if (draftItem) {
+      removeItem(draftItem);
+    } else {
+      addItems([{ food, amount }]);
+      onAdded();
+    }
+  }
+
+  function pickAmount(): void {
+    onPickAmount(
+      draftItem
+        ? { kind: 'edit', item: draftItem }
+        : { kind: 'add', item: { food, amount }, lastAmount },
+    );
+  }
+
+  return (
+    <ResultRow
+      amountText={formatAmount(amount)}
+      caption={t('search.basis', {
+        amount: formatAmount(referenceAmount),
+        source: t(`search.sources.${food.source}`),
+      })}
+      group={food.group}
+      isAdded={draftItem !== undefined}
+      name={formatFoodName(food)}
+      nutrients={getItemNutrients({ food, amount: referenceAmount })}
+      onOpen={pickAmount}
+      onToggle={toggleFood}
+    />
+  );
+});

@@ -1,0 +1,70 @@
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+import { SPACING } from '../../constants/layout.constant';
+import { useIsLargeText } from '../../hooks/useIsLargeText';
+import type { FoodGroup } from '../../types/food.type';
+import type { Nutrients } from '../../types/nutrient.type';
+import { AppText } from '../AppText';
+import { Box } from '../Box';
+import { FoodIcon } from '../FoodIcon';
+import { Icon } from '../Icon';
+import { NutrientLine } from '../NutrientLine';
+import { Touchable } from '../Touchable';
+
+interface ResultRowProps {
+  name: string;
+  group: FoodGroup;
+  nutrients: Nutrients;
+  caption: string;
+  amountText: string;
+  isAdded: boolean;
+  onOpen: () => void;
+  onToggle: () => void;
+}
+
+export function ResultRow(props: ResultRowProps) {
+  const { name, group, nutrients, caption, amountText, isAdded, onOpen, onToggle } = props;
+  const { t } = useTranslation();
+  const isLargeText = useIsLargeText();
+  return (
+    <Box gap="xs" paddingY="xs" row={!isLargeText} testID="search-result">
+      <Touchable style={[styles.details, !isLargeText && styles.fill]} onPress={onOpen}>
+        <FoodIcon group={group} />
+        <Box fill>
+          <AppText weight="semibold">{name}</AppText>
+          <NutrientLine nutrients={nutrients} />
+          <AppText color="muted" size="caption">
+            {caption}
+          </AppText>
+        </Box>
+      </Touchable>
+      <Touchable
+        aria-label={t(isAdded ? 'search.remove' : 'search.add', { name, amount: amountText })}
+        style={isLargeText ? styles.details : styles.toggle}
+        onPress={onToggle}
+      >
+        <Box background={isAdded ? 'primary' : 'tint'} padding="sm" radius="pill">
+          <Icon
+            color={isAdded ? 'onPrimary' : 'primary'}
+            name={isAdded ? 'check' : 'plus'}
+            size={26}
+          />
+        </Box>
+        <AppText align="center" color="muted" size="caption">
+          {amountText}
+        </AppText>
+      </Touchable>
+    </Box>
+  );
+}
+
+const styles = StyleSheet.create({
+  fill: { flex: 1 },
+  details: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: SPACING.sm,
+    paddingVertical: SPACING.xs,
+  },
+  toggle: { alignItems: 'center', width: 76 },
+});

@@ -1,0 +1,23 @@
+import { memo } from 'react';
+import { useTranslation } from 'react-i18next';
+import type { SearchScope } from '../../types/foodList.type';
+import { PillSwitch } from '../PillSwitch';
+
+const SCOPES: SearchScope[] = ['all', 'recent', 'saved', 'label'];
+
+interface ScopeSwitchProps {
+  scope: SearchScope;
+  onChange: (scope: SearchScope) => void;
+}
+
+export const ScopeSwitch = memo(function ScopeSwitch({ scope, onChange }: ScopeSwitchProps) {
+  const { t } = useTranslation();
+  return (
+    <PillSwitch
+      label={t('search.scope')}
+      options={SCOPES.map(value => ({ value, label: t(`search.scopes.${value}`) }))}
+      value={scope}
+      onChange={onChange}
+    />
+  );
+});

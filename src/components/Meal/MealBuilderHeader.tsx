@@ -1,0 +1,64 @@
+import { useFormatter } from '../../hooks/useFormatter';
+import { useSheet } from '../../hooks/useSheet';
+import { useAppDispatch, useAppSelector } from '../../hooks/useStore';
+import { closeDraft, updateDraft } from '../../store/draft.slice';
+import { selectToday } from '../../store/environment.slice';
+import type { MealDraft } from '../../types/draft.type';
+import type { Meal } from '../../types/meal.type';
+import { AppText } from '../AppText';
+import { Box } from '../Box';
+import { IconButton } from '../Button';
+import { BackButton, HeaderBar } from '../Header';
+import { Icon } from '../Icon';
+import { Touchable } from '../Touchable';
+import { MealMenu } from './MealMenu';
+import { MealNameSheet } from './MealNameSheet';
+
+export function MealBuilderHeader({ draft: { record: meal, isNew } }: { draft: MealDraft }) {
+  const { t, formatMealName, formatRelativeDate } = useFormatter();
+  const dispatch = useAppDispatch();
+  const today = useAppSelector(selectToday);
+  const menu = useSheet();
+  const nameSheet = useSheet();
+  const name = formatMealName(meal);
+  const dateText = formatRelativeDate(meal.date, today);
+
+  async function changeMeal(changedMeal: Meal): Promise<void> {
+    dispatch(updateDraft(changedMeal));
+  }
+
+  return (
+    <HeaderBar>
+      <BackButton />
+      <Touchable
+        aria-label={`${name}, ${dateText}. ${t('meal.rename')}`}
+        style={{ flex: 1 }}
+        onPress={nameSheet.open}
+      >
+        <Box row gap="xs">
+          <AppText numberOfLines={2} size="heading">
+            {name}
+          </AppText>
+          <Icon color="muted" name="pencil-outline" size={20} />
+        </Box>
+        <AppText color="muted" size="caption">
+          {dateText}
+        </AppText>
+      </Touchable>
+      <IconButton
+        icon="dots-horizontal"
+        label={t('common.optionsFor', { name })}
+        onPress={menu.open}
+      />
+      <MealNameSheet meal={meal} sheet={nameSheet} onChange={changeMeal} />
+      <MealMenu
+        isNew={isNew}
+        isVisible={menu.isVisible}
+        meal={meal}
+        onChange={changeMeal}
+        onClose={menu.close}
+        onDeleted={() => dispatch(closeDraft())}
+      />
+    </HeaderBar>
+  );
+}

@@ -1,0 +1,102 @@
+import type { BottomTabBarProps } from '@react-navigation/bottom-tabs';
+import { useTranslation } from 'react-i18next';
+import { AppText } from '../components/AppText';
+import { Box } from '../components/Box';
+import { IconButton } from '../components/Button';
+import { Divider } from '../components/Divider';
+import { Icon } from '../components/Icon';
+import { Touchable } from '../components/Touchable';
+import { useOpenDraft } from '../hooks/useOpenDraft';
+import { useAppSelector } from '../hooks/useStore';
+import { useTheme } from '../hooks/useTheme';
+import { selectToday } from '../store/environment.slice';
+import type { TabParams } from './route.type';
+
+const TABS = {
+  Today: { icon: 'silverware-variant', labelKey: 'common.tabs.today' },
+  Week: { icon: 'chart-bar', labelKey: 'common.tabs.week' },
+  Saved: { icon: 'bookmark-outline', labelKey: 'common.tabs.saved' },
+  Settings: { icon: 'cog-outline', labelKey: 'common.tabs.settings' },
+} as const;
+
+const ADD_BUTTON_SIZE = 62;
+
+export function TabBar({ state, navigation, insets }: BottomTabBarProps) {
+  const { t } = useTranslation();
+  const { colors } = useTheme();
+  const { openNewMeal } = useOpenDraft();
+  const today = useAppSelector(selectToday);
+  const activeRoute = state.routes[state.index];
+
+  /** A new meal goes to the day on screen, and saving it returns to that day's rings. */
+  function addMeal(): void {
+    const params: TabParams['Today'] = activeRoute?.name === 'Today' ? activeRoute.params : {};
+    navigation.navigate('Today', params);
+    openNewMeal(params?.date ?? today);
+  }
+
+  function renderTabs(names: (keyof TabParams)[]) {
+    return (
+      <Box fill row role="tablist">
+        {names.map(name => (
+          <TabButton
+            key={name}
+            isSelected={activeRoute?.name === name}
+            name={name}
+            onPress={() => navigation.navigate(name, {})}
+          />
+        ))}
+      </Box>
+    );
+  }
+
+  return (
+    <Box background="card" style={{ paddingBottom: insets.bottom }}>
+      <Divider />
+      <Box row paddingY="xs">
+        {renderTabs(['Today', 'Week'])}
+        <IconButton
+          isRound
+          icon="plus"
+          label={t('meal.add')}
+          variant="primary"
+          onPress={addMeal}
+          style={{
+            width: ADD_BUTTON_SIZE,
+            height: ADD_BUTTON_SIZE,
+            marginTop: -ADD_BUTTON_SIZE / 2,
+            borderWidth: 3,
+            borderColor: colors.card,
+            boxShadow: `0 4px 10px ${colors.strongShadow}`,
+          }}
+        />
+        {renderTabs(['Saved', 'Settings'])}
+      </Box>
+    </Box>
+  );
+}
+
+interface TabButtonProps {
+  name: keyof TabParams;
+  isSelected: boolean;
+  onPress: () => void;
+}
+
+function TabButton({ name, isSelected, onPress }: TabButtonProps) {
+  const { t } = useTranslation();
+  const { icon, labelKey } = TABS[name];
+  const color = isSelected ? 'primary' : 'muted';
+  return (
+    <Touchable
+      aria-selected={isSelected}
+      role="tab"
+      style={{ flexGrow: 1, alignItems: 'center', minHeight: 54 }}
+      onPress={onPress}
+    >
+      <Icon color={color} name={icon} size={26} />
+      <AppText color={color} size="tab" weight={isSelected ? 'bold' : 'regular'}>
+        {t(labelKey)}
+      </AppText>
+    </Touchable>
+  );
+}

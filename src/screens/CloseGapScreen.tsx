@@ -1,0 +1,5 @@
+import { ScrollScreen } from '../components/Screen';
+
+export function CloseGapScreen() {
+  return <ScrollScreen testID="close-gap-screen" />;
+}

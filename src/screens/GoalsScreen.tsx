@@ -1,0 +1,5 @@
+import { ScrollScreen } from '../components/Screen';
+
+export function GoalsScreen() {
+  return <ScrollScreen testID="goals-screen" />;
+}

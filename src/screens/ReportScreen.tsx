@@ -1,0 +1,5 @@
+import { ScrollScreen } from '../components/Screen';
+
+export function ReportScreen() {
+  return <ScrollScreen testID="report-screen" />;
+}

@@ -1,0 +1,5 @@
+import { ScrollScreen } from '../components/Screen';
+
+export function SavedMealEditorScreen() {
+  return <ScrollScreen testID="saved-meal-editor-screen" />;
+}

@@ -1,0 +1,5 @@
+import { ScrollScreen } from '../components/Screen';
+
+export function SavedScreen() {
+  return <ScrollScreen testID="saved-screen" />;
+}

@@ -1,0 +1,5 @@
+import { ScrollScreen } from '../components/Screen';
+
+export function SettingsScreen() {
+  return <ScrollScreen testID="settings-screen" />;
+}

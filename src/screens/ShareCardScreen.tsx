@@ -1,0 +1,5 @@
+import { ScrollScreen } from '../components/Screen';
+
+export function ShareCardScreen() {
+  return <ScrollScreen testID="share-card-screen" />;
+}

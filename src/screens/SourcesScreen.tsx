@@ -1,0 +1,5 @@
+import { ScrollScreen } from '../components/Screen';
+
+export function SourcesScreen() {
+  return <ScrollScreen testID="sources-screen" />;
+}

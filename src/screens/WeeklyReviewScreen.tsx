@@ -1,0 +1,5 @@
+import { ScrollScreen } from '../components/Screen';
+
+export function WeeklyReviewScreen() {
+  return <ScrollScreen testID="weekly-review-screen" />;
+}
