@@ -11,6 +11,7 @@ export function createFileSharer(cache: FileCache): FileSharer {
       );
     },
     async shareFile({ uri, mimeType }) {
+      // On Android, `success` is also false if the chosen app returns no result, as many do.
       const { success } = await Share.open({ url: uri, type: mimeType, failOnCancel: false });
       return success ? 'shared' : 'cancelled';
     },
