@@ -10,7 +10,7 @@ export async function buildCatalog(everydayFoods: EverydayFood[], records: Table
   validateEverydayFoods(everydayFoods, records);
   const entries = mergeFoods(everydayFoods, records);
   const bytes = await writeDatabase({
-    food: entries.map(createFoodRow),
+    food: entries.map(({ foodNumber, food }) => [foodNumber, food.ref.id, JSON.stringify(food)]),
     everyday_food: entries.flatMap(({ foodNumber, everyday }) =>
       everyday ? [[foodNumber, everyday.rank, Number(everyday.isReadyToEat)]] : [],
     ),
@@ -35,22 +35,4 @@ function mergeFoods(everydayFoods: EverydayFood[], records: TableRecord[]): Cata
     ...entry,
     foodNumber: index + 1,
   }));
-}
-
-function createFoodRow({ foodNumber, food }: CatalogEntry) {
-  return [
-    foodNumber,
-    food.ref.id,
-    food.source,
-    food.group,
-    food.baseUnit,
-    food.nutrients.protein,
-    food.nutrients.fiber,
-    food.nutrients.kcal,
-    Number(food.nutrients.lowerBounds.includes('fiber')),
-    JSON.stringify(food.names),
-    JSON.stringify(food.portions.map(({ unit, size }) => [unit, size])),
-    food.defaultAmount.quantity,
-    food.defaultAmount.unit,
-  ];
 }

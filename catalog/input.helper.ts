@@ -8,9 +8,9 @@ const SIBLING_TABLES_DIRECTORY = path.join(PROJECT_DIRECTORY, '../shared/food-ta
 
 /** The project's files that the catalog's content depends on, by directory. */
 const SOURCE_PATTERNS = {
-  catalog: /\.(ts|yaml)$/,
+  catalog: /\.(csv|ts|yaml)$/,
   'src/constants': /^(food|language|limits|unit)\./,
-  'src/rules': /^search(Query|Stem|Text)\./,
+  'src/rules': /^search/,
 };
 
 /**

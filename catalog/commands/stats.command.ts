@@ -8,10 +8,10 @@ runCommand(async () => {
   const { foodCount } = await updateCatalog();
   const catalog = await openBuiltCatalog();
   const sources = await catalog.execute<{ source: string; count: number }>(
-    'SELECT source, count(*) AS count FROM food GROUP BY source',
+    `SELECT data ->> 'source' AS source, count(*) AS count FROM food GROUP BY source`,
   );
   const everydayFoods = await catalog.execute<{ food_group: string }>(
-    'SELECT food_group FROM everyday_food JOIN food USING (food_number)',
+    `SELECT data ->> 'group' AS food_group FROM everyday_food JOIN food USING (food_number)`,
   );
   const countGroup = (group: string) =>
     everydayFoods.filter(row => row.food_group === group).length;

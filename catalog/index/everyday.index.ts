@@ -18,7 +18,21 @@ const COSTS = {
   modifier: 8,
   /** The term alone names a food of another group: `milk` in "milk chocolate". */
   otherGroup: 15,
+  impliedWord: 35,
   compoundPart: 6,
+  /** A part of an alias or of an English word often misleads: "Erdapfel", "pineapple". */
+  looseCompoundPart: 30,
+};
+
+/** The names of these groups' raw foods often leave the state out: "Apple". */
+const RAW_GROUPS: FoodGroup[] = ['fruits', 'vegetables', 'nuts'];
+const RAW_WORDS: Record<Language, string> = {
+  en: 'raw',
+  de: 'roh',
+  fr: 'cru',
+  es: 'crudo',
+  it: 'crudo',
+  pt: 'cru',
 };
 
 /** A key or term of one food, with the cost of its best phrase. */
@@ -44,7 +58,10 @@ export function createEverydayIndex(phrases: Phrase[], language: Language): Ever
   return {
     spellingKeys: keepLowestCosts(createKeys(createSpellingKey)),
     stemKeys: keepLowestCosts(createKeys(words => createStemKey(words, language))),
-    postings: keepLowestCosts(createPostings(phrases, language)),
+    postings: keepLowestCosts([
+      ...createPostings(phrases, language),
+      ...createRawPostings(phrases, language),
+    ]),
   };
 }
 
@@ -58,6 +75,8 @@ function createPostings(phrases: Phrase[], language: Language): IndexEntry[] {
 
   return phrases.flatMap(phrase => {
     const headNoun = phrase.subjectWords.at(language === 'en' || language === 'de' ? -1 : 0);
+    const partCost =
+      phrase.isAlias || language === 'en' ? COSTS.looseCompoundPart : COSTS.compoundPart;
     return phrase.contentWords.flatMap(word =>
       [word, ...splitCompound(word, language, vocabulary)].map(term => {
         const termGroup = groupsByStem.get(stemWord(term, language));
@@ -66,11 +85,24 @@ function createPostings(phrases: Phrase[], language: Language): IndexEntry[] {
           getPhraseCost(phrase) +
           (isHeadNoun ? 0 : COSTS.modifier) +
           (termGroup === phrase.everyday.food.group ? 0 : COSTS.otherGroup) +
-          (term === word ? 0 : COSTS.compoundPart);
+          (term === word ? 0 : partCost);
         return { text: term, foodNumber: phrase.foodNumber, cost };
       }),
     );
   });
+}
+
+function createRawPostings(phrases: Phrase[], language: Language): IndexEntry[] {
+  return phrases
+    .filter(
+      ({ everyday: { food, isReadyToEat }, recordName }) =>
+        isReadyToEat && RAW_GROUPS.includes(food.group) && /\b(raw|fresh)\b/i.test(recordName),
+    )
+    .map(phrase => ({
+      text: RAW_WORDS[language],
+      foodNumber: phrase.foodNumber,
+      cost: getPhraseCost(phrase) + COSTS.impliedWord,
+    }));
 }
 
 /** Maps the stem of each one-word subject to the group of the best food that has it. */

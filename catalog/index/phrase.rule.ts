@@ -6,6 +6,8 @@ import type { CatalogEntry, EverydayFood } from '../catalog.type';
 export interface Phrase {
   foodNumber: number;
   everyday: EverydayFood;
+  /** The English name of the food's record; empty if the catalog lacks the record. */
+  recordName: string;
   isAlias: boolean;
   words: string[];
   /** `words` without stop words. */
@@ -15,12 +17,13 @@ export interface Phrase {
 }
 
 export function listEverydayPhrases(entries: CatalogEntry[], language: Language): Phrase[] {
-  return entries.flatMap(({ foodNumber, everyday }) => {
+  return entries.flatMap(({ foodNumber, everyday, record }) => {
     if (!everyday) return [];
     return everyday.phrases[language].flatMap((text, index) =>
       listSpellings(text).map(spelling => ({
         foodNumber,
         everyday,
+        recordName: record?.names.en ?? '',
         isAlias: index > 0,
         words: splitWords(spelling),
         contentWords: splitContentWords(spelling),

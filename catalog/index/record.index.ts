@@ -9,7 +9,7 @@ import type { Alias, CatalogEntry } from '../catalog.type';
 import { splitCompound } from './compound.rule';
 import { DISH_GROUPS } from './everyday.index';
 import { splitContentWords, splitSubjectWords } from './phrase.rule';
-import { findTwins } from './twin.rule';
+import { findDuplicates, findNearTwins } from './twin.rule';
 
 /** On the scale of `MATCH_COSTS`, which the search adds to these. */
 const COSTS = {
@@ -25,7 +25,8 @@ const COSTS = {
   dish: 8,
   brand: 10,
   babyFood: 30,
-  twin: 150,
+  /** Less than the cost of a name in English, so that a twin in the user's language goes first. */
+  twin: 50,
 };
 
 const MAX_COUNTED_POSITION = 6;
@@ -39,6 +40,7 @@ interface RecordTerm {
 export interface IndexedRecord {
   entry: CatalogEntry;
   cost: number;
+  originalNumber: number;
   /** Ordered by cost. A text occurs once for each language that has it. */
   terms: RecordTerm[];
 }
@@ -47,7 +49,7 @@ export interface RecordIndex {
   records: IndexedRecord[];
   /** The most frequent English term of each stem. Every record with that stem has this term. */
   canonicalTerms: Map<string, string>;
-  foodNumbersByTerm: Map<string, Set<number>>;
+  foodNumbersByEnglishTerm: Map<string, Set<number>>;
 }
 
 type Vocabularies = Partial<Record<TermLanguage, Set<string>>>;
@@ -56,12 +58,12 @@ export function createRecordIndex(
   entries: CatalogEntry[],
   vocabularies: Vocabularies,
 ): RecordIndex {
-  const twinNumbers = findTwins(
-    sortBy(
-      entries.map(entry => ({ entry, cost: entry.everyday ? 0 : getRecordCost(entry) })),
-      ['cost'],
-    ).map(({ entry }) => entry),
-  );
+  const rankedEntries = sortBy(
+    entries.map(entry => ({ entry, cost: entry.everyday ? 0 : getRecordCost(entry) })),
+    ['cost'],
+  ).map(({ entry }) => entry);
+  const twins = findNearTwins(rankedEntries);
+  const duplicates = findDuplicates(rankedEntries);
   const entryTerms = entries.map(entry => ({
     entry,
     terms: listNames(entry).flatMap(name => listTerms(name, vocabularies[name.language])),
@@ -70,10 +72,15 @@ export function createRecordIndex(
 
   const records = entryTerms.map(({ entry, terms }) => ({
     entry,
-    cost: getRecordCost(entry) + (twinNumbers.has(entry.foodNumber) ? COSTS.twin : 0),
+    cost: getRecordCost(entry) + (twins.has(entry.foodNumber) ? COSTS.twin : 0),
+    originalNumber: duplicates.get(entry.foodNumber) ?? entry.foodNumber,
     terms: addCanonicalTerms(terms, canonicalTerms),
   }));
-  return { records, canonicalTerms, foodNumbersByTerm: mapTermsToFoodNumbers(records) };
+  return {
+    records,
+    canonicalTerms,
+    foodNumbersByEnglishTerm: mapEnglishTermsToFoodNumbers(records),
+  };
 }
 
 export function listNameLanguages(names: LocalizedText): Language[] {
@@ -132,10 +139,10 @@ function addCanonicalTerms(terms: RecordTerm[], canonicalTerms: Map<string, stri
   );
 }
 
-function mapTermsToFoodNumbers(records: IndexedRecord[]): Map<string, Set<number>> {
+function mapEnglishTermsToFoodNumbers(records: IndexedRecord[]): Map<string, Set<number>> {
   const foodNumbersByTerm = new Map<string, Set<number>>();
   for (const { entry, terms } of records) {
-    for (const { text } of terms) {
+    for (const { text } of terms.filter(term => term.language === 'en')) {
       const foodNumbers = foodNumbersByTerm.get(text) ?? new Set();
       foodNumbersByTerm.set(text, foodNumbers.add(entry.foodNumber));
     }

@@ -1,93 +1,128 @@
-import { uniqBy } from 'es-toolkit';
+import { groupBy, sumBy } from 'es-toolkit';
 import { LANGUAGES } from '../../src/constants/language.constant';
+import { reverseText } from '../../src/rules/searchCorrection.rule';
+import { encodePosting } from '../../src/rules/searchPosting.rule';
 import { stemWord } from '../../src/rules/searchStem.rule';
 import type { Language } from '../../src/types/language.type';
-import type { TermLanguage } from '../../src/types/search.type';
+import type { IndexName, TermLanguage } from '../../src/types/search.type';
 import type { CatalogEntry } from '../catalog.type';
 import type { TableRows } from '../database.writer';
-import { createEverydayIndex, createVocabulary, type EverydayIndex } from './everyday.index';
-import { listEverydayPhrases } from './phrase.rule';
-import { createRecordIndex, listNameLanguages, type RecordIndex } from './record.index';
+import { createEverydayIndex, createVocabulary, type IndexEntry } from './everyday.index';
+import { listEverydayPhrases, type Phrase } from './phrase.rule';
+import { createRecordIndex, listNameLanguages, type IndexedRecord } from './record.index';
 import { createTranslations } from './translation.index';
 
 const LOWEST_RANK = 5;
 
+/** One term of one food in one index. */
+interface Occurrence {
+  index: IndexName;
+  language: TermLanguage;
+  text: string;
+  foodNumber: number;
+  encodedPosting: string;
+}
+
 /** Returns the rows of the search tables, with their columns in the order of `SCHEMA`. */
 export function createSearchRows(entries: CatalogEntry[]): TableRows {
-  const indexes = LANGUAGES.map(language => {
-    const phrases = listEverydayPhrases(entries, language);
-    return { language, phrases, ...createEverydayIndex(phrases, language) };
-  });
+  const corpora = LANGUAGES.map(language => ({
+    language,
+    phrases: listEverydayPhrases(entries, language),
+  }));
   const vocabularies = Object.fromEntries(
-    indexes.map(({ language, phrases }) => [language, createVocabulary(phrases)]),
+    corpora.map(({ language, phrases }) => [language, createVocabulary(phrases)]),
   );
   const recordIndex = createRecordIndex(entries, vocabularies);
   const englishPhrases = listEverydayPhrases(entries, 'en');
-
-  const listEverydayRows = (part: keyof EverydayIndex) =>
-    indexes.flatMap(index =>
-      index[part].map(({ text, foodNumber, cost }) => [index.language, text, foodNumber, cost]),
-    );
+  const occurrences = [
+    ...corpora.flatMap(({ language, phrases }) => listEverydayOccurrences(phrases, language)),
+    ...recordIndex.records.flatMap(listRecordOccurrences),
+  ];
 
   return {
-    everyday_spelling: listEverydayRows('spellingKeys'),
-    everyday_stem: listEverydayRows('stemKeys'),
-    everyday_posting: listEverydayRows('postings'),
-    ...createRecordRows(recordIndex),
-    term: createTermRows(entries, indexes, recordIndex),
-    translation: indexes.flatMap(({ language, phrases }) =>
+    posting_list: createPostingListRows(occurrences),
+    term: createTermRows(occurrences, entries),
+    translation: corpora.flatMap(({ language, phrases }) =>
       createTranslations(language, phrases, englishPhrases, recordIndex).map(
-        ({ stemKey, english, recordCount }) => [language, stemKey, english, recordCount],
+        ({ stemKey, english }) => [language, stemKey, english],
       ),
     ),
   };
 }
 
-function createRecordRows(recordIndex: RecordIndex): TableRows {
-  const records = recordIndex.records.map(record => ({
-    ...record,
-    terms: uniqBy(record.terms, term => term.text),
-  }));
-  return {
-    record: records.map(({ entry, cost, terms }) => [
-      entry.foodNumber,
-      cost,
-      listNameLanguages(entry.food.names).join(' '),
-      ` ${terms.map(term => term.text).join(' ')} `,
-    ]),
-    record_posting: records.flatMap(({ entry, terms }) =>
-      terms.map(term => [term.text, entry.foodNumber, term.cost]),
-    ),
-  };
+function listEverydayOccurrences(phrases: Phrase[], language: Language): Occurrence[] {
+  const { spellingKeys, stemKeys, postings } = createEverydayIndex(phrases, language);
+  const convertEntries = (index: IndexName, indexEntries: IndexEntry[]) =>
+    indexEntries.map(({ text, foodNumber, cost }) => ({
+      index,
+      language,
+      text,
+      foodNumber,
+      encodedPosting: encodePosting({ foodNumber, cost, originalNumber: foodNumber }, LANGUAGES),
+    }));
+  return [
+    ...convertEntries('spelling', spellingKeys),
+    ...convertEntries('stem', stemKeys),
+    ...convertEntries('everyday', postings),
+  ];
 }
 
-function createTermRows(
-  entries: CatalogEntry[],
-  indexes: (EverydayIndex & { language: Language })[],
-  recordIndex: RecordIndex,
-) {
-  const ranks = new Map(entries.map(entry => [entry.foodNumber, entry.everyday?.rank]));
-  const terms = new Map<string, { text: string; language: TermLanguage; popularity: number }>();
-  const addTerm = (text: string, language: TermLanguage, popularity: number) => {
-    const key = `${language} ${text}`;
-    terms.set(key, { text, language, popularity: popularity + (terms.get(key)?.popularity ?? 0) });
-  };
+function listRecordOccurrences({
+  entry,
+  cost,
+  originalNumber,
+  terms,
+}: IndexedRecord): Occurrence[] {
+  const { foodNumber } = entry;
+  const nameLanguages = listNameLanguages(entry.food.names);
+  return terms.map(term => ({
+    index: 'record',
+    language: term.language,
+    text: term.text,
+    foodNumber,
+    encodedPosting: encodePosting(
+      { foodNumber, cost: cost + term.cost, originalNumber },
+      nameLanguages,
+    ),
+  }));
+}
 
-  for (const { language, postings } of indexes) {
-    for (const { text, foodNumber } of postings) {
-      // A food counts twice as much as one of the next rank.
-      addTerm(text, language, 2 ** (LOWEST_RANK - (ranks.get(foodNumber) ?? LOWEST_RANK)));
-    }
-  }
-  for (const record of recordIndex.records) {
-    record.terms.forEach(({ text, language }) => addTerm(text, language, 0));
-  }
-
-  return [...terms.values()].map(({ text, language, popularity }) => [
-    text,
+function createPostingListRows(occurrences: Occurrence[]) {
+  return groupOccurrences(
+    occurrences,
+    ({ index, language, text }) => `${index} ${language} ${text}`,
+  ).map(({ index, language, text, group }) => [
+    index,
     language,
-    language === 'fi' ? null : stemWord(text, language),
-    popularity,
-    recordIndex.foodNumbersByTerm.get(text)?.size ?? 0,
+    text,
+    group.map(occurrence => occurrence.encodedPosting).join(''),
   ]);
+}
+
+function createTermRows(occurrences: Occurrence[], entries: CatalogEntry[]) {
+  const ranks = new Map(entries.map(entry => [entry.foodNumber, entry.everyday?.rank]));
+  // A food counts twice as much as one of the next rank.
+  const getPopularity = ({ index, foodNumber }: Occurrence) =>
+    index === 'everyday' ? 2 ** (LOWEST_RANK - (ranks.get(foodNumber) ?? LOWEST_RANK)) : 0;
+  const wordOccurrences = occurrences.filter(
+    ({ index }) => index === 'everyday' || index === 'record',
+  );
+
+  return groupOccurrences(wordOccurrences, ({ language, text }) => `${language} ${text}`).map(
+    ({ language, text, group }) => [
+      text,
+      language,
+      language === 'fi' ? null : stemWord(text, language),
+      reverseText(text),
+      sumBy(group, getPopularity),
+      group.filter(({ index }) => index === 'record').length,
+    ],
+  );
+}
+
+/** Returns the first occurrence of each key, together with all of the key's occurrences. */
+function groupOccurrences(occurrences: Occurrence[], getKey: (occurrence: Occurrence) => string) {
+  return Object.values(groupBy(occurrences, getKey)).flatMap(group =>
+    group.slice(0, 1).map(first => ({ ...first, group })),
+  );
 }

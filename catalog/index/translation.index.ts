@@ -3,6 +3,7 @@ import { MAX_TRANSLATED_WORD_COUNT } from '../../src/rules/searchQuery.rule';
 import { createStemKey, stemWord } from '../../src/rules/searchStem.rule';
 import type { Language } from '../../src/types/language.type';
 import type { Translation } from '../../src/types/search.type';
+import { readGlossary } from './glossary.reader';
 import type { Phrase } from './phrase.rule';
 import type { RecordIndex } from './record.index';
 
@@ -12,7 +13,7 @@ const MIN_AGREEMENT = 0.5;
 /** The least Dice coefficient of the foods of a word and the foods of its translation. */
 const MIN_WORD_SIMILARITY = 0.15;
 
-const MAX_TRANSLATION_COUNT = 2;
+const MAX_TRANSLATION_COUNT = 3;
 
 /** The everyday foods of one language, by stem and by food number. */
 interface Corpus {
@@ -23,6 +24,7 @@ interface Corpus {
 /**
  * Derives a dictionary from `language` to the tables' English out of the everyday foods, whose
  * names are parallel text. From English to English, it yields synonyms: aubergine, eggplant.
+ * The glossary's entries replace derived ones.
  */
 export function createTranslations(
   language: Language,
@@ -44,6 +46,7 @@ export function createTranslations(
     const stemLists = translateSubject(foodNumber, foodNumbers, english);
     if (stemLists.length > 0) stemListsByKey.set(stemKey, stemLists);
   }
+  for (const [stemKey, stemLists] of readGlossary(language)) stemListsByKey.set(stemKey, stemLists);
 
   return [...stemListsByKey].flatMap(([stemKey, stemLists]) => {
     const translations = stemLists
@@ -111,16 +114,11 @@ function translateSubject(foodNumber: number, foodNumbers: number[], english: Co
   return stemLists;
 }
 
-/** Returns no translation if it would find no record besides the everyday food itself. */
+/** Returns no translation if it would find no record. */
 function createTranslation(stemKey: string, stems: string[], index: RecordIndex): Translation[] {
-  const terms = stems.map(stem => index.canonicalTerms.get(stem) ?? stem);
-  if (findFoodNumbers(terms, index.foodNumbersByTerm).length < 2) return [];
-
-  const countRecords = (term: string) => index.foodNumbersByTerm.get(term)?.size ?? 0;
-  const english = terms.toSorted((first, second) => countRecords(first) - countRecords(second));
-  return [
-    { stemKey, english: english.join(' '), recordCount: Math.min(...terms.map(countRecords)) },
-  ];
+  const terms = stems.map(stem => index.canonicalTerms.get(stem) ?? stem).sort();
+  const hasRecord = findFoodNumbers(terms, index.foodNumbersByEnglishTerm).length > 0;
+  return hasRecord ? [{ stemKey, english: terms.join(' ') }] : [];
 }
 
 /** Returns the food numbers that all of `keys` have. */

@@ -1,4 +1,4 @@
-import { groupBy, uniq } from 'es-toolkit';
+import { uniq } from 'es-toolkit';
 import { NUTRIENTS } from '../../src/constants/food.constant';
 import { createStemKey } from '../../src/rules/searchStem.rule';
 import type { Nutrient, Nutrients } from '../../src/types/nutrient.type';
@@ -9,47 +9,54 @@ import { splitContentWords } from './phrase.rule';
 const ABSOLUTE_TOLERANCES: Record<Nutrient, number> = { protein: 1, fiber: 1.5, kcal: 15 };
 const RELATIVE_TOLERANCE = 0.2;
 
-/** Words in which the tables' names for one food differ. Where they matter, the figures differ. */
-const NEUTRAL_WORDS = new Set(
-  [
-    'raw fresh frozen canned dried dry cooked boiled steamed baked roasted grilled broiled braised',
-    'microwaved drained prepared unprepared uncooked homemade prepacked store bought from made',
-    'no not without added addition salt salted unsalted sodium water fat lean trimmed only',
-    'flesh skin peel peeled pulp whole plain regular enriched unenriched fortified unfortified',
-    'vitamin pasteurised pasteurized uht choice select prime boneless mature seeds average nfs',
-  ].flatMap(line => line.split(' ')),
-);
+/** Words that some tables add to the name of the same food. */
+const REDUNDANT_WORDS = createWordSet(['raw fresh flesh only pulp plain regular average nfs']);
 
-/**
- * Returns the numbers of the near twins: the records that repeat the name and the figures of an
- * earlier one of `entries`.
- */
-export function findTwins(entries: CatalogEntry[]): Set<number> {
-  const namedEntries = entries.flatMap(entry => {
-    const names = [entry.food.names.en, entry.record?.names.en ?? entry.food.names.en];
-    return uniq(names.map(createTwinKey)).map(key => ({ key, entry }));
-  });
+/** Words that name variants of a food. Where a variant matters, its figures differ. */
+const VARIANT_WORDS = createWordSet([
+  ...REDUNDANT_WORDS,
+  'frozen canned dried dry cooked boiled steamed baked roasted grilled broiled braised microwaved',
+  'drained prepared unprepared uncooked homemade prepacked store bought from made',
+  'no not without added addition salt salted unsalted sodium water fat lean trimmed',
+  'skin peel peeled whole enriched unenriched fortified unfortified vitamin',
+  'pasteurised pasteurized uht choice select prime boneless mature seeds',
+]);
 
-  const twinNumbers = new Set<number>();
-  for (const family of Object.values(groupBy(namedEntries, ({ key }) => key))) {
-    const originals: Nutrients[] = [];
-    for (const { entry } of family) {
-      const { nutrients } = entry.food;
-      if (!entry.everyday && originals.some(original => hasCloseFigures(nutrients, original))) {
-        twinNumbers.add(entry.foodNumber);
-      } else {
-        originals.push(nutrients);
-      }
-    }
-  }
-  return twinNumbers;
+/** Finds the records that have the name and the figures of an earlier one of `entries`. */
+export function findDuplicates(entries: CatalogEntry[]): Map<number, number> {
+  return mapToOriginals(entries, word => !REDUNDANT_WORDS.has(word));
 }
 
-function createTwinKey(name: string): string {
-  const words = splitContentWords(name).filter(
-    word => !NEUTRAL_WORDS.has(word) && !/\d/.test(word),
-  );
-  return createStemKey(uniq(words), 'en');
+/** Finds the records that are a variant of an earlier one of `entries`, with close figures. */
+export function findNearTwins(entries: CatalogEntry[]): Map<number, number> {
+  return mapToOriginals(entries, word => !VARIANT_WORDS.has(word) && !/\d/.test(word));
+}
+
+/** Maps the number of each record that repeats an earlier entry to the number of that entry. */
+function mapToOriginals(entries: CatalogEntry[], isSignificant: (word: string) => boolean) {
+  const createKey = (name: string) =>
+    createStemKey(uniq(splitContentWords(name).filter(isSignificant)), 'en');
+  const keyedEntries = entries.flatMap(entry => {
+    const names = [entry.food.names.en, entry.record?.names.en ?? entry.food.names.en];
+    return uniq(names.map(createKey)).map(key => ({ key, entry }));
+  });
+
+  const originalNumbers = new Map<number, number>();
+  const originalsByKey = new Map<string, CatalogEntry[]>();
+  for (const { key, entry } of keyedEntries) {
+    if (originalNumbers.has(entry.foodNumber)) continue;
+    const originals = originalsByKey.get(key) ?? [];
+    const original = originals.find(({ food }) =>
+      hasCloseFigures(entry.food.nutrients, food.nutrients),
+    );
+    if (original && !entry.everyday) originalNumbers.set(entry.foodNumber, original.foodNumber);
+    else originalsByKey.set(key, [...originals, entry]);
+  }
+  return originalNumbers;
+}
+
+function createWordSet(lines: string[]): Set<string> {
+  return new Set(lines.flatMap(line => line.split(' ')));
 }
 
 function hasCloseFigures(candidate: Nutrients, original: Nutrients): boolean {

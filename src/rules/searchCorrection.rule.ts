@@ -1,33 +1,29 @@
 import measureEditDistance from 'damerau-levenshtein';
 import { range, sortBy, uniq } from 'es-toolkit';
 import type { Language } from '../types/language.type';
-import type { Term, TermMatch } from '../types/search.type';
-import { stemWord } from './searchStem.rule';
+import type { QueryWord, Term, TermMatch } from '../types/search.type';
 
 /** In a shorter word, one edit leads to too many unrelated words. */
 const MIN_CORRECTED_WORD_LENGTH = 4;
 const MAX_CORRECTED_WORD_LENGTH = 32;
 const MIN_PART_LENGTH = 3;
 
-/** Words that people add to a food's name, and that the catalog's names mostly leave out. */
-const DESCRIPTIVE_WORDS: Record<Language, string> = {
-  en: 'fresh plain organic natural regular homemade ripe small medium large big sliced chopped piece cup glass bowl',
-  de: 'frisch natur bio normal selbstgemacht hausgemacht reif klein gross scheibe stuck tasse glas',
-  fr: 'frais fraiche nature bio maison petit grand gros tranche morceau tasse verre bol',
-  es: 'fresco natural ecologico organico normal casero maduro pequeno mediano grande rebanada loncha trozo taza vaso',
-  it: 'fresco naturale bio biologico normale casalingo maturo piccolo medio grande fetta pezzo tazza bicchiere',
-  pt: 'fresco natural organico biologico normal caseiro maduro pequeno medio grande fatia pedaco xicara copo',
-};
-
-export function removeDescriptiveWords(words: string[], language: Language): string[] {
-  const stems = DESCRIPTIVE_WORDS[language].split(' ').map(word => stemWord(word, language));
-  return words.filter(word => !stems.includes(stemWord(word, language)));
-}
+/** Two words of this length that differ by one edit are nearly always the same word. */
+const MIN_VARIANT_LENGTH = 7;
 
 export function isCorrectable(word: string): boolean {
   const hasValidLength =
     word.length >= MIN_CORRECTED_WORD_LENGTH && word.length <= MAX_CORRECTED_WORD_LENGTH;
   return hasValidLength && !/\d/.test(word);
+}
+
+/** The tables have misspellings of their own, so a word that only they contain may be one. */
+export function isPossibleVariant({ text, matches }: QueryWord): boolean {
+  return (
+    text.length >= MIN_VARIANT_LENGTH &&
+    matches.some(match => match.kind === 'exact') &&
+    matches.every(match => match.popularity === 0)
+  );
 }
 
 /** An edit is a missing, extra or wrong letter, or two swapped letters. */
@@ -41,6 +37,10 @@ export function isWithinOneEdit(first: string, second: string): boolean {
 export function splitAroundMiddle(word: string): { start: string; end: string } {
   const middleIndex = Math.floor(word.length / 2);
   return { start: word.slice(0, middleIndex), end: word.slice(middleIndex + 1) };
+}
+
+export function reverseText(text: string): string {
+  return [...text].reverse().join('');
 }
 
 /** Lists the `candidates` that `word` is a misspelling of, the most likely first. */

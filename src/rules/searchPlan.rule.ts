@@ -1,113 +1,140 @@
-import { minBy, sumBy, uniq, uniqBy } from 'es-toolkit';
-import { LANGUAGES } from '../constants/language.constant';
+import { uniq } from 'es-toolkit';
+import { FALLBACK_LANGUAGE, LANGUAGES } from '../constants/language.constant';
 import type {
-  EverydayPattern,
+  Alternative,
+  IndexName,
   QueryWord,
-  RecordPlan,
   ResolvedQuery,
-  TermMatch,
-  TermPattern,
+  TermLanguage,
+  TermRange,
 } from '../types/search.type';
+import { getPrefixUpperBound } from './searchText.rule';
 
-/** How much each kind of match adds to the cost that the catalog stores for a term of a food. */
-export const MATCH_COSTS = {
-  exactName: -2000,
-  inflectedName: -1000,
+/** How much each kind of match adds to the cost that the catalog stores in a posting. */
+const MATCH_COSTS = {
+  ownName: -1000,
   exactWord: 0,
+  namePrefix: 0,
   inflectedWord: 8,
   translatedWord: 10,
-  namePrefix: 15,
   wordPrefix: 30,
   runTogetherPrefix: 60,
-  englishFallback: 60,
   foreignName: 500,
   foreignWord: 1000,
-} as const;
+};
 
 /** A shorter word is far more often the start of a word than a whole one. */
-const MIN_COMPLETE_WORD_LENGTH = 3;
+const MIN_COMPLETE_WORD_LENGTH = 2;
 
-/** Other languages take part only if some word does not occur in the user's language. */
-export function listEverydayPatterns(query: ResolvedQuery): EverydayPattern[] {
-  const isOwnLanguage = query.words.every(word =>
-    word.matches.some(match => match.language === query.language),
-  );
-  const languages = isOwnLanguage ? [query.language] : LANGUAGES;
+/** A shorter query cannot span two words, and equals another language's name only by chance. */
+const MIN_DISTINCT_NAME_LENGTH = 5;
 
-  return query.words.flatMap((word, wordIndex) =>
-    languages.flatMap(language => {
-      const isForeign = language !== query.language;
-      const isPrefix = word.isPrefix && !(isForeign && hasExactMatch(word));
-      const matches = word.matches.filter(match => match.language === language);
-      return listPatterns(word.text, isPrefix, matches).map(pattern => ({
-        ...pattern,
-        cost: pattern.cost + (isForeign ? MATCH_COSTS.foreignWord : 0),
-        wordIndex,
-        language,
-      }));
-    }),
-  );
+export interface SearchPlan {
+  /** Matches of a whole name. Only the first group that matches any food counts. */
+  exclusiveNames: Alternative[][];
+  /** Further matches of a whole name or of its start. */
+  names: Alternative[];
+  /** The alternatives of each query word. A food must match every word. */
+  words: Alternative[][];
 }
 
-/** Returns `null` if no record can match, because a word does not occur in the catalog. */
-export function createRecordPlan(query: ResolvedQuery): RecordPlan | null {
-  const rarestWord = minBy(query.words, estimateRecordCount);
-  if (!rarestWord || query.words.some(word => word.matches.length === 0)) return null;
+/** Plans the search of the everyday foods' names and aliases. */
+export function createEverydayPlan(query: ResolvedQuery): SearchPlan {
+  const { language, spellingKey, stemKey } = query;
+  const isDistinct = spellingKey.length >= MIN_DISTINCT_NAME_LENGTH;
+  const isOneWord = spellingKey === query.words[0]?.text;
+  const listForeignNames = (cost: number) =>
+    LANGUAGES.filter(other => other !== language).map(other => ({
+      ranges: [createExactRange('spelling', other, spellingKey)],
+      cost,
+    }));
+  const namePrefix = {
+    ranges: [createLongerRange('spelling', language, spellingKey)],
+    cost: isOneWord ? MATCH_COSTS.runTogetherPrefix : MATCH_COSTS.namePrefix,
+  };
 
-  const translationPatterns = listTranslatedTerms(rarestWord).map(([text = '']) => ({
-    text,
-    isPrefix: false,
-    cost: MATCH_COSTS.translatedWord,
-  }));
-  const ownPatterns = listPatterns(rarestWord.text, rarestWord.isPrefix, rarestWord.matches);
   return {
-    patterns: uniqBy([...ownPatterns, ...translationPatterns], formatSubstring),
-    conditions: query.words.map(listAlternatives),
+    exclusiveNames: [
+      [
+        {
+          ranges: [createExactRange('spelling', language, spellingKey)],
+          cost: MATCH_COSTS.ownName,
+        },
+      ],
+      [{ ranges: [createExactRange('stem', language, stemKey)], cost: MATCH_COSTS.ownName }],
+      isDistinct ? listForeignNames(MATCH_COSTS.exactWord) : [],
+    ],
+    names: [...listForeignNames(MATCH_COSTS.foreignName), ...(isDistinct ? [namePrefix] : [])],
+    words: listEverydayWords(query),
   };
 }
 
-function listPatterns(text: string, isPrefix: boolean, matches: TermMatch[]): TermPattern[] {
-  if (isPrefix && text.length < MIN_COMPLETE_WORD_LENGTH) {
-    return [{ text, isPrefix, cost: MATCH_COSTS.wordPrefix }];
-  }
-  const inflections = matches.filter(match => match.kind === 'stem').map(match => match.text);
-  return [
-    { text, isPrefix: false, cost: MATCH_COSTS.exactWord },
-    ...uniq(inflections).map(inflection => ({
-      text: inflection,
-      isPrefix: false,
-      cost: MATCH_COSTS.inflectedWord,
+/** Plans the search of the table records, including those that everyday foods replace. */
+export function createRecordPlan({ language, words }: ResolvedQuery): SearchPlan {
+  const prefixLanguages: TermLanguage[] = [language, FALLBACK_LANGUAGE];
+  const listAlternatives = (word: QueryWord) => [
+    ...uniq(word.matches.map(match => match.language)).flatMap(termLanguage => {
+      const isPrefix = word.isPrefix && prefixLanguages.includes(termLanguage);
+      return listWordAlternatives({ ...word, isPrefix }, 'record', termLanguage);
+    }),
+    ...word.translations.map(({ english }) => ({
+      ranges: english.split(' ').map(term => createExactRange('record', FALLBACK_LANGUAGE, term)),
+      cost: MATCH_COSTS.translatedWord,
     })),
-    ...(isPrefix ? [{ text, isPrefix, cost: MATCH_COSTS.wordPrefix }] : []),
   ];
+  return { exclusiveNames: [], names: [], words: words.map(listAlternatives) };
 }
 
-function listAlternatives(word: QueryWord): string[][] {
-  const patterns = listPatterns(word.text, word.isPrefix, word.matches);
-  const alternatives = [
-    ...patterns.map(pattern => [formatSubstring(pattern)]),
-    ...listTranslatedTerms(word).map(terms => terms.map(term => ` ${term} `)),
-  ];
-  return uniqBy(alternatives, substrings => substrings.join());
+export function listRanges(plan: SearchPlan): TermRange[] {
+  return [...plan.exclusiveNames, plan.names, ...plan.words].flat().flatMap(({ ranges }) => ranges);
 }
 
-function formatSubstring({ text, isPrefix }: TermPattern): string {
-  return isPrefix ? ` ${text}` : ` ${text} `;
+/** Other languages take part only if some word does not occur in the user's language. */
+function listEverydayWords({ language, words }: ResolvedQuery): Alternative[][] {
+  const isOwnLanguage = words.every(word =>
+    word.matches.some(match => match.language === language),
+  );
+  return words.map(word => {
+    const isKnownWord = word.matches.some(match => match.kind === 'exact');
+    return (isOwnLanguage ? [language] : LANGUAGES).flatMap(termLanguage => {
+      if (termLanguage === language) return listWordAlternatives(word, 'everyday', language);
+
+      const foreignWord = { ...word, isPrefix: word.isPrefix && !isKnownWord };
+      return listWordAlternatives(foreignWord, 'everyday', termLanguage).map(alternative => ({
+        ...alternative,
+        cost: alternative.cost + MATCH_COSTS.foreignWord,
+      }));
+    });
+  });
 }
 
-function listTranslatedTerms(word: QueryWord): string[][] {
-  return word.translations.map(translation => translation.english.split(' '));
+function listWordAlternatives(
+  { text, isPrefix, matches }: QueryWord,
+  index: IndexName,
+  language: TermLanguage,
+): Alternative[] {
+  const isUnfinished = isPrefix && text.length < MIN_COMPLETE_WORD_LENGTH && !/\d/.test(text);
+  const wholeWords = matches
+    .filter(match => match.language === language && match.kind !== 'prefix')
+    .map(match => {
+      const cost = match.kind === 'exact' ? MATCH_COSTS.exactWord : MATCH_COSTS.inflectedWord;
+      return {
+        ranges: [createExactRange(index, language, match.text)],
+        cost: isUnfinished ? MATCH_COSTS.wordPrefix : cost,
+      };
+    });
+  const longerWords = {
+    ranges: [createLongerRange(index, language, text)],
+    cost: MATCH_COSTS.wordPrefix,
+  };
+  return isPrefix ? [...wholeWords, longerWords] : wholeWords;
 }
 
-function estimateRecordCount(word: QueryWord): number {
-  const isComplete = hasExactMatch(word) && word.text.length >= MIN_COMPLETE_WORD_LENGTH;
-  // The count of an unfinished word is unknown; among those, the longest is likely the rarest.
-  if (word.isPrefix && !isComplete) return Number.MAX_SAFE_INTEGER - word.text.length;
-
-  const terms = uniqBy(word.matches, match => match.text);
-  return sumBy([...terms, ...word.translations], entry => entry.recordCount);
+function createExactRange(index: IndexName, language: TermLanguage, term: string): TermRange {
+  return { index, language, firstTerm: term, lastTerm: term };
 }
 
-function hasExactMatch(word: QueryWord): boolean {
-  return word.matches.some(match => match.kind === 'exact');
+/** Covers the terms that start with `prefix`, except `prefix` itself. */
+function createLongerRange(index: IndexName, language: TermLanguage, prefix: string): TermRange {
+  return { index, language, firstTerm: `${prefix} `, lastTerm: getPrefixUpperBound(prefix) };
 }

@@ -54,3 +54,8 @@ export function removeStopWords(words: string[]): string[] {
   const contentWords = words.filter(word => !STOP_WORDS.has(word));
   return contentWords.length > 0 ? contentWords : words;
 }
+
+/** Returns a string that sorts after every word that starts with `prefix`. */
+export function getPrefixUpperBound(prefix: string): string {
+  return `${prefix}\ue000`;
+}

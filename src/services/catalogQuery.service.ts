@@ -2,6 +2,7 @@ import type { SqlExecutor } from '../platform/database.interface';
 import {
   filterKnownSplits,
   isCorrectable,
+  isPossibleVariant,
   listSplits,
   listTypoCompletions,
   listTypoCorrections,
@@ -32,6 +33,22 @@ export async function resolveQuery(
     selectTranslations(catalog, stemKeys, language),
   ]);
   return createResolvedQuery(words, language, { matches, translations });
+}
+
+/** Lists variants of `words` in which a word that only the tables have gets its everyday spelling. */
+export async function listRespelledQueries(
+  catalog: SqlExecutor,
+  words: string[],
+  query: ResolvedQuery,
+): Promise<string[][]> {
+  const variant = query.words.find(isPossibleVariant)?.text;
+  if (variant === undefined) return [];
+
+  const similarTerms = await selectSimilarTerms(catalog, variant, query.language);
+  const everydayTerms = similarTerms.filter(term => term.popularity > 0);
+  return listTypoCorrections(variant, everydayTerms, query.language)
+    .slice(0, 1)
+    .map(spelling => words.map(word => (word === variant ? spelling : word)));
 }
 
 /** Lists variants of `words` in which one word is respelled or split, the most likely first. */

@@ -21,10 +21,8 @@ export interface TermMatch extends Term {
 
 export interface Translation {
   stemKey: string;
-  /** English terms with spaces between them, the rarest first. */
+  /** English terms with spaces between them. */
   english: string;
-  /** The number of table records that have the first term. */
-  recordCount: number;
 }
 
 /** A word of the query, with what the catalog's vocabulary has for it. */
@@ -45,24 +43,30 @@ export interface ResolvedQuery {
   words: QueryWord[];
 }
 
-/** One way to match a query word in an index. Results are ordered by cost, lowest first. */
-export interface TermPattern {
-  text: string;
-  isPrefix: boolean;
+/**
+ * `spelling` and `stem` hold the keys of the everyday foods' whole names, `everyday` holds the
+ * words of those names, and `record` holds the words of the table records' names.
+ */
+export type IndexName = 'spelling' | 'stem' | 'everyday' | 'record';
+
+/** The terms of an index from `firstTerm` to `lastTerm`, inclusive. */
+export interface TermRange {
+  index: IndexName;
+  language: TermLanguage;
+  firstTerm: string;
+  lastTerm: string;
+}
+
+/** One way to match: a food needs a term in each of the `ranges`. */
+export interface Alternative {
+  ranges: TermRange[];
   cost: number;
 }
 
-export interface EverydayPattern extends TermPattern {
-  wordIndex: number;
-  language: TermLanguage;
-}
-
-export interface RecordPlan {
-  /** The patterns of the rarest query word, which select the candidate records. */
-  patterns: TermPattern[];
-  /**
-   * For each query word, its alternatives; for each alternative, the substrings that a candidate's
-   * space-delimited terms must all contain.
-   */
-  conditions: string[][][];
+/** A food that has a term. Results are ordered by cost, lowest first. */
+export interface Posting {
+  foodNumber: number;
+  cost: number;
+  /** The number of the food that this one duplicates, or else its own. */
+  originalNumber: number;
 }
