@@ -1,0 +1,45 @@
+import { GOAL_NUTRIENTS } from '../constants/food.constant';
+import type { Day } from '../types/meal.type';
+import type { GoalNutrient, Nutrients } from '../types/nutrient.type';
+import type { DaysSummary } from '../types/summary.type';
+import { isGoalMet } from './goal.rule';
+import { isIncomplete, scaleNutrients, sumNutrients } from './nutrient.rule';
+
+type DayResult = Pick<Day, 'totals' | 'goals'>;
+
+const UNKNOWN_NUTRIENTS: Nutrients = { protein: null, fiber: null, kcal: null, lowerBounds: [] };
+
+export function isDayLogged(day: Day): boolean {
+  return day.meals.length > 0;
+}
+
+export function isDayAtGoal({ totals, goals }: DayResult, nutrient: GoalNutrient): boolean {
+  return goals !== null && isGoalMet(totals[nutrient], goals[nutrient]);
+}
+
+export function isDayAtBothGoals(day: DayResult): boolean {
+  return GOAL_NUTRIENTS.every(nutrient => isDayAtGoal(day, nutrient));
+}
+
+/** An average that includes an unknown or a lower bound is itself a lower bound. */
+export function averageNutrients(parts: Nutrients[]): Nutrients {
+  return parts.length === 0
+    ? UNKNOWN_NUTRIENTS
+    : scaleNutrients(sumNutrients(parts), 1 / parts.length);
+}
+
+export function summarizeDays(days: Day[]): DaysSummary {
+  const loggedDays = days.filter(isDayLogged);
+  const countDays = (predicate: (day: Day) => boolean) => loggedDays.filter(predicate).length;
+  return {
+    dayCount: days.length,
+    loggedDayCount: loggedDays.length,
+    averages: averageNutrients(loggedDays.map(day => day.totals)),
+    metDayCounts: {
+      protein: countDays(day => isDayAtGoal(day, 'protein')),
+      fiber: countDays(day => isDayAtGoal(day, 'fiber')),
+      both: countDays(isDayAtBothGoals),
+    },
+    incompleteDayCount: countDays(day => isIncomplete(day.totals)),
+  };
+}
