@@ -4,6 +4,7 @@ import { createServiceContext, type ServiceContext } from '../services/context.s
 import { readPreferences } from '../storage/preference.storage';
 import { baseApi } from './base.api';
 import { startDraftListener } from './draft.listener';
+import { startEntitlementListener } from './entitlement.listener';
 import { readEnvironment } from './environment.slice';
 import { startLanguageListener } from './language.listener';
 import { startApp } from './lifecycle.action';
@@ -19,6 +20,7 @@ export async function createAppStore(platform: AppPlatform) {
     ServiceContext
   >({ extra: context });
   startDraftListener(startListening);
+  startEntitlementListener(startListening);
   startLanguageListener(startListening);
 
   const store = configureStore({
