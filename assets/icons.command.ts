@@ -2,6 +2,7 @@
 import { mkdir } from 'node:fs/promises';
 import path from 'node:path';
 import sharp from 'sharp';
+import { THEMES } from '../src/constants/theme.constant';
 
 interface Icon {
   outputPath: string;
@@ -22,7 +23,7 @@ const ANDROID_SCALES = { mdpi: 1, hdpi: 1.5, xhdpi: 2, xxhdpi: 3, xxxhdpi: 4 };
 const IOS_SCALES = [2, 3];
 const LAUNCH_MARK_SIZE = 128;
 
-const DISC_COLOR = '#1E293B';
+const DISC_COLOR = THEMES.light.colors.panel;
 const RINGS_ONLY = '#disc { display: none }';
 const WHITE_RINGS_ONLY = `${RINGS_ONLY} .ring { stroke: white }`;
 
