@@ -1,0 +1,12 @@
+import type { Goals } from '../types/goal.type';
+import type { GoalForm } from '../types/goalForm.type';
+import type { ParsedForm } from '../types/input.type';
+import { parseGoal } from './goal.rule';
+
+export function parseGoalForm(form: GoalForm): ParsedForm<GoalForm, Goals> {
+  const protein = parseGoal(form.protein, 'protein');
+  const fiber = parseGoal(form.fiber, 'fiber');
+  return protein.error || fiber.error
+    ? { errors: { protein: protein.error, fiber: fiber.error } }
+    : { value: { ...form, protein: protein.value, fiber: fiber.value } };
+}
