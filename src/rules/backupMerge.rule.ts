@@ -1,0 +1,70 @@
+import { unionBy } from 'es-toolkit';
+import type {
+  BackupPreferences,
+  DiaryRecords,
+  ReplaceReceipt,
+  RestoreMode,
+} from '../types/backup.type';
+import type { DatedGoals } from '../types/goal.type';
+import type { Recent } from '../types/meal.type';
+import { getFoodKey } from './food.rule';
+
+type Version = [key: string, editedAt: string];
+
+const getRecordVersion = (record: { id: string; updatedAt: string }): Version => [
+  record.id,
+  record.updatedAt,
+];
+const getGoalVersion = (goals: DatedGoals): Version => [goals.effectiveFrom, goals.updatedAt];
+const getRecentVersion = (recent: Recent): Version => [getFoodKey(recent.foodRef), recent.usedAt];
+
+/** Returns the records of `incoming` that `existing` lacks, or has with an earlier edit time. */
+export function findNewerRecords(incoming: DiaryRecords, existing: DiaryRecords): DiaryRecords {
+  return {
+    goalHistory: filterNewer(incoming.goalHistory, existing.goalHistory, getGoalVersion),
+    meals: filterNewer(incoming.meals, existing.meals, getRecordVersion),
+    savedMeals: filterNewer(incoming.savedMeals, existing.savedMeals, getRecordVersion),
+    labelFoods: filterNewer(incoming.labelFoods, existing.labelFoods, getRecordVersion),
+    folders: filterNewer(incoming.folders, existing.folders, getRecordVersion),
+    recents: filterNewer(incoming.recents, existing.recents, getRecentVersion),
+  };
+}
+
+function filterNewer<Entry>(
+  incoming: Entry[],
+  existing: Entry[],
+  getVersion: (entry: NoInfer<Entry>) => Version,
+): Entry[] {
+  const existingEditTimes = new Map(existing.map(getVersion));
+  return incoming.filter(entry => {
+    const [key, editedAt] = getVersion(entry);
+    const existingEditedAt = existingEditTimes.get(key);
+    return existingEditedAt === undefined || editedAt > existingEditedAt;
+  });
+}
+
+/** Returns what the user added or edited after a replace, with the folders that it needs. */
+export function findEditsSinceReplace(
+  current: DiaryRecords,
+  receipt: ReplaceReceipt,
+): DiaryRecords {
+  const edits = findNewerRecords(current, receipt.restoredRecords);
+  const usedFolderIds = new Set(edits.savedMeals.map(savedMeal => savedMeal.folderId));
+  const previousFolderIds = new Set(receipt.previousRecords.folders.map(folder => folder.id));
+  const neededFolders = current.folders.filter(
+    ({ id }) => usedFolderIds.has(id) && !previousFolderIds.has(id),
+  );
+  return { ...edits, folders: unionBy(edits.folders, neededFolders, folder => folder.id) };
+}
+
+/** Only a replace takes the backup's settings. A free review recorded on the phone never moves. */
+export function combinePreferences(
+  phone: BackupPreferences,
+  backup: BackupPreferences,
+  mode: RestoreMode,
+): BackupPreferences {
+  return {
+    settings: mode === 'replace' ? backup.settings : phone.settings,
+    reviewUnlock: phone.reviewUnlock ?? backup.reviewUnlock,
+  };
+}

@@ -1,0 +1,55 @@
+import { attemptAsync } from 'es-toolkit';
+
+export const DISK_FULL_MESSAGE = 'SQLITE_FULL: database or disk is full';
+
+/** Makes diary statements of `platform` fail on demand. Call it before the diary's first use. */
+export function createFaultInjector({ databases }) {
+  const openDiary = databases.openDiary;
+  let remainingSuccessCount = Infinity;
+  let failedStatement = null;
+
+  databases.openDiary = async () => {
+    const connection = await openDiary();
+    return {
+      close: connection.close,
+      async execute(sql, parameters) {
+        if (remainingSuccessCount === 0) {
+          remainingSuccessCount = Infinity;
+          failedStatement = sql;
+          throw new Error(DISK_FULL_MESSAGE);
+        }
+        remainingSuccessCount -= 1;
+        return connection.execute(sql, parameters);
+      },
+    };
+  };
+
+  /** Fails one statement. A `statementIndex` of 0 is the next one. */
+  function failStatement(statementIndex) {
+    remainingSuccessCount = statementIndex;
+    failedStatement = null;
+  }
+
+  /**
+   * Runs `operation` with its first statement failing, then its second, up to its COMMIT, and
+   * calls `checkFailure` after each rejection. The last run has no fault and must succeed.
+   * Resolves to the SQL of the statements that failed.
+   */
+  async function failEachStatement(operation, checkFailure) {
+    const failedStatements = [];
+    for (;;) {
+      failStatement(failedStatements.length);
+      const [error] = await attemptAsync(operation);
+      if (failedStatement === null) {
+        remainingSuccessCount = Infinity;
+        expect(error).toBeNull();
+        return failedStatements;
+      }
+      failedStatements.push(failedStatement);
+      expect(error?.message).toContain(DISK_FULL_MESSAGE);
+      await checkFailure();
+    }
+  }
+
+  return { failStatement, failEachStatement };
+}
