@@ -1,4 +1,4 @@
-import type { PropsWithChildren } from 'react';
+import { useImperativeHandle, useRef, type PropsWithChildren, type Ref } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useParsedForm } from '../hooks/useParsedForm';
 import { useWriteFeedback } from '../hooks/useWriteFeedback';
@@ -16,13 +16,25 @@ interface NameFormProps extends PropsWithChildren {
   onClose: () => void;
 }
 
+interface FocusHandle {
+  focus: () => void;
+}
+
 type NameSheetProps = NameFormProps & OverlayControls & { title: string };
 
 /** Asks for a name of 1 to 60 characters. Its children show under the field. */
 export function NameSheet({ title, isVisible, onHidden, ...formProps }: NameSheetProps) {
+  const fieldRef = useRef<FocusHandle>(null);
   return (
-    <Sheet isVisible={isVisible} title={title} onClose={formProps.onClose} onHidden={onHidden}>
-      <NameForm {...formProps} />
+    <Sheet
+      isVisible={isVisible}
+      title={title}
+      onClose={formProps.onClose}
+      onHidden={onHidden}
+      // Android does not raise the keyboard for `autoFocus` in a modal that is still opening.
+      onShown={() => fieldRef.current?.focus()}
+    >
+      <NameForm ref={fieldRef} {...formProps} />
     </Sheet>
   );
 }
@@ -32,10 +44,12 @@ function parseNameForm(form: { name: string }): ParsedForm<typeof form, string> 
   return error ? { errors: { name: error } } : { value };
 }
 
-function NameForm({ initialName, onSubmit, onClose, children }: NameFormProps) {
+function NameForm(props: NameFormProps & { ref: Ref<FocusHandle> }) {
+  const { ref, initialName, onSubmit, onClose, children } = props;
   const { t } = useTranslation();
   const { describeFailure } = useWriteFeedback();
   const form = useParsedForm(parseNameForm, { name: initialName });
+  useImperativeHandle(ref, () => ({ focus: () => form.setFocus('name') }));
 
   const submitName = form.handleSubmit(async name => {
     try {
@@ -51,7 +65,6 @@ function NameForm({ initialName, onSubmit, onClose, children }: NameFormProps) {
   return (
     <SheetBody footer={<Button isBusy={isBusy} label={t('common.save')} onPress={submitName} />}>
       <FormField
-        autoFocus
         selectTextOnFocus
         control={form.control}
         enterKeyHint="done"

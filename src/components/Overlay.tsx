@@ -17,6 +17,7 @@ export interface OverlayControls {
   isVisible: boolean;
   /** Called for the backdrop, Android's back button and VoiceOver's escape gesture. */
   onClose: () => void;
+  onShown?: () => void;
   onHidden?: () => void;
 }
 
@@ -31,6 +32,7 @@ export function Overlay({
   label,
   isVisible,
   onClose,
+  onShown,
   onHidden,
   children,
 }: OverlayProps) {
@@ -63,6 +65,7 @@ export function Overlay({
       onAccessibilityEscape={onClose}
       onBackButtonPress={onClose}
       onModalHide={() => onHidden?.()}
+      onModalShow={() => onShown?.()}
       onModalWillHide={Keyboard.dismiss}
     >
       {children}

@@ -1,16 +1,15 @@
 import { useMemo } from 'react';
-import { useStore } from 'react-redux';
 import { createItems } from '../rules/meal.rule';
 import { addDraftItems, removeDraftItem, selectDraft } from '../store/draft.slice';
-import type { RootState } from '../store/root.reducer';
 import type { FoodAmount } from '../types/food.type';
 import type { MealItem } from '../types/meal.type';
 import type { SavedMeal } from '../types/savedMeal.type';
 import { useFormatter } from './useFormatter';
+import { useAppStore } from './useStore';
 import { useToast } from './useToast';
 
 export function useDraftItemActions() {
-  const store = useStore<RootState>();
+  const store = useAppStore();
   const { t, formatFoodName } = useFormatter();
   const { showToast } = useToast();
 

@@ -9,5 +9,6 @@ export const linking: LinkingOptions<RootParams> = {
     path === 'today'
       ? { routes: [{ name: 'Tabs', state: { routes: [{ name: 'Today', params: {} }] } }] }
       : undefined,
+  // No screen has a path of its own, so route parameters never appear in a URL.
   getPathFromState: () => '',
 };

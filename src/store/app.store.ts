@@ -3,6 +3,7 @@ import type { AppPlatform } from '../platform/platform.interface';
 import { createServiceContext, type ServiceContext } from '../services/context.service';
 import { readPreferences } from '../storage/preference.storage';
 import { baseApi } from './base.api';
+import { startCatalogListener } from './catalog.listener';
 import { startDraftListener } from './draft.listener';
 import { startEntitlementListener } from './entitlement.listener';
 import { readEnvironment } from './environment.slice';
@@ -19,6 +20,7 @@ export async function createAppStore(platform: AppPlatform) {
     AppDispatch,
     ServiceContext
   >({ extra: context });
+  startCatalogListener(startListening);
   startDraftListener(startListening);
   startEntitlementListener(startListening);
   startLanguageListener(startListening);

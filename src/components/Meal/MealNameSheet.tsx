@@ -3,9 +3,8 @@ import { useFormatter } from '../../hooks/useFormatter';
 import type { SheetState } from '../../hooks/useSheet';
 import { useWriteFeedback } from '../../hooks/useWriteFeedback';
 import type { Meal, MealPeriod } from '../../types/meal.type';
-import { Box } from '../Box';
-import { Chip } from '../Chip';
 import { NameSheet } from '../NameSheet';
+import { PillSwitch } from '../PillSwitch';
 
 interface MealNameSheetProps {
   meal: Meal;
@@ -36,15 +35,12 @@ export function MealNameSheet({ meal, sheet, onChange }: MealNameSheetProps) {
       onClose={sheet.close}
       onSubmit={renameMeal}
     >
-      <Box row wrap gap="xs">
-        {MEAL_PERIODS.map(period => (
-          <Chip
-            key={period}
-            label={t(`meal.periods.${period}`)}
-            onPress={() => selectPeriod(period)}
-          />
-        ))}
-      </Box>
+      <PillSwitch
+        label={t('meal.usualNames')}
+        options={MEAL_PERIODS.map(value => ({ value, label: t(`meal.periods.${value}`) }))}
+        value={meal.name === null ? meal.period : null}
+        onChange={selectPeriod}
+      />
     </NameSheet>
   );
 }

@@ -1,0 +1,50 @@
+import { expect, test } from './support/app.fixture';
+import { addSearchResult, getButton, getMealCards, saveMeal } from './support/logging.support';
+
+test.beforeEach(async ({ app, page }) => {
+  await app.open();
+  await getButton(page, 'Add meal').click();
+  await addSearchResult(page, 'Lentils, cooked');
+});
+
+test('leaving a draft asks first, and can be called off', async ({ page }) => {
+  await getButton(page, 'Back').click();
+  await getButton(page, 'Keep editing').click();
+
+  await expect(page.getByTestId('draft-totals')).toContainText('17.9 g protein');
+});
+
+test('a discarded draft logs nothing', async ({ page }) => {
+  await getButton(page, 'Back').click();
+  await getButton(page, 'Discard').click();
+
+  await expect(page.getByText('No meals yet today')).toBeVisible();
+});
+
+test('a failed write keeps the draft and says so', async ({ app, page }) => {
+  await app.changeSettings({ isDiskFull: true });
+  await getButton(page, 'Save').click();
+  await expect(page.getByRole('alert')).toContainText('could not be saved');
+
+  await app.changeSettings({ isDiskFull: false });
+  await saveMeal(page);
+
+  await expect(getMealCards(page)).toContainText('17.9 g protein');
+});
+
+test('an emptied meal cannot be saved', async ({ page }) => {
+  await page.getByTestId('draft-totals').click();
+  await page.getByTestId('draft-item').click();
+  await getButton(page, 'Remove').click();
+
+  await getButton(page, 'Save').click();
+
+  await expect(page.getByRole('alert')).toContainText('Add at least one food');
+});
+
+test('a removed item comes back with Undo', async ({ page }) => {
+  await getButton(page, /^Remove /).click();
+  await getButton(page, 'Undo').click();
+
+  await expect(page.getByTestId('draft-totals')).toContainText('17.9 g protein');
+});
