@@ -1,6 +1,6 @@
 import type { PurchaseService } from '../platform/purchase.interface';
 import type { PurchaseResponse } from '../types/paywall.type';
-import type { PurchaseResult } from '../types/purchase.type';
+import type { Product, PurchaseResult } from '../types/purchase.type';
 import type { ServiceContext } from './context.service';
 
 export type PurchaseRequest<Value> = (purchases: PurchaseService) => Promise<PurchaseResult<Value>>;
@@ -18,4 +18,11 @@ export async function sendPurchaseRequest<Value>(
   } catch {
     return { status: 'failed' };
   }
+}
+
+/** A store that lists no product counts as `failed`. */
+export async function getProducts(context: ServiceContext): Promise<PurchaseResponse<Product[]>> {
+  const response = await sendPurchaseRequest(context, purchases => purchases.getProducts());
+  const isEmpty = response.status === 'success' && response.value.length === 0;
+  return isEmpty ? { status: 'failed' } : response;
 }

@@ -1,4 +1,12 @@
-import type { PurchaseResult } from './purchase.type';
+import type { PurchaseFailure, PurchaseResult } from './purchase.type';
 
 /** `unavailable`: the build has no `PurchaseService`. `failed`: the call rejected. */
-export type PurchaseResponse<Value> = PurchaseResult<Value> | { status: 'unavailable' | 'failed' };
+type ServiceError = 'unavailable' | 'failed';
+
+export type PurchaseResponse<Value> = PurchaseResult<Value> | { status: ServiceError };
+
+export type PurchaseOperation = 'purchase' | 'restore';
+
+/** Why an operation ended without Plus. Each has a message under `paywall.notices`. */
+export type PurchaseNotice =
+  PurchaseFailure | ServiceError | 'aborted' | 'restoreOffline' | 'nothingToRestore';

@@ -1,0 +1,17 @@
+import type { PurchaseNotice, PurchaseOperation, PurchaseResponse } from '../types/paywall.type';
+import type { Entitlement } from '../types/purchase.type';
+
+/** Returns `null` if `response` grants Plus. */
+export function getPurchaseNotice(
+  operation: PurchaseOperation,
+  response: PurchaseResponse<Entitlement>,
+): PurchaseNotice | null {
+  const isRestore = operation === 'restore';
+  if (response.status !== 'success') {
+    return isRestore && response.status === 'offline' ? 'restoreOffline' : response.status;
+  }
+  if (response.value.plusActive) {
+    return null;
+  }
+  return isRestore ? 'nothingToRestore' : 'failed';
+}
