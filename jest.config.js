@@ -1,7 +1,6 @@
 /** Packages that are published as ES modules or with untransformed JSX or Flow. */
 const TRANSFORMED_PACKAGES = [
   '@?react-native[^/]*',
-  '@formatjs',
   '@react-navigation',
   '@reduxjs',
   'immer',

@@ -1,11 +1,5 @@
-// Hermes has no Intl.PluralRules. The forced polyfill makes every platform use the same rules.
-import '@formatjs/intl-pluralrules/polyfill-force.js';
-import '@formatjs/intl-pluralrules/locale-data/de.js';
-import '@formatjs/intl-pluralrules/locale-data/en.js';
-import '@formatjs/intl-pluralrules/locale-data/es.js';
-import '@formatjs/intl-pluralrules/locale-data/fr.js';
-import '@formatjs/intl-pluralrules/locale-data/it.js';
-import '@formatjs/intl-pluralrules/locale-data/pt.js';
+// Hermes has no Intl.PluralRules, and without it i18next treats only 1 as singular.
+import 'intl-pluralrules';
 import { createInstance } from 'i18next';
 import { FALLBACK_LANGUAGE } from '../constants/language.constant';
 import type { Language } from '../types/language.type';
