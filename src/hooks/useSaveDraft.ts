@@ -1,4 +1,7 @@
+import { useNavigation } from '@react-navigation/native';
 import { Keyboard } from 'react-native';
+import type { SavedMealEditorProps } from '../navigation/savedMeal.route';
+import { findInvalidField } from '../rules/savedMealForm.rule';
 import { useCommitDraftMutation } from '../store/draft.api';
 import { selectDraft } from '../store/draft.slice';
 import { useDraftName } from './useDraftName';
@@ -7,9 +10,13 @@ import { useAppSelector } from './useStore';
 import { useToast } from './useToast';
 import { useWriteFeedback } from './useWriteFeedback';
 
-/** A successful save closes the draft and its screens. A failed one keeps both. */
+/**
+ * A successful save closes the draft and its screens. A failed one keeps both. A saved meal with
+ * an invalid field opens its editor on that field instead.
+ */
 export function useSaveDraft() {
   const { t } = useFormatter();
+  const navigation = useNavigation<SavedMealEditorProps['navigation']>();
   const { showToast } = useToast();
   const { describeFailure } = useWriteFeedback();
   const draft = useAppSelector(selectDraft);
@@ -17,6 +24,11 @@ export function useSaveDraft() {
   const [commitDraft, { isLoading, error, originalArgs }] = useCommitDraftMutation();
 
   async function saveDraft(): Promise<void> {
+    const invalidField = draft.kind === 'savedMeal' ? findInvalidField(draft.record) : null;
+    if (invalidField) {
+      navigation.navigate('SavedMealEditor', { invalidField }, { pop: true });
+      return;
+    }
     const result = await commitDraft(draft);
     if (!result.error) {
       Keyboard.dismiss();

@@ -1,5 +1,44 @@
+import { useTranslation } from 'react-i18next';
+import { Banner } from '../components/Banner';
+import { Card } from '../components/Card';
+import { DraftItemList } from '../components/Draft/DraftItemList';
+import { DraftSaveButton } from '../components/Draft/DraftSaveButton';
+import { Header } from '../components/Header';
+import { NameField } from '../components/SavedMealEditor/NameField';
+import { PortionField } from '../components/SavedMealEditor/PortionField';
+import { SavedMealTotals } from '../components/SavedMealEditor/SavedMealTotals';
 import { ScrollScreen } from '../components/Screen';
+import { SectionTitle } from '../components/SectionTitle';
+import { useAppSelector } from '../hooks/useStore';
+import type { DraftScreenProps } from '../navigation/route.type';
+import { selectDraft } from '../store/draft.slice';
 
-export function SavedMealEditorScreen() {
-  return <ScrollScreen testID="saved-meal-editor-screen" />;
+export function SavedMealEditorScreen({ navigation }: DraftScreenProps<'SavedMealEditor'>) {
+  const { t } = useTranslation();
+  const draft = useAppSelector(selectDraft);
+  if (draft.kind !== 'savedMeal') {
+    return null;
+  }
+  const { record: savedMeal, isNew } = draft;
+  const title = isNew
+    ? t(`meal.unnamed.${savedMeal.kind}`)
+    : t(`saved.editor.titles.${savedMeal.kind}`);
+  return (
+    <ScrollScreen
+      footer={<DraftSaveButton />}
+      header={<Header title={title} />}
+      testID="saved-meal-editor-screen"
+    >
+      <Card gap="sm" padding="sm">
+        <NameField savedMeal={savedMeal} />
+        {savedMeal.kind === 'batch' && <PortionField portionCount={savedMeal.portions} />}
+      </Card>
+      <SectionTitle title={t('saved.editor.ingredients')} />
+      <DraftItemList
+        onAddFood={() => navigation.navigate('FoodSearch', undefined, { pop: true })}
+      />
+      {savedMeal.items.length > 0 && <SavedMealTotals savedMeal={savedMeal} />}
+      {!isNew && <Banner message={t('labelFood.editNote')} />}
+    </ScrollScreen>
+  );
 }

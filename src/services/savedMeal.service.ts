@@ -2,6 +2,7 @@ import type { SqlExecutor } from '../platform/database.interface';
 import { createItems, validateItems } from '../rules/meal.rule';
 import { parseName } from '../rules/name.rule';
 import { createSavedMeal, validatePortionCount } from '../rules/savedMeal.rule';
+import { findFolders } from '../storage/folder.storage';
 import { deleteSavedMeals, selectSavedMeals, upsertSavedMeals } from '../storage/savedMeal.storage';
 import type { SavedMeal } from '../types/savedMeal.type';
 import type { ServiceContext } from './context.service';
@@ -18,7 +19,7 @@ export async function writeSavedMeal(sql: SqlExecutor, savedMeal: SavedMeal, now
   assertValid(validateItems(savedMeal.items));
   assertValid(validatePortionCount(savedMeal.portions));
   const name = savedMeal.name.trim();
-  await upsertSavedMeals(sql, [{ ...savedMeal, name, updatedAt: now.toISOString() }]);
+  await storeSavedMeal(sql, { ...savedMeal, name, updatedAt: now.toISOString() });
 }
 
 export function updateSavedMeal(context: ServiceContext, savedMeal: SavedMeal): Promise<void> {
@@ -44,5 +45,11 @@ export function removeSavedMeal({ diary }: ServiceContext, id: string): Promise<
 
 /** Undoes `removeSavedMeal`. */
 export function restoreSavedMeal({ diary }: ServiceContext, savedMeal: SavedMeal): Promise<void> {
-  return diary.write(sql => upsertSavedMeals(sql, [savedMeal]));
+  return diary.write(sql => storeSavedMeal(sql, savedMeal));
+}
+
+/** Clears a `folderId` whose folder has been deleted, which would violate the foreign key. */
+async function storeSavedMeal(sql: SqlExecutor, savedMeal: SavedMeal): Promise<void> {
+  const [folder] = savedMeal.folderId === null ? [] : await findFolders(sql, [savedMeal.folderId]);
+  await upsertSavedMeals(sql, [{ ...savedMeal, folderId: folder?.id ?? null }]);
 }

@@ -8,5 +8,6 @@ export function selectFolders(sql: SqlExecutor): Promise<Folder[]> {
   return table.selectRows(sql, 'ORDER BY name COLLATE NOCASE, id');
 }
 
+export const findFolders = table.findRows;
 export const upsertFolders = table.upsertRows;
 export const deleteFolders = table.deleteRows;

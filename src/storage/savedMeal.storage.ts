@@ -48,6 +48,27 @@ export function selectFavoriteNames(sql: SqlExecutor, ids: string[], newestCount
   );
 }
 
+export async function selectCoverFileNames(sql: SqlExecutor): Promise<string[]> {
+  const rows = await sql.execute<{ fileName: string }>(
+    'SELECT cover_file_name AS fileName FROM saved_meals WHERE cover_file_name IS NOT NULL',
+  );
+  return rows.map(row => row.fileName);
+}
+
+export async function selectFolderMemberIds(sql: SqlExecutor, folderId: string): Promise<string[]> {
+  const rows = await table.selectRows(sql, 'WHERE folder_id = ?', [folderId]);
+  return rows.map(row => row.id);
+}
+
+/** Sets `folderId` on those saved meals in `ids` that are in no folder. */
+export async function addFolderMembers(sql: SqlExecutor, folderId: string, ids: string[]) {
+  await sql.execute(
+    `UPDATE saved_meals SET folder_id = ?
+     WHERE folder_id IS NULL AND id IN (SELECT value FROM json_each(?))`,
+    [folderId, JSON.stringify(ids)],
+  );
+}
+
 export async function upsertSavedMeals(sql: SqlExecutor, savedMeals: SavedMeal[]): Promise<void> {
   const encodedMeals = await encodeItems(sql, savedMeals);
   const rows = encodedMeals.map(row => ({ ...row, tags: JSON.stringify(row.tags) }));

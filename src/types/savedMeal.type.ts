@@ -21,3 +21,21 @@ export interface Folder {
   name: string;
   updatedAt: string;
 }
+
+/** The typed fields of the saved-meal editor. */
+export type SavedMealField = 'name' | 'portions';
+
+/** One list of the Saved tab. */
+export type SavedSection = SavedMealKind | 'label';
+
+export interface SavedFilter {
+  query: string;
+  folderId: string | null;
+  tag: string | null;
+}
+
+/** What deleting a folder removed, so that it can be undone. */
+export interface RemovedFolder {
+  folder: Folder;
+  savedMealIds: string[];
+}
