@@ -23,7 +23,7 @@ export function useGoalEditor(initialGoals: Goals | null, onFinish: () => void) 
   const { t, formatInputNumber } = useFormatter();
   const { showToast } = useToast();
   const { describeFailure } = useWriteFeedback();
-  const [saveGoals, { isLoading, error }] = useSaveGoalsMutation();
+  const [saveGoals, { isLoading, isSuccess, error }] = useSaveGoalsMutation();
   const suggestSheet = useSheet<SuggestionRequest>();
   const form = useParsedForm(parseGoalForm, createFormValues(initialGoals));
 
@@ -72,6 +72,7 @@ export function useGoalEditor(initialGoals: Goals | null, onFinish: () => void) 
     control: form.control,
     hasUnsavedChanges: form.formState.isDirty,
     isSaving: isLoading,
+    isSaved: isSuccess && !form.formState.isDirty,
     failureMessage: error && describeFailure(error),
     suggestSheet,
     applySuggestion,

@@ -1,8 +1,8 @@
 import { useController } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
 import { Keyboard } from 'react-native';
 import { GOAL_RANGES } from '../../constants/limits.constant';
 import { CITATIONS } from '../../data/intake.data';
-import { useFormatter } from '../../hooks/useFormatter';
 import type { GoalEditor } from '../../hooks/useGoalEditor';
 import { useIsLargeText } from '../../hooks/useIsLargeText';
 import { isCitationId } from '../../rules/intake.rule';
@@ -21,7 +21,7 @@ interface GoalCardProps {
 
 /** One goal's field. A suggested goal shows its citation until the figure is edited. */
 export function GoalCard({ editor: { control, suggestSheet }, nutrient }: GoalCardProps) {
-  const { t } = useFormatter();
+  const { t } = useTranslation();
   const isLargeText = useIsLargeText();
   const { field: source } = useController({ control, name: `${nutrient}Source` });
 

@@ -73,6 +73,8 @@ function SuggestForm({
   const result = <SuggestionResult nutrient={nutrient} suggestion={suggestion} />;
   return (
     <SheetBody
+      // The step after an applied suggestion starts scrolled to the top.
+      key={previousSuggestion?.nutrient}
       footer={
         <>
           {!isLargeText && result}

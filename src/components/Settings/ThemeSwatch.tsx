@@ -1,22 +1,19 @@
-import Svg, { Circle, Path, Rect } from 'react-native-svg';
+import Svg, { Circle, Path } from 'react-native-svg';
 import { THEMES } from '../../constants/theme.constant';
 import type { ThemeChoice } from '../../types/theme.type';
 
-const FRAME = { x: 1, y: 1, width: 42, height: 42, rx: 11 };
-const RIGHT_HALF_PATH = 'M22 1h10a11 11 0 0 1 11 11v20a11 11 0 0 1-11 11H22z';
+const CENTER = { cx: 20, cy: 20 };
+const RIGHT_HALF_PATH = 'M20 1a19 19 0 0 1 0 38z';
 
-/** A miniature of Today in a theme's colors. For `system`, half of the page is dark. */
+/** A theme's button color on its page color. For `system`, half of the page is dark. */
 export function ThemeSwatch({ choice }: { choice: ThemeChoice }) {
   const { colors } = THEMES[choice === 'system' ? 'light' : choice];
   return (
-    <Svg aria-hidden height={44} width={44}>
-      <Rect {...FRAME} fill={colors.page} />
+    <Svg aria-hidden height={40} width={40}>
+      <Circle {...CENTER} fill={colors.page} r={19} />
       {choice === 'system' && <Path d={RIGHT_HALF_PATH} fill={THEMES.dark.colors.page} />}
-      <Rect {...FRAME} fill="none" stroke={colors.outline} strokeWidth={1.5} />
-      <Rect fill={colors.panelTile} height={18} rx={5} width={30} x={7} y={7} />
-      <Circle cx={16} cy={16} fill="none" r={4} stroke={colors.proteinOnPanel} strokeWidth={2} />
-      <Circle cx={28} cy={16} fill="none" r={4} stroke={colors.fiberOnPanel} strokeWidth={2} />
-      <Rect fill={colors.primary} height={9} rx={4.5} width={30} x={7} y={28} />
+      <Circle {...CENTER} fill="none" r={19} stroke={colors.outline} strokeWidth={2} />
+      <Circle {...CENTER} fill={colors.primary} r={11} />
     </Svg>
   );
 }
