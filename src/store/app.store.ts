@@ -4,6 +4,7 @@ import { createServiceContext, type ServiceContext } from '../services/context.s
 import { readPreferences } from '../storage/preference.storage';
 import { baseApi } from './base.api';
 import { startCatalogListener } from './catalog.listener';
+import { startCoverListener } from './cover.listener';
 import { startDraftListener } from './draft.listener';
 import { startEntitlementListener } from './entitlement.listener';
 import { readEnvironment } from './environment.slice';
@@ -21,6 +22,7 @@ export async function createAppStore(platform: AppPlatform) {
     ServiceContext
   >({ extra: context });
   startCatalogListener(startListening);
+  startCoverListener(startListening);
   startDraftListener(startListening);
   startEntitlementListener(startListening);
   startLanguageListener(startListening);
