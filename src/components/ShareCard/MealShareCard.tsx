@@ -1,0 +1,21 @@
+import { useFormatter } from '../../hooks/useFormatter';
+import { getTotals } from '../../rules/amount.rule';
+import type { Meal } from '../../types/meal.type';
+import { CardFrame } from './CardFrame';
+import { CardSection } from './CardSection';
+import { IngredientRow } from './IngredientRow';
+import { TotalTiles } from './TotalTiles';
+
+export function MealShareCard({ meal }: { meal: Meal }) {
+  const { t, formatDateTitle, formatMealName } = useFormatter();
+  return (
+    <CardFrame subtitle={formatDateTitle(meal.date, 'full')} title={formatMealName(meal)}>
+      <TotalTiles totals={getTotals(meal.items)} />
+      <CardSection title={t('share.ingredients')}>
+        {meal.items.map(item => (
+          <IngredientRow key={item.id} food={item.food} items={[item]} />
+        ))}
+      </CardSection>
+    </CardFrame>
+  );
+}

@@ -1,0 +1,62 @@
+import type { ReactNode } from 'react';
+import { GOAL_NUTRIENTS } from '../../constants/food.constant';
+import { useFormatter } from '../../hooks/useFormatter';
+import { useIsLargeText } from '../../hooks/useIsLargeText';
+import type { Goals } from '../../types/goal.type';
+import type { GoalNutrient, Nutrients } from '../../types/nutrient.type';
+import { AppText } from '../AppText';
+import { Box } from '../Box';
+import { UnknownMarker } from '../UnknownMarker';
+
+/** A longer text, such as "≥ 104.5 g" or "unknown", does not fit a tile at the full size. */
+const MAX_FULL_SIZE_LENGTH = 7;
+
+interface TotalTilesProps {
+  totals: Nutrients;
+  goals?: Goals | null;
+  /** Renders what follows the figure. It is called only if there are goals. */
+  renderGoalDetail?: (nutrient: GoalNutrient, goal: number) => ReactNode;
+}
+
+/** Protein and fiber as tiles of the dark card, with kcal under them. */
+export function TotalTiles({ totals, goals, renderGoalDetail }: TotalTilesProps) {
+  const { t, formatGrams, formatKcal } = useFormatter();
+  const isLargeText = useIsLargeText();
+  const formatTotal = (nutrient: GoalNutrient) =>
+    formatGrams(totals, nutrient, { goal: goals?.[nutrient] });
+  const hasLongTotal = GOAL_NUTRIENTS.some(
+    nutrient => formatTotal(nutrient).length > MAX_FULL_SIZE_LENGTH,
+  );
+
+  return (
+    <Box gap="sm">
+      <Box align="stretch" gap="sm" row={!isLargeText}>
+        {GOAL_NUTRIENTS.map(nutrient => (
+          <Box
+            key={nutrient}
+            accessible
+            background="panelTile"
+            border="panelLine"
+            fill={!isLargeText}
+            padding="sm"
+            radius="control"
+          >
+            <AppText color={`${nutrient}OnPanel`} size="caption" weight="bold">
+              {t(`nutrients.${nutrient}.name`)}
+            </AppText>
+            <AppText color="onPanel" size={hasLongTotal ? 'heading' : 'title'}>
+              {formatTotal(nutrient)}
+            </AppText>
+            {goals && renderGoalDetail?.(nutrient, goals[nutrient])}
+          </Box>
+        ))}
+      </Box>
+      <Box row wrap gap="xs" justify="space-between">
+        <AppText color="kcalOnPanel" weight="semibold">
+          {formatKcal(totals)}
+        </AppText>
+        <UnknownMarker isOnPanel nutrients={totals} />
+      </Box>
+    </Box>
+  );
+}

@@ -1,0 +1,126 @@
+import { range, round } from 'es-toolkit';
+import { REPORT_CONTENT_WIDTH, REPORT_HEIGHTS } from '../constants/report.constant';
+import { isLowerBound } from '../rules/nutrient.rule';
+import { isDayAtGoal } from '../rules/summary.rule';
+import type { Goals } from '../types/goal.type';
+import type { GoalNutrient, Nutrients } from '../types/nutrient.type';
+import type { Formatter } from './format.helper';
+import { markup, type Markup } from './reportMarkup.helper';
+
+interface TrendPoint {
+  start: string;
+  goals: Goals | null;
+  totals: Nutrients | null;
+}
+
+/** The edges of the area that the bars fill, in CSS pixels. */
+const LEFT = 40;
+const RIGHT = REPORT_CONTENT_WIDTH;
+const TOP = 16;
+const BOTTOM = REPORT_HEIGHTS.chart - 20;
+
+const MAX_BAR_WIDTH = 44;
+const BAR_WIDTH_RATIO = 0.7;
+const MAX_GRID_STEP_COUNT = 4;
+const GRID_STEP_MULTIPLE = 10;
+const MAX_DATE_LABEL_COUNT = 7;
+const DATE_LABEL_WIDTH = 64;
+
+/** With more bars than this, their figures would overlap. */
+const MAX_FIGURE_COUNT = 14;
+
+interface Plot {
+  points: TrendPoint[];
+  nutrient: GoalNutrient;
+  slotWidth: number;
+  /** Returns the center of the slot at `index`. */
+  getX: (index: number) => number;
+  getY: (grams: number) => number;
+}
+
+/** A bar chart as inline SVG. A point without totals is a gap. */
+export function renderPlot(
+  points: TrendPoint[],
+  nutrient: GoalNutrient,
+  formatter: Formatter,
+): Markup {
+  const gridValues = listGridValues(points, nutrient);
+  const maxGrams = Math.max(...gridValues);
+  const slotWidth = (RIGHT - LEFT) / points.length;
+  const plot: Plot = {
+    points,
+    nutrient,
+    slotWidth,
+    getX: index => round(LEFT + (index + 0.5) * slotWidth, 1),
+    getY: grams => round(BOTTOM - (grams / maxGrams) * (BOTTOM - TOP), 1),
+  };
+  const gridlines = gridValues.map(
+    grams => markup`
+      <path class="gridline" d="M${LEFT} ${plot.getY(grams)}H${RIGHT}" />
+      <text class="scale" x="${LEFT - 6}" y="${plot.getY(grams)}" dy="4">${formatter.formatGramCount(grams)}</text>`,
+  );
+  return markup`<svg class="chart ${nutrient}" width="${RIGHT}" height="${REPORT_HEIGHTS.chart}">
+    ${gridlines}${renderBars(plot)}${renderGoalLine(plot)}
+    ${renderFigures(plot, formatter)}${renderDates(plot, formatter)}
+  </svg>`;
+}
+
+function listGridValues(points: TrendPoint[], nutrient: GoalNutrient): number[] {
+  const values = points.flatMap(({ totals, goals }) => [
+    totals?.[nutrient] ?? 0,
+    goals?.[nutrient] ?? 0,
+  ]);
+  const maxValue = Math.max(1, ...values);
+  const step = Math.ceil(maxValue / MAX_GRID_STEP_COUNT / GRID_STEP_MULTIPLE) * GRID_STEP_MULTIPLE;
+  return range(0, maxValue + step, step);
+}
+
+function renderBars({ points, nutrient, slotWidth, getX, getY }: Plot): Markup[] {
+  const width = round(Math.min(slotWidth * BAR_WIDTH_RATIO, MAX_BAR_WIDTH), 1);
+  return points.flatMap(({ totals, goals }, index) => {
+    if (totals === null || totals[nutrient] === null) {
+      return [];
+    }
+    const className = isDayAtGoal({ totals, goals }, nutrient) ? 'bar met' : 'bar';
+    const x = round(getX(index) - width / 2, 1);
+    // A logged zero keeps a hairline, which distinguishes it from a gap.
+    const y = Math.min(getY(totals[nutrient]), BOTTOM - 1);
+    return markup`<rect class="${className}" x="${x}" y="${y}" width="${width}" height="${round(BOTTOM - y, 1)}" rx="2" />`;
+  });
+}
+
+/** The line steps where the goal changed. */
+function renderGoalLine({ points, nutrient, getX, getY }: Plot): Markup {
+  const vertices = points.flatMap(({ goals }, index) =>
+    goals ? [index - 0.5, index + 0.5].map(edge => `${getX(edge)},${getY(goals[nutrient])}`) : [],
+  );
+  return markup`<polyline class="goal-line" points="${vertices.join(' ')}" />`;
+}
+
+/** Where figures do not fit, only their "≥" or "?" remains. */
+function renderFigures(
+  { points, nutrient, getX, getY }: Plot,
+  { formatFigure }: Formatter,
+): Markup[] {
+  return points.flatMap(({ totals, goals }, index) => {
+    if (totals === null) {
+      return [];
+    }
+    const grams = totals[nutrient];
+    const hasFigure = points.length <= MAX_FIGURE_COUNT || grams === null;
+    if (!hasFigure && !isLowerBound(totals, nutrient)) {
+      return [];
+    }
+    const text = hasFigure ? formatFigure(totals, nutrient, { goal: goals?.[nutrient] }) : '≥';
+    return markup`<text class="figure" x="${getX(index)}" y="${getY(grams ?? 0)}" dy="-4">${text}</text>`;
+  });
+}
+
+function renderDates({ points, getX }: Plot, { formatDate }: Formatter): Markup[] {
+  const interval = Math.ceil(points.length / MAX_DATE_LABEL_COUNT);
+  return points.flatMap(({ start }, index) =>
+    index % interval === 0 && getX(index) + DATE_LABEL_WIDTH / 2 <= RIGHT
+      ? markup`<text x="${getX(index)}" y="${BOTTOM}" dy="15">${formatDate(start, 'short')}</text>`
+      : [],
+  );
+}
