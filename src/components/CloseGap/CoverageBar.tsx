@@ -1,0 +1,47 @@
+import { useFormatter } from '../../hooks/useFormatter';
+import { useIsLargeText } from '../../hooks/useIsLargeText';
+import { getGoalProgress } from '../../rules/goal.rule';
+import type { GapSuggestion } from '../../types/gap.type';
+import type { GoalNutrient } from '../../types/nutrient.type';
+import { AppText } from '../AppText';
+import { Box } from '../Box';
+
+const BAR_HEIGHT = 8;
+
+interface CoverageBarProps {
+  suggestion: GapSuggestion;
+  nutrient: GoalNutrient;
+  remainingGrams: number;
+}
+
+/** The share of the gap that a suggestion provides, as a bar and as text. */
+export function CoverageBar({ suggestion, nutrient, remainingGrams }: CoverageBarProps) {
+  const { nutrients, reachesGoal } = suggestion;
+  const { t, formatFigure, formatGramCount } = useFormatter();
+  const isRow = !useIsLargeText();
+  const progress = reachesGoal ? 1 : getGoalProgress(nutrients[nutrient], remainingGrams);
+  const coverageText = t('gap.coverage', {
+    figure: formatFigure(nutrients, nutrient, { goal: remainingGrams }),
+    remaining: formatGramCount(remainingGrams),
+  });
+
+  return (
+    <Box gap="xs" row={isRow}>
+      <Box background={`${nutrient}Soft`} fill={isRow} radius="pill">
+        <Box
+          background={nutrient}
+          radius="pill"
+          style={{ height: BAR_HEIGHT, width: `${progress * 100}%` }}
+        />
+      </Box>
+      <AppText
+        align={isRow ? 'right' : 'left'}
+        size="caption"
+        style={{ minWidth: '40%' }}
+        weight="semibold"
+      >
+        {reachesGoal ? t('gap.reachesGoal') : coverageText}
+      </AppText>
+    </Box>
+  );
+}

@@ -1,0 +1,41 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { GOAL_NUTRIENTS } from '../../constants/food.constant';
+import { useLogGapSuggestion } from '../../hooks/useLogGapSuggestion';
+import type { DateKey } from '../../types/date.type';
+import type { DayGaps } from '../../types/gap.type';
+import { PillSwitch } from '../PillSwitch';
+import { ClosedGapState } from './ClosedGapState';
+import { GapSummary } from './GapSummary';
+import { SuggestionList } from './SuggestionList';
+
+export function GapContent({ date, dayGaps }: { date: DateKey; dayGaps: DayGaps }) {
+  const { totals, goals, gaps } = dayGaps;
+  const { t } = useTranslation();
+  const logSuggestion = useLogGapSuggestion(date);
+  const openNutrient = GOAL_NUTRIENTS.find(candidate => gaps[candidate].status === 'open');
+  const [nutrient, setNutrient] = useState(openNutrient ?? 'protein');
+  const gap = gaps[nutrient];
+
+  return (
+    <>
+      <PillSwitch
+        label={t('gap.nutrient')}
+        options={GOAL_NUTRIENTS.map(value => ({ value, label: t(`nutrients.${value}.name`) }))}
+        value={nutrient}
+        onChange={setNutrient}
+      />
+      <GapSummary goal={goals[nutrient]} nutrient={nutrient} totals={totals} />
+      {gap.status === 'open' ? (
+        <SuggestionList gap={gap} nutrient={nutrient} onLog={logSuggestion} />
+      ) : (
+        <ClosedGapState
+          nutrient={nutrient}
+          openNutrient={openNutrient}
+          status={gap.status}
+          onShowNutrient={setNutrient}
+        />
+      )}
+    </>
+  );
+}

@@ -1,0 +1,54 @@
+import { listFoodIds } from '../rules/food.rule';
+import { buildGap } from '../rules/gap.rule';
+import { listGapCandidates } from '../rules/gapCandidate.rule';
+import { convertLabelToFood } from '../rules/labelFood.rule';
+import { selectReadyToEatFlags } from '../storage/readyToEat.storage';
+import type { DateKey } from '../types/date.type';
+import type { WeightUnit } from '../types/food.type';
+import type { DayGaps, GapCandidate } from '../types/gap.type';
+import { listReadyToEatFoods } from './catalog.service';
+import type { ServiceContext } from './context.service';
+import { getDay } from './day.service';
+import { listLabelFoods } from './labelFood.service';
+import { getRecentFoods } from './recent.service';
+
+/** Resolves to `null` if no goals are set. */
+export async function getDayGaps(
+  context: ServiceContext,
+  { date, weightUnit }: { date: DateKey; weightUnit: WeightUnit },
+): Promise<DayGaps | null> {
+  const { totals, goals } = await getDay(context, date);
+  if (!goals) {
+    return null;
+  }
+  const candidates = await loadCandidates(context, weightUnit);
+  return {
+    totals,
+    goals,
+    gaps: {
+      protein: buildGap(candidates, totals, 'protein', goals.protein),
+      fiber: buildGap(candidates, totals, 'fiber', goals.fiber),
+    },
+  };
+}
+
+async function loadCandidates(
+  context: ServiceContext,
+  weightUnit: WeightUnit,
+): Promise<GapCandidate[]> {
+  const [{ foods: recentFoods, lastAmounts }, labels, readyToEatFoods] = await Promise.all([
+    getRecentFoods(context),
+    listLabelFoods(context),
+    listReadyToEatFoods(context.catalog),
+  ]);
+  const recentRefs = recentFoods.map(food => food.ref);
+  const recentIds = listFoodIds(recentRefs, 'catalog');
+  return listGapCandidates({
+    recentFoods,
+    labelFoods: labels.map(convertLabelToFood),
+    readyToEatFoods,
+    readyToEatFlags: await selectReadyToEatFlags(context.catalog, recentIds),
+    lastAmounts,
+    weightUnit,
+  });
+}
