@@ -1,11 +1,15 @@
+import { mean, round } from 'es-toolkit';
 import { GOAL_NUTRIENTS } from '../constants/food.constant';
 import type { Day } from '../types/meal.type';
 import type { GoalNutrient, Nutrients } from '../types/nutrient.type';
 import type { DaysSummary } from '../types/summary.type';
 import { isGoalMet } from './goal.rule';
 import { isIncomplete, scaleNutrients, sumNutrients } from './nutrient.rule';
+import { roundNutrient } from './rounding.rule';
 
-type DayResult = Pick<Day, 'totals' | 'goals'>;
+interface DayResult extends Pick<Day, 'goals'> {
+  totals: Pick<Nutrients, GoalNutrient>;
+}
 
 const UNKNOWN_NUTRIENTS: Nutrients = { protein: null, fiber: null, kcal: null, lowerBounds: [] };
 
@@ -19,6 +23,18 @@ export function isDayAtGoal({ totals, goals }: DayResult, nutrient: GoalNutrient
 
 export function isDayAtBothGoals(day: DayResult): boolean {
   return GOAL_NUTRIENTS.every(nutrient => isDayAtGoal(day, nutrient));
+}
+
+/** Rounds grams for display, so that a missed goal does not read as met. */
+export function roundAgainstGoals(
+  totals: Nutrients,
+  goals: DaysSummary['averageGoals'] | null,
+): Nutrients {
+  return {
+    ...totals,
+    protein: roundNutrient(totals, 'protein', { goal: goals?.protein }),
+    fiber: roundNutrient(totals, 'fiber', { goal: goals?.fiber }),
+  };
 }
 
 /** An average that includes an unknown or a lower bound is itself a lower bound. */
@@ -35,6 +51,10 @@ export function summarizeDays(days: Day[]): DaysSummary {
     dayCount: days.length,
     loggedDayCount: loggedDays.length,
     averages: averageNutrients(loggedDays.map(day => day.totals)),
+    averageGoals: {
+      protein: getAverageGoal(loggedDays, 'protein'),
+      fiber: getAverageGoal(loggedDays, 'fiber'),
+    },
     metDayCounts: {
       protein: countDays(day => isDayAtGoal(day, 'protein')),
       fiber: countDays(day => isDayAtGoal(day, 'fiber')),
@@ -42,4 +62,9 @@ export function summarizeDays(days: Day[]): DaysSummary {
     },
     incompleteDayCount: countDays(day => isIncomplete(day.totals)),
   };
+}
+
+function getAverageGoal(days: Day[], nutrient: GoalNutrient): number | undefined {
+  const goals = days.flatMap(day => day.goals?.[nutrient] ?? []);
+  return goals.length > 0 ? round(mean(goals), 1) : undefined;
 }

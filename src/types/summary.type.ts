@@ -7,6 +7,8 @@ export interface DaysSummary {
   loggedDayCount: number;
   /** Daily averages over the logged days. Each is unknown if no day is logged. */
   averages: Nutrients;
+  /** What `averages` compare with: the mean goal of the logged days, if they have goals. */
+  averageGoals: Partial<Record<GoalNutrient, number>>;
   /** The number of days that met the goal in force on that day. */
   metDayCounts: Record<GoalNutrient | 'both', number>;
   /** The number of logged days whose protein or fiber is unknown or a lower bound. */

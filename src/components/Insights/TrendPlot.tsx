@@ -1,0 +1,76 @@
+import { useState } from 'react';
+import { StyleSheet, type GestureResponderEvent } from 'react-native';
+import Svg, { Path, Rect } from 'react-native-svg';
+import { useTheme } from '../../hooks/useTheme';
+import { buildBarsPath, getColumnIndex } from '../../rules/barChart.rule';
+import { isPointAtGoal } from '../../rules/trend.rule';
+import type { Trend } from '../../types/insights.type';
+import type { GoalNutrient } from '../../types/nutrient.type';
+import { Box } from '../Box';
+import { GoalLine } from '../Week/GoalLine';
+
+export const TREND_PLOT_HEIGHT = 120;
+
+export interface TrendPlotProps {
+  trend: Trend;
+  nutrient: GoalNutrient;
+  dailyGoals: (number | undefined)[];
+  maxValue: number;
+  selectedIndex: number;
+  onSelect: (index: number) => void;
+}
+
+/** A bar for each point, solid where the goal is met, under the goal line. */
+export function TrendPlot(props: TrendPlotProps) {
+  const { trend, nutrient, dailyGoals, maxValue, selectedIndex, onSelect } = props;
+  const { colors } = useTheme();
+  const [width, setWidth] = useState(0);
+  const height = TREND_PLOT_HEIGHT;
+  const plot = { width, height, maxValue };
+  const selectedX = ((selectedIndex + 0.5) * width) / trend.points.length;
+  const gridPath = [0.5, height / 2, height - 0.5].map(y => `M0 ${y}H${width}`).join('');
+
+  function listValues(isAtGoal: boolean) {
+    return trend.points.map(point =>
+      isPointAtGoal(point, nutrient) === isAtGoal ? point.summary.averages[nutrient] : null,
+    );
+  }
+
+  function selectTouchedPoint({ nativeEvent }: GestureResponderEvent): void {
+    onSelect(getColumnIndex(nativeEvent.locationX, trend.points.length, plot));
+  }
+
+  return (
+    <Box
+      style={styles.plot}
+      testID="trend-plot"
+      onLayout={event => setWidth(event.nativeEvent.layout.width)}
+      onResponderGrant={selectTouchedPoint}
+      onResponderMove={selectTouchedPoint}
+      onStartShouldSetResponder={() => true}
+    >
+      {width > 0 && (
+        <>
+          <Svg height={height} width={width}>
+            <Path d={gridPath} stroke={colors.rule} />
+            <Path
+              d={buildBarsPath(listValues(false), plot)}
+              fill={colors[nutrient]}
+              fillOpacity={0.4}
+            />
+            <Path d={buildBarsPath(listValues(true), plot)} fill={colors[nutrient]} />
+            <Rect fill={colors.text} height={height} width={1.5} x={selectedX - 0.75} />
+          </Svg>
+          <GoalLine color="text" dailyGoals={dailyGoals} plot={plot} />
+          <Box background="text" radius="pill" style={[styles.cursorHandle, { left: selectedX }]} />
+        </>
+      )}
+    </Box>
+  );
+}
+
+const styles = StyleSheet.create({
+  // `locationX` is relative to the touched view, so no child may be the target.
+  plot: { height: TREND_PLOT_HEIGHT, pointerEvents: 'box-only' },
+  cursorHandle: { position: 'absolute', top: 0, width: 10, height: 10, margin: -5 },
+});

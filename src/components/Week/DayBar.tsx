@@ -1,0 +1,78 @@
+import { StyleSheet } from 'react-native';
+import Animated, { useAnimatedStyle } from 'react-native-reanimated';
+import { SPACING } from '../../constants/layout.constant';
+import { TEXT_SIZES } from '../../constants/typography.constant';
+import { useAnimatedProgress } from '../../hooks/useAnimatedProgress';
+import { useFormatter } from '../../hooks/useFormatter';
+import { useTheme } from '../../hooks/useTheme';
+import { getBarHeight, type PlotArea } from '../../rules/barChart.rule';
+import { isLowerBound } from '../../rules/nutrient.rule';
+import { isDayAtGoal } from '../../rules/summary.rule';
+import type { Day } from '../../types/meal.type';
+import type { GoalNutrient } from '../../types/nutrient.type';
+import { AppText } from '../AppText';
+import { Box } from '../Box';
+import { Icon } from '../Icon';
+
+/** The room above the tallest bar for its markers. */
+export const MARKER_HEIGHT = 22;
+
+const MAX_LINE_HEIGHT = TEXT_SIZES.tab.lineHeight * TEXT_SIZES.tab.maxFontSizeMultiplier;
+
+interface DayBarProps {
+  day: Day;
+  nutrient: GoalNutrient;
+  plot: PlotArea;
+}
+
+/** A logged day's bar. It is solid and has a tick if the goal is met. */
+export function DayBar({ day, nutrient, plot }: DayBarProps) {
+  const { formatFigure } = useFormatter();
+  const { colors } = useTheme();
+  const barHeight = getBarHeight(day.totals[nutrient] ?? 0, plot);
+  const animatedHeight = useAnimatedProgress(barHeight);
+  const heightStyle = useAnimatedStyle(() => ({ height: animatedHeight.get() }), [animatedHeight]);
+  const isMet = isDayAtGoal(day, nutrient);
+  const backgroundColor = isMet ? colors[nutrient] : colors[`${nutrient}Soft`];
+
+  const goal = day.goals?.[nutrient];
+  // "≥ 104" is wider than a bar, so the sign takes its own line.
+  const figureLines = formatFigure(day.totals, nutrient, { goal, fractionDigits: 0 }).split(/\s/);
+  const isFigureInside = barHeight >= figureLines.length * MAX_LINE_HEIGHT + SPACING.xs;
+  const figure = (
+    <AppText
+      align="center"
+      color={isMet && isFigureInside ? 'card' : 'text'}
+      size="tab"
+      style={styles.figure}
+      weight="bold"
+    >
+      {figureLines.join('\n')}
+    </AppText>
+  );
+
+  return (
+    <>
+      <Box row background="card" style={{ height: MARKER_HEIGHT }}>
+        {isMet && <Icon color={nutrient} name="check-circle" size={18} />}
+        {isLowerBound(day.totals, nutrient) && (
+          <Icon color="muted" name="help-circle-outline" size={18} />
+        )}
+      </Box>
+      {!isFigureInside && <Box background="card">{figure}</Box>}
+      <Animated.View style={[styles.bar, { backgroundColor }, heightStyle]}>
+        {isFigureInside && figure}
+      </Animated.View>
+    </>
+  );
+}
+
+/** Stands in for the bar of an unlogged day. */
+export function DayGap() {
+  return <Box background="rule" style={[styles.bar, { height: SPACING.xs }]} />;
+}
+
+const styles = StyleSheet.create({
+  bar: { width: 33, borderRadius: SPACING.sm, justifyContent: 'flex-end', overflow: 'hidden' },
+  figure: { flexShrink: 0, marginBottom: 2 * SPACING.xxs },
+});

@@ -1,0 +1,42 @@
+import { StyleSheet } from 'react-native';
+import Svg, { Path } from 'react-native-svg';
+import { useTheme } from '../../hooks/useTheme';
+import { buildGoalPath, type PlotArea } from '../../rules/barChart.rule';
+import type { ColorToken } from '../../types/theme.type';
+import { Box } from '../Box';
+
+const STROKE_WIDTH = 1.25;
+
+interface GoalLineProps {
+  dailyGoals: (number | undefined)[];
+  plot: PlotArea;
+  color: ColorToken;
+}
+
+/** A dashed line over a plot area that starts at the top left of the parent. */
+export function GoalLine({ dailyGoals, plot, color }: GoalLineProps) {
+  const { colors } = useTheme();
+  // The extra height keeps a line at the top edge from being clipped.
+  const height = plot.height + STROKE_WIDTH;
+  return (
+    <Box aria-hidden style={styles.overlay}>
+      <Svg
+        height={height}
+        viewBox={`0 ${-STROKE_WIDTH} ${plot.width} ${height}`}
+        width={plot.width}
+      >
+        <Path
+          d={buildGoalPath(dailyGoals, plot)}
+          fill="none"
+          stroke={colors[color]}
+          strokeDasharray="4 4"
+          strokeWidth={STROKE_WIDTH}
+        />
+      </Svg>
+    </Box>
+  );
+}
+
+const styles = StyleSheet.create({
+  overlay: { position: 'absolute', top: -STROKE_WIDTH, left: 0, pointerEvents: 'none' },
+});

@@ -1,0 +1,39 @@
+import { useState } from 'react';
+import { getAxisMax } from '../../rules/barChart.rule';
+import type { GoalNutrient } from '../../types/nutrient.type';
+import type { Week } from '../../types/week.type';
+import { Box } from '../Box';
+import { ChartCard } from './ChartCard';
+import { MARKER_HEIGHT } from './DayBar';
+import { DayColumn } from './DayColumn';
+import { GoalLine } from './GoalLine';
+
+const PLOT_HEIGHT = 96;
+
+export function WeekChart({ week, nutrient }: { week: Week; nutrient: GoalNutrient }) {
+  const [width, setWidth] = useState(0);
+  const dailyGoals = week.days.map(day => day.goals?.[nutrient]);
+  const totals = week.days.map(day => day.totals[nutrient]);
+  const plot = { width, height: PLOT_HEIGHT, maxValue: getAxisMax([...totals, ...dailyGoals]) };
+
+  return (
+    <ChartCard
+      dailyGoals={dailyGoals}
+      nutrient={nutrient}
+      summary={week.summary}
+      testID={`${nutrient}-week-chart`}
+    >
+      <Box onLayout={event => setWidth(event.nativeEvent.layout.width)}>
+        <Box style={{ top: MARKER_HEIGHT }}>
+          {width > 0 && <GoalLine color="muted" dailyGoals={dailyGoals} plot={plot} />}
+        </Box>
+        <Box row align="flex-start">
+          {week.days.map((day, weekdayIndex) => (
+            // Keyed by weekday, so that each bar moves from one week's height to the next.
+            <DayColumn key={weekdayIndex} day={day} nutrient={nutrient} plot={plot} />
+          ))}
+        </Box>
+      </Box>
+    </ChartCard>
+  );
+}

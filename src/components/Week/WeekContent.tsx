@@ -1,0 +1,34 @@
+import { useTranslation } from 'react-i18next';
+import { GOAL_NUTRIENTS } from '../../constants/food.constant';
+import { useWeek } from '../../hooks/useWeek';
+import type { DateRange } from '../../types/date.type';
+import { Banner } from '../Banner';
+import { QueryFallback } from '../QueryFallback';
+import { AverageNote } from './AverageNote';
+import { DayList } from './DayList';
+import { ReviewCard } from './ReviewCard';
+import { WeekShareSection } from './ShareRows';
+import { WeekChart } from './WeekChart';
+
+export function WeekContent({ range }: { range: DateRange }) {
+  const { t } = useTranslation();
+  const query = useWeek(range);
+  const week = query.data;
+  if (!week || query.isError) {
+    return <QueryFallback query={query} />;
+  }
+  const hasMeals = week.summary.loggedDayCount > 0;
+
+  return (
+    <>
+      {!hasMeals && <Banner message={t('week.empty')} />}
+      {GOAL_NUTRIENTS.map(nutrient => (
+        <WeekChart key={nutrient} nutrient={nutrient} week={week} />
+      ))}
+      {hasMeals && <AverageNote summary={week.summary} />}
+      <ReviewCard week={week.range} />
+      <DayList days={week.days} />
+      {hasMeals && <WeekShareSection week={week.range} />}
+    </>
+  );
+}

@@ -1,0 +1,50 @@
+import { useTranslation } from 'react-i18next';
+import { useWeek } from '../../hooks/useWeek';
+import type { ReviewAccess } from '../../types/week.type';
+import { Banner } from '../Banner';
+import { EmptyState } from '../EmptyState';
+import { QueryFallback } from '../QueryFallback';
+import { DayList } from '../Week/DayList';
+import { WeekShareSection } from '../Week/ShareRows';
+import { AveragesSection } from './AveragesSection';
+import { BestFoodsSection } from './BestFoodsSection';
+import { GoalDaysPanel } from './GoalDaysPanel';
+import { ReviewProgress } from './ReviewProgress';
+
+export function ReviewContent({ access }: { access: ReviewAccess }) {
+  const { t } = useTranslation();
+  const query = useWeek(access.range);
+  const week = query.data;
+  if (!week || query.isError) {
+    return <QueryFallback query={query} />;
+  }
+  if (access.status === 'pending') {
+    return (
+      <>
+        <ReviewProgress loggedDayCount={week.summary.loggedDayCount} />
+        <DayList days={week.days} />
+      </>
+    );
+  }
+  if (week.summary.loggedDayCount === 0) {
+    return (
+      <>
+        <EmptyState
+          icon="calendar-blank-outline"
+          message={t('week.empty')}
+          title={t('review.empty')}
+        />
+        <DayList days={week.days} />
+      </>
+    );
+  }
+  return (
+    <>
+      {access.status === 'free' && <Banner icon="gift-outline" message={t('review.free')} />}
+      <GoalDaysPanel week={week} />
+      <AveragesSection summary={week.summary} />
+      <BestFoodsSection days={week.days} />
+      <WeekShareSection week={week.range} />
+    </>
+  );
+}

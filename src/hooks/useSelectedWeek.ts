@@ -1,0 +1,19 @@
+import { useState } from 'react';
+import { getWeekRange } from '../helpers/date.helper';
+import { selectDeviceLocale, selectToday } from '../store/environment.slice';
+import type { DateKey } from '../types/date.type';
+import { useAppSelector } from './useStore';
+
+/** The week on screen. While it is the current week, it follows the clock. */
+export function useSelectedWeek() {
+  const today = useAppSelector(selectToday);
+  const { regionCode } = useAppSelector(selectDeviceLocale);
+  const [selectedDate, setSelectedDate] = useState<DateKey | null>(null);
+  const currentWeek = getWeekRange(today, regionCode);
+
+  function selectDate(date: DateKey): void {
+    setSelectedDate(currentWeek.start <= date && date <= currentWeek.end ? null : date);
+  }
+
+  return { week: getWeekRange(selectedDate ?? today, regionCode), currentWeek, selectDate };
+}

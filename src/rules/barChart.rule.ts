@@ -1,0 +1,62 @@
+import { clamp, isNotNil } from 'es-toolkit';
+
+/** Grams for each column of a chart, from left to right. A column without a value is a gap. */
+type Series = (number | null | undefined)[];
+
+export interface PlotArea {
+  width: number;
+  height: number;
+  /** The grams at the top edge. */
+  maxValue: number;
+}
+
+/** Keeps a logged day of zero grams distinct from an unlogged one. */
+const MIN_BAR_HEIGHT = 3;
+
+/** Returns the smallest positive multiple of `step` that no value exceeds. */
+export function getAxisMax(values: Series, step = 1): number {
+  return Math.ceil(Math.max(step, ...values.filter(isNotNil)) / step) * step;
+}
+
+export function getBarHeight(value: number, { height, maxValue }: PlotArea): number {
+  return Math.max(MIN_BAR_HEIGHT, (value / maxValue) * height);
+}
+
+export function getColumnIndex(x: number, columnCount: number, { width }: PlotArea): number {
+  return clamp(Math.floor((x / width) * columnCount), 0, columnCount - 1);
+}
+
+/** Returns an SVG path that is level while the goal is constant and steps where it changes. */
+export function buildGoalPath(goals: Series, plot: PlotArea): string {
+  const commands = goals.flatMap((goal, index) => {
+    const previousGoal = goals[index - 1];
+    if (!isNotNil(goal) || goal === previousGoal) {
+      return [];
+    }
+    const x = (index * plot.width) / goals.length;
+    const y = plot.height - getBarHeight(goal, plot);
+    return isNotNil(previousGoal) ? `H${x}V${y}` : `M${x} ${y}`;
+  });
+  return commands.length > 0 ? `${commands.join('')}H${plot.width}` : '';
+}
+
+/** Returns one SVG path with a round-topped bar for each value. */
+export function buildBarsPath(values: Series, plot: PlotArea): string {
+  const columnWidth = plot.width / values.length;
+  const barWidth = columnWidth * 0.7;
+  const bars = values.map((value, index) => {
+    if (!isNotNil(value)) {
+      return '';
+    }
+    const left = (index + 0.5) * columnWidth - barWidth / 2;
+    const right = left + barWidth;
+    const top = plot.height - getBarHeight(value, plot);
+    const radius = Math.min(MIN_BAR_HEIGHT, barWidth / 2);
+    return [
+      `M${left} ${plot.height}V${top + radius}`,
+      `Q${left} ${top} ${left + radius} ${top}H${right - radius}`,
+      `Q${right} ${top} ${right} ${top + radius}V${plot.height}Z`,
+    ].join('');
+  });
+  return bars.join('');
+}
