@@ -10,6 +10,7 @@ import { startEntitlementListener } from './entitlement.listener';
 import { readEnvironment } from './environment.slice';
 import { startLanguageListener } from './language.listener';
 import { startApp } from './lifecycle.action';
+import { startReviewListener } from './review.listener';
 import { rootReducer, type AppDispatch, type RootState } from './root.reducer';
 
 export type AppStore = Awaited<ReturnType<typeof createAppStore>>;
@@ -26,6 +27,7 @@ export async function createAppStore(platform: AppPlatform) {
   startDraftListener(startListening);
   startEntitlementListener(startListening);
   startLanguageListener(startListening);
+  startReviewListener(startListening);
 
   const store = configureStore({
     reducer: rootReducer,
