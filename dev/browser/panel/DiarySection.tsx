@@ -1,20 +1,33 @@
 import { useState } from 'react';
-import { SAMPLE_DAY_COUNT_OPTIONS } from './options.constant';
+import { DIARY_FILE_OPTIONS, SAMPLE_DAY_COUNT_OPTIONS } from './options.constant';
 import { SelectField } from './SelectField';
 
 interface DiarySectionProps {
+  isDamaged: boolean;
+  onDamagedChange(isDamaged: boolean): void;
   onLoadSample(dayCount: number): void;
   onReset(): void;
 }
 
 const DEFAULT_SAMPLE_DAY_COUNT = 90;
 
-export function DiarySection({ onLoadSample, onReset }: DiarySectionProps) {
+export function DiarySection({
+  isDamaged,
+  onDamagedChange,
+  onLoadSample,
+  onReset,
+}: DiarySectionProps) {
   const [dayCount, setDayCount] = useState(DEFAULT_SAMPLE_DAY_COUNT);
 
   return (
     <section>
       <h2>Diary</h2>
+      <SelectField
+        label="Diary file"
+        options={DIARY_FILE_OPTIONS}
+        value={isDamaged}
+        onChange={onDamagedChange}
+      />
       <SelectField
         label="Sample length"
         options={SAMPLE_DAY_COUNT_OPTIONS}

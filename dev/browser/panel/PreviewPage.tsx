@@ -23,13 +23,25 @@ export function PreviewPage() {
     writeSettings({ ...settings, ...changes });
   }
 
-  function reinstallApp(request: ReinstallRequest): void {
-    pendingReinstall.write(request);
+  function restartApp(): void {
     frameRef.current?.contentWindow?.location.reload();
   }
 
+  function reinstallApp(request: ReinstallRequest): void {
+    pendingReinstall.write(request);
+    restartApp();
+  }
+
+  function setDiaryDamaged(isDiaryDamaged: boolean): void {
+    changeSettings({ isDiaryDamaged });
+    // The running app keeps its connection, so only a new start meets the damage.
+    if (isDiaryDamaged) {
+      restartApp();
+    }
+  }
+
   function loadSampleDiary(sampleDayCount: number): void {
-    changeSettings({ isDiskFull: false });
+    changeSettings({ isDiskFull: false, isDiaryDamaged: false });
     reinstallApp({ storedValues: COMPLETED_WELCOME_VALUES, sampleDayCount });
   }
 
@@ -47,7 +59,12 @@ export function PreviewPage() {
           <p>These controls simulate the phone. They are not part of the app.</p>
         </header>
         <div className="column">
-          <DiarySection onLoadSample={loadSampleDiary} onReset={resetPreview} />
+          <DiarySection
+            isDamaged={settings.isDiaryDamaged}
+            onDamagedChange={setDiaryDamaged}
+            onLoadSample={loadSampleDiary}
+            onReset={resetPreview}
+          />
           <WidgetSection />
         </div>
         <div className="column">

@@ -52,6 +52,11 @@ export const DISK_OPTIONS = [
   { value: true, label: 'Full: saving fails' },
 ];
 
+export const DIARY_FILE_OPTIONS = [
+  { value: false, label: 'Opens' },
+  { value: true, label: 'Damaged: does not open' },
+];
+
 export const ENTITLEMENT_OPTIONS = [
   { value: 'none', label: 'Free' },
   { value: 'annual', label: 'Plus, annual' },

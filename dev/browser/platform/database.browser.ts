@@ -15,12 +15,19 @@ function assertDiskSpace(sql: string): void {
   }
 }
 
+function assertDiaryIntact(): void {
+  if (previewSettings.read().isDiaryDamaged) {
+    throw new Error('SQLITE_NOTADB: file is not a database');
+  }
+}
+
 /** Resolves once SQLite and the catalog are loaded, so that no later call needs the network. */
 export async function openBrowserDatabases(options: StorageOptions): Promise<DatabaseProvider> {
   const storage = await openStorage(options);
 
   return {
     async openDiary() {
+      assertDiaryIntact();
       const diary = await storage.openDiary(`/diary-${diaryGeneration.read()}.sqlite`);
       return {
         async execute<Row>(sql: string, parameters?: SqlValue[]) {
@@ -39,6 +46,9 @@ export async function openBrowserDatabases(options: StorageOptions): Promise<Dat
         close: async () => {},
       };
     },
-    archiveDiary: async () => diaryGeneration.write(diaryGeneration.read() + 1),
+    async archiveDiary() {
+      diaryGeneration.write(diaryGeneration.read() + 1);
+      previewSettings.write({ ...previewSettings.read(), isDiaryDamaged: false });
+    },
   };
 }

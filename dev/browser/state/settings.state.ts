@@ -24,6 +24,8 @@ export interface PreviewSettings {
   photoPermission: 'granted' | 'denied';
   shareOutcome: ShareOutcome;
   isDiskFull: boolean;
+  /** Makes opening the diary fail. Archiving the diary resets it. */
+  isDiaryDamaged: boolean;
 }
 
 export const DEFAULT_PREVIEW_SETTINGS: PreviewSettings = {
@@ -35,6 +37,7 @@ export const DEFAULT_PREVIEW_SETTINGS: PreviewSettings = {
   photoPermission: 'granted',
   shareOutcome: 'shared',
   isDiskFull: false,
+  isDiaryDamaged: false,
 };
 
 export const previewSettings = createSharedState('settings', DEFAULT_PREVIEW_SETTINGS);

@@ -81,7 +81,7 @@ export class AppDriver {
   }
 
   waitUntilReady() {
-    const firstScreen = this.page.getByTestId(/^(today|welcome)-screen$/).first();
+    const firstScreen = this.page.getByTestId(/^(today|welcome|diary-recovery)-screen$/).first();
     // The screen is hidden while another one is stacked over it.
     return firstScreen.waitFor({ state: 'attached', timeout: READY_TIMEOUT_MS });
   }
