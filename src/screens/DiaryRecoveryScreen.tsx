@@ -1,5 +1,18 @@
-import { QueryFallback } from '../components/QueryFallback';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { displayName } from '../../app.json';
+import { AppText } from '../components/AppText';
+import { RestoreRow } from '../components/Backup/RestoreRow';
+import { Banner } from '../components/Banner';
+import { BrandMark } from '../components/BrandMark';
+import { Button } from '../components/Button';
+import { HeaderBar } from '../components/Header';
+import { EmptyDiaryRow } from '../components/Recovery/EmptyDiaryRow';
+import { RecoveryNotice } from '../components/Recovery/RecoveryNotice';
+import { RuledCard } from '../components/RuledCard';
 import { ScrollScreen } from '../components/Screen';
+import { SectionTitle } from '../components/SectionTitle';
+import { useRecoverFromBackupMutation } from '../store/backup.api';
 
 interface DiaryRecoveryScreenProps {
   /** Opens the diary again. Rejects if it still does not open. */
@@ -7,9 +20,35 @@ interface DiaryRecoveryScreenProps {
 }
 
 export function DiaryRecoveryScreen({ onRetry }: DiaryRecoveryScreenProps) {
+  const { t } = useTranslation();
+  const [recoverFromBackup] = useRecoverFromBackupMutation();
+  const [retryStatus, setRetryStatus] = useState<'idle' | 'pending' | 'failed'>('idle');
+
+  function reopenDiary(): void {
+    setRetryStatus('pending');
+    onRetry().catch(() => setRetryStatus('failed'));
+  }
+
+  const header = (
+    <HeaderBar>
+      <BrandMark />
+      <AppText size="heading">{displayName}</AppText>
+    </HeaderBar>
+  );
   return (
-    <ScrollScreen testID="diary-recovery-screen">
-      <QueryFallback query={{ isError: true, refetch: onRetry }} />
+    <ScrollScreen header={header} testID="diary-recovery-screen">
+      <RecoveryNotice />
+      {retryStatus === 'failed' && <Banner message={t('recovery.retryFailed')} tone="danger" />}
+      <Button isBusy={retryStatus === 'pending'} label={t('common.retry')} onPress={reopenDiary} />
+      <SectionTitle title={t('recovery.alternatives')} />
+      <RuledCard>
+        <RestoreRow
+          notice={t('recovery.restoreNotice')}
+          onRestore={request => recoverFromBackup(request).unwrap()}
+          onRestored={reopenDiary}
+        />
+        <EmptyDiaryRow onArchived={reopenDiary} />
+      </RuledCard>
     </ScrollScreen>
   );
 }

@@ -5,9 +5,7 @@ import type { ParsedBackup } from '../types/backup.type';
 import type { ServiceContext } from './context.service';
 
 /** Validates the file that the user picks, and writes nothing. Resolves to `null` on cancel. */
-export async function pickBackup({
-  platform,
-}: Pick<ServiceContext, 'platform'>): Promise<ParsedBackup | null> {
+export async function pickBackup({ platform }: ServiceContext): Promise<ParsedBackup | null> {
   try {
     const document = await platform.documents.pickDocument();
     return document && (await readBackup(document));
