@@ -1,14 +1,12 @@
 import { useTranslation } from 'react-i18next';
-import { Button } from '../Button';
 import { GoalEditorPage } from '../Goals/GoalEditorPage';
-import { Header } from '../Header';
+import { StepHeader } from './StepHeader';
 
 export function GoalStep({ onFinish }: { onFinish: () => void }) {
   const { t } = useTranslation();
-  const skipButton = <Button label={t('welcome.skip')} variant="plain" onPress={onFinish} />;
   return (
     <GoalEditorPage
-      header={<Header actions={skipButton} title={t('goals.title')} />}
+      header={<StepHeader title={t('goals.title')} onSkip={onFinish} />}
       onFinish={onFinish}
     />
   );

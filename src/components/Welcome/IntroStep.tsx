@@ -7,18 +7,19 @@ import { ScreenFooter } from '../Screen';
 import { HeroStatusBar, WelcomeHero } from './WelcomeHero';
 
 interface IntroStepProps {
-  onContinue: () => void;
-  onFinish: () => void;
+  onStart: () => void;
+  onRestore: () => void;
+  onSkip: () => void;
 }
 
-export function IntroStep({ onContinue, onFinish }: IntroStepProps) {
+export function IntroStep({ onStart, onRestore, onSkip }: IntroStepProps) {
   const { t } = useTranslation();
   return (
     <Box fill background="page" testID="welcome-screen">
       <HeroStatusBar />
       <ScrollView bounces={false} contentContainerStyle={{ flexGrow: 1 }}>
         <WelcomeHero />
-        <Box gap="sm" padding="lg">
+        <Box gap="xs" paddingX="lg" paddingY="md">
           <AppText align="center" size="heading">
             {t('welcome.headline')}
           </AppText>
@@ -28,10 +29,10 @@ export function IntroStep({ onContinue, onFinish }: IntroStepProps) {
         </Box>
       </ScrollView>
       <ScreenFooter>
-        <Button label={t('welcome.start')} onPress={onContinue} />
-        <Box row wrap justify="space-between">
-          <Button label={t('welcome.restore')} variant="muted" onPress={onFinish} />
-          <Button label={t('welcome.skip')} variant="muted" onPress={onFinish} />
+        <Button label={t('welcome.start')} onPress={onStart} />
+        <Box row wrap justify="space-around">
+          <Button label={t('welcome.restore')} variant="muted" onPress={onRestore} />
+          <Button label={t('welcome.skip')} variant="muted" onPress={onSkip} />
         </Box>
       </ScreenFooter>
     </Box>
