@@ -31,7 +31,7 @@ export function SavedMealEditorScreen({ navigation }: DraftScreenProps<'SavedMea
     >
       <Card gap="sm" padding="sm">
         <NameField savedMeal={savedMeal} />
-        {savedMeal.kind === 'batch' && <PortionField portionCount={savedMeal.portions} />}
+        {savedMeal.kind === 'batch' && <PortionField batch={savedMeal} />}
       </Card>
       <SectionTitle title={t('saved.editor.ingredients')} />
       <DraftItemList

@@ -10,8 +10,11 @@ import { assertValid } from './validation.service';
 
 type FolderFields = Pick<Folder, 'id' | 'name'>;
 
-export function listFolders({ diary }: ServiceContext): Promise<Folder[]> {
-  return diary.read(selectFolders);
+/** Sorts by name with a collator, since SQLite puts accented letters after Z. */
+export async function listFolders({ diary }: ServiceContext): Promise<Folder[]> {
+  const collator = new Intl.Collator();
+  const folders = await diary.read(selectFolders);
+  return folders.sort((first, second) => collator.compare(first.name, second.name));
 }
 
 /** Creates a folder, or reuses one that already has `name`, and moves `savedMeal` into it. */

@@ -36,6 +36,8 @@ function CoverForm({ savedMeal, onClose }: { savedMeal: SavedMeal; onClose: () =
   const [saveCover, saveState] = useSaveCoverMutation();
   const [updateSavedMeal] = useUpdateSavedMealMutation();
 
+  const restoreCover = () => updateSavedMeal(savedMeal).unwrap();
+
   async function chooseCover(): Promise<void> {
     saveState.reset();
     const { data: photo } = await pickCoverPhoto();
@@ -45,7 +47,7 @@ function CoverForm({ savedMeal, onClose }: { savedMeal: SavedMeal; onClose: () =
     const { error } = await saveCover({ savedMeal, base64: photo.base64 });
     if (!error) {
       onClose();
-      showToast({ message: t('common.saved', { name }) });
+      showToast({ message: t('common.saved', { name }), onUndo: restoreCover });
     }
   }
 
@@ -53,7 +55,7 @@ function CoverForm({ savedMeal, onClose }: { savedMeal: SavedMeal; onClose: () =
     onClose();
     reportWrite(updateSavedMeal({ ...savedMeal, coverFileName: null }).unwrap(), () => ({
       message: t('saved.cover.removed'),
-      onUndo: () => updateSavedMeal(savedMeal).unwrap(),
+      onUndo: restoreCover,
     }));
   }
 

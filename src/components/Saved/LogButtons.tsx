@@ -1,4 +1,4 @@
-import { StyleSheet } from 'react-native';
+import type { DimensionValue } from 'react-native';
 import { SPACING } from '../../constants/layout.constant';
 import { FAVORITE_SERVINGS } from '../../constants/savedMeal.constant';
 import { useFormatter } from '../../hooks/useFormatter';
@@ -18,6 +18,7 @@ export function FavoriteLogButtons({ favorite }: { favorite: SavedMeal }) {
           key={servings}
           isPrimary={servings === 1}
           label={t('saved.log.servings', { servings: formatFraction(servings) })}
+          minWidth="31%"
           name={favorite.name}
           spokenLabel={t('saved.log.amount', {
             amount: formatAmount({ quantity: servings, unit: 'serving' }),
@@ -44,11 +45,13 @@ export function FoodLogButtons({ foodAmount, onPickAmount }: FoodLogButtonsProps
       <LogButton
         isPrimary
         label={t('saved.log.amount', { amount: formatAmount(foodAmount.amount) })}
+        minWidth="52%"
         name={name}
         onPress={() => logFood(foodAmount)}
       />
       <LogButton
         label={t('saved.log.otherAmount')}
+        minWidth="44%"
         name={name}
         onPress={() => onPickAmount(foodAmount)}
       />
@@ -62,22 +65,27 @@ interface LogButtonProps {
   spokenLabel?: string;
   /** The record's name, which screen readers speak last. */
   name: string;
+  /** Aligns the buttons from card to card while their labels fit. */
+  minWidth: DimensionValue;
   isPrimary?: boolean;
   onPress: () => void;
 }
 
-function LogButton({ label, spokenLabel = label, name, isPrimary, onPress }: LogButtonProps) {
+function LogButton({
+  label,
+  spokenLabel = label,
+  name,
+  minWidth,
+  isPrimary,
+  onPress,
+}: LogButtonProps) {
   return (
     <Button
       aria-label={`${spokenLabel}: ${name}`}
       label={label}
-      style={styles.button}
+      style={{ flexGrow: 1, minWidth, paddingHorizontal: SPACING.xs }}
       variant={isPrimary ? 'primary' : 'tinted'}
       onPress={onPress}
     />
   );
 }
-
-const styles = StyleSheet.create({
-  button: { flexGrow: 1, paddingHorizontal: SPACING.xs },
-});
