@@ -12,6 +12,7 @@ import { startLanguageListener } from './language.listener';
 import { startApp } from './lifecycle.action';
 import { startReviewListener } from './review.listener';
 import { rootReducer, type AppDispatch, type RootState } from './root.reducer';
+import { startWidgetListener } from './widget.listener';
 
 export type AppStore = Awaited<ReturnType<typeof createAppStore>>;
 
@@ -28,6 +29,7 @@ export async function createAppStore(platform: AppPlatform) {
   startEntitlementListener(startListening);
   startLanguageListener(startListening);
   startReviewListener(startListening);
+  startWidgetListener(startListening);
 
   const store = configureStore({
     reducer: rootReducer,
