@@ -4,9 +4,8 @@ import { MAX_COVER_DIMENSION } from '../constants/savedMeal.constant';
 import type { PhotoPickResult } from '../platform/image.interface';
 import { findDraft } from '../storage/draft.storage';
 import { selectCoverFileNames } from '../storage/savedMeal.storage';
-import type { SavedMeal } from '../types/savedMeal.type';
 import type { ServiceContext } from './context.service';
-import { updateSavedMeal } from './savedMeal.service';
+import { changeSavedMeal } from './savedMeal.service';
 
 // Editing or deleting a saved meal never overwrites or removes its cover file, so any Undo still
 // finds it. `removeUnusedCovers` frees the space at the next start.
@@ -22,13 +21,13 @@ export function getCoverUri({ platform }: ServiceContext, fileName: string): Pro
 /** Writes the file before the row, so that no row ever refers to a missing file. */
 export async function saveCover(
   context: ServiceContext,
-  { savedMeal, base64 }: { savedMeal: SavedMeal; base64: string },
+  { savedMealId, base64 }: { savedMealId: string; base64: string },
 ): Promise<void> {
   const { covers } = context.platform;
   const coverFileName = `${createId()}.jpg`;
   try {
     await covers.writeCover(coverFileName, base64);
-    await updateSavedMeal(context, { ...savedMeal, coverFileName });
+    await changeSavedMeal(context, { id: savedMealId, changes: { coverFileName } });
   } catch (error) {
     await covers.removeCover(coverFileName);
     throw error;

@@ -3,9 +3,9 @@ import type { SqlExecutor } from '../platform/database.interface';
 import { parseName } from '../rules/name.rule';
 import { deleteFolders, selectFolders, upsertFolders } from '../storage/folder.storage';
 import { addFolderMembers, selectFolderMemberIds } from '../storage/savedMeal.storage';
-import type { Folder, RemovedFolder, SavedMeal } from '../types/savedMeal.type';
+import type { Folder, RemovedFolder } from '../types/savedMeal.type';
 import type { ServiceContext } from './context.service';
-import { writeSavedMeal } from './savedMeal.service';
+import { writeSavedMealChanges } from './savedMeal.service';
 import { assertValid } from './validation.service';
 
 type FolderFields = Pick<Folder, 'id' | 'name'>;
@@ -17,10 +17,10 @@ export async function listFolders({ diary }: ServiceContext): Promise<Folder[]> 
   return folders.sort((first, second) => collator.compare(first.name, second.name));
 }
 
-/** Creates a folder, or reuses one that already has `name`, and moves `savedMeal` into it. */
+/** Creates a folder, or reuses one that already has `name`, and moves `savedMealId` into it. */
 export function createFolder(
   { diary, platform }: ServiceContext,
-  { name, savedMeal }: { name: string; savedMeal?: SavedMeal },
+  { name, savedMealId }: { name: string; savedMealId?: string },
 ): Promise<Folder> {
   return diary.write(async sql => {
     const now = platform.clock.getNow();
@@ -28,8 +28,8 @@ export function createFolder(
       candidate => candidate.name.toLowerCase() === name.trim().toLowerCase(),
     );
     const folder = existingFolder ?? (await writeFolder(sql, { id: createId(), name }, now));
-    if (savedMeal) {
-      await writeSavedMeal(sql, { ...savedMeal, folderId: folder.id }, now);
+    if (savedMealId !== undefined) {
+      await writeSavedMealChanges(sql, { id: savedMealId, changes: { folderId: folder.id } }, now);
     }
     return folder;
   });

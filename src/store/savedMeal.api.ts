@@ -1,4 +1,5 @@
 import {
+  changeSavedMeal,
   createFavorite,
   listSavedMeals,
   removeSavedMeal,
@@ -22,6 +23,10 @@ const savedMealApi = baseApi.injectEndpoints({
       queryFn: callService(updateSavedMeal),
       invalidatesTags: ['SavedMeals'],
     }),
+    changeSavedMeal: build.mutation({
+      queryFn: callService(changeSavedMeal),
+      invalidatesTags: ['SavedMeals'],
+    }),
     removeSavedMeal: build.mutation({
       queryFn: callService(removeSavedMeal),
       invalidatesTags: ['SavedMeals'],
@@ -37,6 +42,7 @@ export const {
   useListSavedMealsQuery,
   useCreateFavoriteMutation,
   useUpdateSavedMealMutation,
+  useChangeSavedMealMutation,
   useRemoveSavedMealMutation,
   useRestoreSavedMealMutation,
 } = savedMealApi;

@@ -22,6 +22,11 @@ export interface Folder {
   updatedAt: string;
 }
 
+/** What a saved meal's menu changes without opening the editor. */
+export type SavedMealChanges = Partial<
+  Pick<SavedMeal, 'name' | 'folderId' | 'tags' | 'coverFileName'>
+>;
+
 /** The typed fields of the saved-meal editor. */
 export type SavedMealField = 'name' | 'portions';
 

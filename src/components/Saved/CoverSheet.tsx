@@ -4,7 +4,7 @@ import type { SheetState } from '../../hooks/useSheet';
 import { useToast } from '../../hooks/useToast';
 import { useWriteFeedback } from '../../hooks/useWriteFeedback';
 import { usePickCoverPhotoMutation, useSaveCoverMutation } from '../../store/cover.api';
-import { useUpdateSavedMealMutation } from '../../store/savedMeal.api';
+import { useChangeSavedMealMutation } from '../../store/savedMeal.api';
 import type { SavedMeal } from '../../types/savedMeal.type';
 import { Banner } from '../Banner';
 import { Button } from '../Button';
@@ -27,16 +27,16 @@ export function CoverSheet({ savedMeal, sheet }: { savedMeal: SavedMeal; sheet: 
 }
 
 function CoverForm({ savedMeal, onClose }: { savedMeal: SavedMeal; onClose: () => void }) {
-  const { name, coverFileName } = savedMeal;
+  const { id, name, coverFileName } = savedMeal;
   const { t } = useTranslation();
   const { photos } = usePlatform();
   const { showToast } = useToast();
   const { describeFailure, reportWrite } = useWriteFeedback();
   const [pickCoverPhoto, pickState] = usePickCoverPhotoMutation();
   const [saveCover, saveState] = useSaveCoverMutation();
-  const [updateSavedMeal] = useUpdateSavedMealMutation();
+  const [changeSavedMeal] = useChangeSavedMealMutation();
 
-  const restoreCover = () => updateSavedMeal(savedMeal).unwrap();
+  const restoreCover = () => changeSavedMeal({ id, changes: { coverFileName } }).unwrap();
 
   async function chooseCover(): Promise<void> {
     saveState.reset();
@@ -44,7 +44,7 @@ function CoverForm({ savedMeal, onClose }: { savedMeal: SavedMeal; onClose: () =
     if (photo?.status !== 'picked') {
       return;
     }
-    const { error } = await saveCover({ savedMeal, base64: photo.base64 });
+    const { error } = await saveCover({ savedMealId: id, base64: photo.base64 });
     if (!error) {
       onClose();
       showToast({ message: t('common.saved', { name }), onUndo: restoreCover });
@@ -53,7 +53,7 @@ function CoverForm({ savedMeal, onClose }: { savedMeal: SavedMeal; onClose: () =
 
   function removeCover(): void {
     onClose();
-    reportWrite(updateSavedMeal({ ...savedMeal, coverFileName: null }).unwrap(), () => ({
+    reportWrite(changeSavedMeal({ id, changes: { coverFileName: null } }).unwrap(), () => ({
       message: t('saved.cover.removed'),
       onUndo: restoreCover,
     }));

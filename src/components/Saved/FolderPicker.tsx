@@ -38,7 +38,7 @@ export function FolderPicker({ savedMeal, sheet, onSelect }: FolderPickerProps) 
   }
 
   async function moveToNewFolder(name: string): Promise<void> {
-    await createFolder({ name, savedMeal }).unwrap();
+    await createFolder({ name, savedMealId: savedMeal.id }).unwrap();
     showToast({ message: t('common.saved', { name: savedMeal.name }) });
   }
 

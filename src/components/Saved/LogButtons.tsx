@@ -1,4 +1,4 @@
-import type { DimensionValue } from 'react-native';
+import { StyleSheet, type ViewStyle } from 'react-native';
 import { SPACING } from '../../constants/layout.constant';
 import { FAVORITE_SERVINGS } from '../../constants/savedMeal.constant';
 import { useFormatter } from '../../hooks/useFormatter';
@@ -12,14 +12,14 @@ export function FavoriteLogButtons({ favorite }: { favorite: SavedMeal }) {
   const { t, formatAmount, formatFraction } = useFormatter();
   const { logFavorite } = useLogToday();
   return (
-    <Box row wrap gap="xs">
+    <Box row align="stretch" gap="xs">
       {FAVORITE_SERVINGS.map(servings => (
         <LogButton
           key={servings}
           isPrimary={servings === 1}
           label={t('saved.log.servings', { servings: formatFraction(servings) })}
-          minWidth="31%"
           name={favorite.name}
+          style={styles.servings}
           spokenLabel={t('saved.log.amount', {
             amount: formatAmount({ quantity: servings, unit: 'serving' }),
           })}
@@ -45,14 +45,14 @@ export function FoodLogButtons({ foodAmount, onPickAmount }: FoodLogButtonsProps
       <LogButton
         isPrimary
         label={t('saved.log.amount', { amount: formatAmount(foodAmount.amount) })}
-        minWidth="52%"
         name={name}
+        style={styles.usualAmount}
         onPress={() => logFood(foodAmount)}
       />
       <LogButton
         label={t('saved.log.otherAmount')}
-        minWidth="44%"
         name={name}
+        style={styles.otherAmount}
         onPress={() => onPickAmount(foodAmount)}
       />
     </Box>
@@ -65,8 +65,7 @@ interface LogButtonProps {
   spokenLabel?: string;
   /** The record's name, which screen readers speak last. */
   name: string;
-  /** Aligns the buttons from card to card while their labels fit. */
-  minWidth: DimensionValue;
+  style: ViewStyle;
   isPrimary?: boolean;
   onPress: () => void;
 }
@@ -75,7 +74,7 @@ function LogButton({
   label,
   spokenLabel = label,
   name,
-  minWidth,
+  style,
   isPrimary,
   onPress,
 }: LogButtonProps) {
@@ -83,9 +82,16 @@ function LogButton({
     <Button
       aria-label={`${spokenLabel}: ${name}`}
       label={label}
-      style={{ flexGrow: 1, minWidth, paddingHorizontal: SPACING.xs }}
+      style={[styles.button, style]}
       variant={isPrimary ? 'primary' : 'tinted'}
       onPress={onPress}
     />
   );
 }
+
+const styles = StyleSheet.create({
+  button: { paddingHorizontal: SPACING.xs },
+  servings: { flex: 1 },
+  usualAmount: { flexGrow: 1, minWidth: '44%' },
+  otherAmount: { flexGrow: 1 },
+});

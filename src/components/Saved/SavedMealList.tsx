@@ -21,6 +21,8 @@ export function SavedMealList({ kind, ...controls }: SavedListControls & { kind:
   const menu = useSheet<SavedMeal>();
   const amountSheet = useSheet<FoodAmount>();
   const folderSheet = useSheet();
+  // `menu.value` keeps the menu's sheets rendering after the record has left the list.
+  const menuMeal = list.matches.find(({ id }) => id === menu.value?.id) ?? menu.value;
 
   return (
     <>
@@ -53,8 +55,8 @@ export function SavedMealList({ kind, ...controls }: SavedListControls & { kind:
         )}
         section={kind}
       />
-      {menu.value && (
-        <SavedMealMenu isVisible={menu.isVisible} savedMeal={menu.value} onClose={menu.close} />
+      {menuMeal && (
+        <SavedMealMenu isVisible={menu.isVisible} savedMeal={menuMeal} onClose={menu.close} />
       )}
       <LogAmountSheet sheet={amountSheet} />
       <FolderManager folders={folders} sheet={folderSheet} />

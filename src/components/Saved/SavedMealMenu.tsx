@@ -7,10 +7,10 @@ import { useWriteFeedback } from '../../hooks/useWriteFeedback';
 import {
   useRemoveSavedMealMutation,
   useRestoreSavedMealMutation,
-  useUpdateSavedMealMutation,
+  useChangeSavedMealMutation,
 } from '../../store/savedMeal.api';
 import type { IconName } from '../../types/icon.type';
-import type { SavedMeal } from '../../types/savedMeal.type';
+import type { SavedMeal, SavedMealChanges } from '../../types/savedMeal.type';
 import { MenuSheet, type MenuAction } from '../MenuSheet';
 import { NameSheet } from '../NameSheet';
 import { PlusBadge } from '../PlusBadge';
@@ -30,7 +30,7 @@ export function SavedMealMenu({ savedMeal, isVisible, onClose }: SavedMealMenuPr
   const { showToast } = useToast();
   const { reportWrite } = useWriteFeedback();
   const requirePlus = usePlusGate();
-  const [updateSavedMeal] = useUpdateSavedMealMutation();
+  const [changeSavedMeal] = useChangeSavedMealMutation();
   const [removeSavedMeal] = useRemoveSavedMealMutation();
   const [restoreSavedMeal] = useRestoreSavedMealMutation();
   const nameSheet = useSheet();
@@ -38,17 +38,15 @@ export function SavedMealMenu({ savedMeal, isVisible, onClose }: SavedMealMenuPr
   const tagSheet = useSheet();
   const coverSheet = useSheet();
 
-  /** The toast also replaces any earlier Undo, which would revert `changes`. */
-  async function saveChanges(changes: Partial<SavedMeal>): Promise<void> {
-    const changedMeal = { ...savedMeal, ...changes };
-    await updateSavedMeal(changedMeal).unwrap();
-    showToast({ message: t('common.saved', { name: changedMeal.name }) });
+  async function saveChanges(changes: SavedMealChanges): Promise<void> {
+    await changeSavedMeal({ id: savedMeal.id, changes }).unwrap();
+    showToast({ message: t('common.saved', { name: changes.name ?? savedMeal.name }) });
   }
 
   function deleteSavedMeal(): void {
-    reportWrite(removeSavedMeal(savedMeal.id).unwrap(), () => ({
+    reportWrite(removeSavedMeal(savedMeal.id).unwrap(), storedMeal => ({
       message: t('common.deleted', { name: savedMeal.name }),
-      onUndo: () => restoreSavedMeal(savedMeal).unwrap(),
+      onUndo: () => restoreSavedMeal(storedMeal).unwrap(),
     }));
   }
 
