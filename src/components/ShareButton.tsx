@@ -26,19 +26,20 @@ export function ShareButton({
   const { files } = usePlatform();
   const navigation = useNavigation();
   const requirePlus = usePlusGate();
-  const [status, setStatus] = useState<'idle' | 'busy' | 'failed'>('idle');
-  const isBusy = status === 'busy';
-  useAnnouncement(isBusy ? busyLabel : undefined);
+  const [status, setStatus] = useState<'idle' | 'creating' | 'sharing' | 'failed'>('idle');
+  const isCreating = status === 'creating';
+  useAnnouncement(isCreating ? busyLabel : undefined);
 
   async function shareFile(): Promise<void> {
-    setStatus('busy');
+    setStatus('creating');
     try {
       const file = await createFile();
-      setStatus('idle');
       // Leaving the screen while the file is being created cancels the share.
       if (navigation.isFocused()) {
+        setStatus('sharing');
         await files.shareFile(file);
       }
+      setStatus('idle');
     } catch {
       setStatus('failed');
     }
@@ -50,8 +51,8 @@ export function ShareButton({
       <Button
         disabled={disabled}
         icon="share-variant-outline"
-        isBusy={isBusy}
-        label={isBusy ? busyLabel : label}
+        isBusy={isCreating || status === 'sharing'}
+        label={isCreating ? busyLabel : label}
         onPress={() => requirePlus(shareFile)}
       />
     </>

@@ -3,8 +3,6 @@ import { THEMES } from './theme.constant';
 /** A whole leap year. */
 export const MAX_REPORT_DAY_COUNT = 366;
 
-export const REPORT_DAY_COUNTS = [30, 90, 365] as const;
-
 /** In points. */
 export const PAGE_SIZES = {
   a4: { width: 595, height: 842 },
@@ -22,9 +20,9 @@ export const REPORT_HEIGHTS = {
   pageMargin: 44,
   footer: 48,
   banner: 84,
-  summary: 204,
+  summary: 194,
   title: 42,
-  chart: 136,
+  chart: 146,
   legend: 24,
   row: 22,
   rankingRow: 36,

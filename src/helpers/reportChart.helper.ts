@@ -1,7 +1,6 @@
-import { chunk, sumBy } from 'es-toolkit';
+import { sumBy } from 'es-toolkit';
 import { GOAL_NUTRIENTS } from '../constants/food.constant';
 import { REPORT_HEIGHTS } from '../constants/report.constant';
-import { averageNutrients, isDayLogged } from '../rules/summary.rule';
 import type { Report } from '../types/report.type';
 import type { Formatter } from './format.helper';
 import { markup, type Markup } from './reportMarkup.helper';
@@ -9,14 +8,12 @@ import { createTitledBlock, type ReportBlock } from './reportPage.helper';
 import { renderPlot } from './reportPlot.helper';
 
 /** One chart for each nutrient, over their shared legend. */
-export function renderCharts({ days, goalPeriods }: Report, formatter: Formatter): ReportBlock {
+export function renderCharts(
+  { points, interval, goalPeriods }: Report,
+  formatter: Formatter,
+): ReportBlock {
   const { t } = formatter;
-  const isWeekly = days.length > 92;
-  const points = chunk(days, isWeekly ? 7 : 1).map(g => ({
-    start: g[0]!.date,
-    goals: g.at(-1)!.goals,
-    totals: g.some(isDayLogged) ? averageNutrients(g.filter(isDayLogged).map(d => d.totals)) : null,
-  }));
+  const isWeekly = interval === 'week';
   const charts = GOAL_NUTRIENTS.map(nutrient =>
     createTitledBlock({
       title: markup`<span class="${nutrient}">${t(`nutrients.${nutrient}.name`)}</span>`,

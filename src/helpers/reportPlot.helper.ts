@@ -1,22 +1,16 @@
 import { range, round } from 'es-toolkit';
 import { REPORT_CONTENT_WIDTH, REPORT_HEIGHTS } from '../constants/report.constant';
 import { isLowerBound } from '../rules/nutrient.rule';
-import { isDayAtGoal } from '../rules/summary.rule';
-import type { Goals } from '../types/goal.type';
+import { isPointAtGoal } from '../rules/trend.rule';
+import type { TrendPoint } from '../types/insights.type';
 import type { GoalNutrient, Nutrients } from '../types/nutrient.type';
 import type { Formatter } from './format.helper';
 import { markup, type Markup } from './reportMarkup.helper';
 
-interface TrendPoint {
-  start: string;
-  goals: Goals | null;
-  totals: Nutrients | null;
-}
-
 /** The edges of the area that the bars fill, in CSS pixels. */
 const LEFT = 40;
 const RIGHT = REPORT_CONTENT_WIDTH;
-const TOP = 16;
+const TOP = 20;
 const BOTTOM = REPORT_HEIGHTS.chart - 20;
 
 const MAX_BAR_WIDTH = 44;
@@ -38,7 +32,7 @@ interface Plot {
   getY: (grams: number) => number;
 }
 
-/** A bar chart as inline SVG. A point without totals is a gap. */
+/** A bar chart as inline SVG. A point without logged days is a gap. */
 export function renderPlot(
   points: TrendPoint[],
   nutrient: GoalNutrient,
@@ -66,9 +60,9 @@ export function renderPlot(
 }
 
 function listGridValues(points: TrendPoint[], nutrient: GoalNutrient): number[] {
-  const values = points.flatMap(({ totals, goals }) => [
-    totals?.[nutrient] ?? 0,
-    goals?.[nutrient] ?? 0,
+  const values = points.flatMap(({ summary }) => [
+    summary.averages[nutrient] ?? 0,
+    summary.averageGoals[nutrient] ?? 0,
   ]);
   const maxValue = Math.max(1, ...values);
   const step = Math.ceil(maxValue / MAX_GRID_STEP_COUNT / GRID_STEP_MULTIPLE) * GRID_STEP_MULTIPLE;
@@ -77,48 +71,54 @@ function listGridValues(points: TrendPoint[], nutrient: GoalNutrient): number[] 
 
 function renderBars({ points, nutrient, slotWidth, getX, getY }: Plot): Markup[] {
   const width = round(Math.min(slotWidth * BAR_WIDTH_RATIO, MAX_BAR_WIDTH), 1);
-  return points.flatMap(({ totals, goals }, index) => {
-    if (totals === null || totals[nutrient] === null) {
+  return points.flatMap((point, index) => {
+    const grams = point.summary.averages[nutrient];
+    if (grams === null) {
       return [];
     }
-    const className = isDayAtGoal({ totals, goals }, nutrient) ? 'bar met' : 'bar';
+    const className = isPointAtGoal(point, nutrient) ? 'bar met' : 'bar';
     const x = round(getX(index) - width / 2, 1);
     // A logged zero keeps a hairline, which distinguishes it from a gap.
-    const y = Math.min(getY(totals[nutrient]), BOTTOM - 1);
+    const y = Math.min(getY(grams), BOTTOM - 1);
     return markup`<rect class="${className}" x="${x}" y="${y}" width="${width}" height="${round(BOTTOM - y, 1)}" rx="2" />`;
   });
 }
 
-/** The line steps where the goal changed. */
+/** The line steps where the goal changed, and has a gap wherever the bars have one. */
 function renderGoalLine({ points, nutrient, getX, getY }: Plot): Markup {
-  const vertices = points.flatMap(({ goals }, index) =>
-    goals ? [index - 0.5, index + 0.5].map(edge => `${getX(edge)},${getY(goals[nutrient])}`) : [],
-  );
-  return markup`<polyline class="goal-line" points="${vertices.join(' ')}" />`;
+  const goals = points.map(point => point.summary.averageGoals[nutrient]);
+  const segments = goals.map((goal, index) => {
+    const command = goals[index - 1] === undefined ? 'M' : 'L';
+    return (
+      goal !== undefined && `${command}${getX(index - 0.5)} ${getY(goal)}H${getX(index + 0.5)}`
+    );
+  });
+  return markup`<path class="goal-line" d="${segments}" />`;
 }
 
-/** Where figures do not fit, only their "≥" or "?" remains. */
-function renderFigures(
-  { points, nutrient, getX, getY }: Plot,
-  { formatFigure }: Formatter,
-): Markup[] {
-  return points.flatMap(({ totals, goals }, index) => {
-    if (totals === null) {
-      return [];
-    }
-    const grams = totals[nutrient];
-    const hasFigure = points.length <= MAX_FIGURE_COUNT || grams === null;
-    if (!hasFigure && !isLowerBound(totals, nutrient)) {
-      return [];
-    }
-    const text = hasFigure ? formatFigure(totals, nutrient, { goal: goals?.[nutrient] }) : '≥';
-    return markup`<text class="figure" x="${getX(index)}" y="${getY(grams ?? 0)}" dy="-4">${text}</text>`;
+/** The figures form a row above the bars, where the goal line cannot cross them. */
+function renderFigures({ points, nutrient, getX }: Plot, { formatFigure }: Formatter): Markup[] {
+  return points.flatMap(({ summary: { loggedDayCount, averages, averageGoals } }, index) => {
+    const text =
+      points.length <= MAX_FIGURE_COUNT
+        ? formatFigure(averages, nutrient, { goal: averageGoals[nutrient] })
+        : getUncertaintySymbol(averages, nutrient);
+    return loggedDayCount > 0 && text !== null
+      ? markup`<text class="figure" x="${getX(index)}" y="${TOP}" dy="-6">${text}</text>`
+      : [];
   });
+}
+
+function getUncertaintySymbol(nutrients: Nutrients, nutrient: GoalNutrient): string | null {
+  if (nutrients[nutrient] === null) {
+    return '?';
+  }
+  return isLowerBound(nutrients, nutrient) ? '≥' : null;
 }
 
 function renderDates({ points, getX }: Plot, { formatDate }: Formatter): Markup[] {
   const interval = Math.ceil(points.length / MAX_DATE_LABEL_COUNT);
-  return points.flatMap(({ start }, index) =>
+  return points.flatMap(({ range: { start } }, index) =>
     index % interval === 0 && getX(index) + DATE_LABEL_WIDTH / 2 <= RIGHT
       ? markup`<text x="${getX(index)}" y="${BOTTOM}" dy="15">${formatDate(start, 'short')}</text>`
       : [],

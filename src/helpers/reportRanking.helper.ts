@@ -23,7 +23,7 @@ export function renderRanking(title: string, tallies: Tally[], formatter: Format
     title,
     caption: formatter.t('report.document.rankingCaption'),
     bodyHeight: REPORT_HEIGHTS.row + rowCount * REPORT_HEIGHTS.rankingRow,
-    body: markup`<div class="columns">${tables}</div>`,
+    body: markup`<div class="rankings columns">${tables}</div>`,
   });
 }
 
@@ -38,11 +38,11 @@ function renderTable(tallies: Tally[], nutrient: GoalNutrient, formatter: Format
   );
   const emptyRow = markup`<tr><td class="muted" colspan="3">${t('report.document.noRanking')}</td></tr>`;
   return markup`<div>
-    <table class="ranking">
+    <table>
       <thead><tr>
         <th class="${nutrient}">${t(`nutrients.${nutrient}.name`)}</th>
         <th style="width: 12%"></th>
-        <th style="width: 21%"></th>
+        <th style="width: 23%"></th>
       </tr></thead>
       <tbody>${rows.length > 0 ? rows : emptyRow}</tbody>
     </table>

@@ -53,7 +53,6 @@ export function renderStyles(pageSize: PageSize): Markup {
     .chart text { fill: ${COLORS.muted}; font-size: 11px; text-anchor: middle; }
     .chart .scale { text-anchor: end; }
     .chart .figure { fill: ${COLORS.text}; font-weight: bold; }
-    .chart .figure { stroke: ${COLORS.card}; stroke-width: 3; stroke-linejoin: round; paint-order: stroke; }
     .gridline { stroke: ${COLORS.rule}; }
     .goal-line { fill: none; stroke: ${COLORS.text}; stroke-dasharray: 5 3; }
     .bar { fill: currentColor; fill-opacity: 0.15; stroke: currentColor; stroke-width: 0.75; }
@@ -61,7 +60,7 @@ export function renderStyles(pageSize: PageSize): Markup {
     .legend { display: flex; gap: 18px; justify-content: center; height: ${HEIGHTS.legend}px; }
     .legend li { display: flex; gap: 6px; align-items: center; font-size: 11px; }
 
-    table { width: 100%; border-collapse: collapse; table-layout: fixed; }
+    table { width: 100%; border-spacing: 0; table-layout: fixed; }
     th, td { height: ${HEIGHTS.row}px; text-align: right; white-space: nowrap; }
     th { border-bottom: 1px solid ${COLORS.muted}; font-size: 12px; }
     td { border-bottom: 1px solid ${COLORS.rule}; }
@@ -69,7 +68,8 @@ export function renderStyles(pageSize: PageSize): Markup {
     .weekday { display: inline-block; width: 34px; color: ${COLORS.muted}; }
     .check { padding-left: 5px; }
     .remark { padding-left: 20px; }
-    .ranking td { height: ${HEIGHTS.rankingRow}px; font-size: 12px; line-height: 15px; }
+    .rankings.columns { gap: 32px; }
+    .rankings td { height: ${HEIGHTS.rankingRow}px; font-size: 12px; line-height: 15px; }
     .name { display: -webkit-box; -webkit-box-orient: vertical; -webkit-line-clamp: 2; }
     .name { overflow: hidden; overflow-wrap: break-word; white-space: normal; }
   </style>`;

@@ -47,11 +47,11 @@ export function renderSummary(report: Report, formatter: Formatter): ReportBlock
 }
 
 function renderTile(
-  { summary, goalPeriods }: Report,
+  { summary }: Report,
   nutrient: GoalNutrient,
   { t, formatGrams }: Formatter,
 ): Markup {
-  const goal = goalPeriods.at(-1)?.[nutrient];
+  const goal = summary.averageGoals[nutrient];
   const counts = { part: summary.metDayCounts[nutrient], count: summary.loggedDayCount };
   return markup`
     <div class="tile ${nutrient}">

@@ -5,20 +5,29 @@ import type { FoodSource } from '../types/food.type';
 import type { Day, Meal } from '../types/meal.type';
 import type { GoalPeriod, PageSize, Report, ReportRow } from '../types/report.type';
 import { tallyFoods, tallyMeals } from './ranking.rule';
-import { isDayLogged, summarizeDays } from './summary.rule';
+import { isDayLogged } from './summary.rule';
+import { buildTrend } from './trend.rule';
 
 export function getPageSize(regionCode: string): PageSize {
   return LETTER_REGION_CODES.includes(regionCode) ? PAGE_SIZES.letter : PAGE_SIZES.a4;
 }
 
+interface ReportOptions {
+  range: DateRange;
+  regionCode: string;
+  createdOn: DateKey;
+}
+
 /** `days` holds every day of `range`, oldest first. */
-export function buildReport(range: DateRange, days: Day[], createdOn: DateKey): Report {
+export function buildReport(days: Day[], { range, regionCode, createdOn }: ReportOptions): Report {
+  const { summary, interval, points } = buildTrend(range, days, regionCode);
   const meals = days.flatMap(day => day.meals);
   return {
     range,
     createdOn,
-    days,
-    summary: summarizeDays(days),
+    summary,
+    interval,
+    points,
     goalPeriods: listGoalPeriods(days),
     rows: listRows(days),
     foods: tallyFoods(meals),

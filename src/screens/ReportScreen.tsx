@@ -12,7 +12,7 @@ import { useAppDispatch, useAppSelector } from '../hooks/useStore';
 import type { RootScreenProps } from '../navigation/route.type';
 import { isRangeTooLong, trimFutureDays } from '../rules/reportRange.rule';
 import { selectDeviceLocale, selectToday } from '../store/environment.slice';
-import { useGetReportPreviewQuery } from '../store/report.api';
+import { useGetReportSummaryQuery } from '../store/report.api';
 import { createReport } from '../store/report.thunk';
 
 export function ReportScreen({ route }: RootScreenProps<'Report'>) {
@@ -23,8 +23,8 @@ export function ReportScreen({ route }: RootScreenProps<'Report'>) {
   const thisWeek = getWeekRange(today, regionCode);
   const [range, setRange] = useState(trimFutureDays(route.params.range ?? thisWeek, today));
   const isTooLong = isRangeTooLong(range);
-  const previewQuery = useGetReportPreviewQuery(range, { skip: isTooLong });
-  const preview = previewQuery.currentData;
+  const summaryQuery = useGetReportSummaryQuery(range, { skip: isTooLong });
+  const summary = summaryQuery.currentData;
 
   return (
     <ScrollScreen
@@ -32,7 +32,7 @@ export function ReportScreen({ route }: RootScreenProps<'Report'>) {
         <ShareButton
           busyLabel={t('report.creating')}
           createFile={() => dispatch(createReport(range))}
-          disabled={!preview || preview.summary.loggedDayCount === 0}
+          disabled={!summary || summary.loggedDayCount === 0}
           failureMessage={t('report.failed')}
           label={t('report.share')}
         />
@@ -42,8 +42,8 @@ export function ReportScreen({ route }: RootScreenProps<'Report'>) {
     >
       <RangePresets range={range} thisWeek={thisWeek} today={today} onChange={setRange} />
       <RangeFields range={range} onChange={setRange} />
-      {preview && <ReportContents preview={preview} />}
-      {!preview && !isTooLong && <QueryFallback query={previewQuery} />}
+      {summary && <ReportContents summary={summary} />}
+      {!summary && !isTooLong && <QueryFallback query={summaryQuery} />}
     </ScrollScreen>
   );
 }

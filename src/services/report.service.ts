@@ -8,7 +8,7 @@ import { isRangeTooLong } from '../rules/reportRange.rule';
 import { summarizeDays } from '../rules/summary.rule';
 import type { DateRange } from '../types/date.type';
 import type { Day } from '../types/meal.type';
-import type { ReportPreview } from '../types/report.type';
+import type { DaysSummary } from '../types/summary.type';
 import type { ServiceContext } from './context.service';
 import { getDays } from './day.service';
 
@@ -21,12 +21,11 @@ async function getReportDays(context: ServiceContext, range: DateRange): Promise
   return getDays(context, range);
 }
 
-export async function getReportPreview(
+export async function getReportSummary(
   context: ServiceContext,
   range: DateRange,
-): Promise<ReportPreview> {
-  const days = await getReportDays(context, range);
-  return { summary: summarizeDays(days), goals: days.at(-1)?.goals ?? null };
+): Promise<DaysSummary> {
+  return summarizeDays(await getReportDays(context, range));
 }
 
 export async function createReportPdf(
@@ -35,8 +34,9 @@ export async function createReportPdf(
 ): Promise<ShareableFile> {
   const { clock, locale, pdf } = context.platform;
   const days = await getReportDays(context, range);
-  const report = buildReport(range, days, toDateKey(clock.getNow()));
-  const pageSize = getPageSize(locale.getDeviceLocale().regionCode);
+  const { regionCode } = locale.getDeviceLocale();
+  const report = buildReport(days, { range, regionCode, createdOn: toDateKey(clock.getNow()) });
+  const pageSize = getPageSize(regionCode);
   return pdf.generatePdf({
     html: renderReport(report, pageSize, formatter),
     baseName: `lupini-review-${range.start}-${range.end}`,

@@ -1,13 +1,13 @@
-import { getReportPreview } from '../services/report.service';
+import { getReportSummary } from '../services/report.service';
 import { baseApi, callService } from './base.api';
 
 const reportApi = baseApi.injectEndpoints({
   endpoints: build => ({
-    getReportPreview: build.query({
-      queryFn: callService(getReportPreview),
+    getReportSummary: build.query({
+      queryFn: callService(getReportSummary),
       providesTags: ['Meals', 'Goals'],
     }),
   }),
 });
 
-export const { useGetReportPreviewQuery } = reportApi;
+export const { useGetReportSummaryQuery } = reportApi;

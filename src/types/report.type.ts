@@ -1,9 +1,9 @@
 import type { DateKey, DateRange } from './date.type';
 import type { FoodSource } from './food.type';
-import type { Goals } from './goal.type';
+import type { Trend } from './insights.type';
 import type { Day } from './meal.type';
 import type { GoalNutrient } from './nutrient.type';
-import type { DaysSummary, FoodTally, MealTally } from './summary.type';
+import type { FoodTally, MealTally } from './summary.type';
 
 /** In points. */
 export interface PageSize {
@@ -19,17 +19,8 @@ export interface ReportRow extends DateRange {
   day: Day | null;
 }
 
-export interface ReportPreview {
-  summary: DaysSummary;
-  /** The goals in force on the last day. */
-  goals: Goals | null;
-}
-
-export interface Report {
-  range: DateRange;
+export interface Report extends Pick<Trend, 'range' | 'summary' | 'interval' | 'points'> {
   createdOn: DateKey;
-  days: Day[];
-  summary: DaysSummary;
   goalPeriods: GoalPeriod[];
   rows: ReportRow[];
   foods: FoodTally[];

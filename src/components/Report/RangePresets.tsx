@@ -1,11 +1,11 @@
 import { isEqual } from 'es-toolkit';
 import { useTranslation } from 'react-i18next';
-import { REPORT_DAY_COUNTS } from '../../constants/report.constant';
+import { TREND_DAY_COUNTS } from '../../constants/insights.constant';
 import { getRecentRange, trimFutureDays } from '../../rules/reportRange.rule';
 import type { DateKey, DateRange } from '../../types/date.type';
 import { PillSwitch } from '../PillSwitch';
 
-const PRESETS = ['week', ...REPORT_DAY_COUNTS] as const;
+const PRESETS = ['week', ...TREND_DAY_COUNTS] as const;
 
 interface RangePresetsProps {
   range: DateRange;

@@ -1,5 +1,5 @@
 import { useFormatter } from '../../hooks/useFormatter';
-import type { ReportPreview } from '../../types/report.type';
+import type { DaysSummary } from '../../types/summary.type';
 import { AppText } from '../AppText';
 import { Box } from '../Box';
 import { Card, Panel } from '../Card';
@@ -16,7 +16,7 @@ const CONTENTS = [
 ] as const;
 
 /** What the PDF will hold for the chosen range. */
-export function ReportContents({ preview: { summary, goals } }: { preview: ReportPreview }) {
+export function ReportContents({ summary }: { summary: DaysSummary }) {
   const { t } = useFormatter();
   if (summary.loggedDayCount === 0) {
     return (
@@ -33,7 +33,7 @@ export function ReportContents({ preview: { summary, goals } }: { preview: Repor
         <AppText color="onPanel" size="subheading">
           {t('report.loggedDays', { part: summary.loggedDayCount, count: summary.dayCount })}
         </AppText>
-        <AverageTiles goals={goals} summary={summary} />
+        <AverageTiles summary={summary} />
       </Panel>
       <SectionTitle title={t('report.contentsTitle')} />
       <Card gap="sm">

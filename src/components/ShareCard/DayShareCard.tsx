@@ -1,14 +1,13 @@
-import { GOAL_NUTRIENTS } from '../../constants/food.constant';
 import { SPACING } from '../../constants/layout.constant';
 import { useFormatter } from '../../hooks/useFormatter';
 import { getTotals } from '../../rules/amount.rule';
 import type { Day, Meal } from '../../types/meal.type';
-import { AppText } from '../AppText';
 import { Box } from '../Box';
 import { CardFrame } from './CardFrame';
 import { CardSection } from './CardSection';
 import { GoalProgress } from './GoalProgress';
 import { IngredientRow } from './IngredientRow';
+import { PanelNutrientLine } from './PanelNutrientLine';
 import { TotalTiles } from './TotalTiles';
 
 export function DayShareCard({ day: { date, meals, totals, goals } }: { day: Day }) {
@@ -30,22 +29,14 @@ export function DayShareCard({ day: { date, meals, totals, goals } }: { day: Day
 }
 
 function MealIngredients({ meal }: { meal: Meal }) {
-  const { formatKcal, formatMealName, formatNamedGrams, formatTime } = useFormatter();
-  const totals = getTotals(meal.items);
+  const { formatMealName, formatTime } = useFormatter();
   return (
     <CardSection
       detail={meal.minuteOfDay === null ? undefined : formatTime(meal.minuteOfDay)}
       title={formatMealName(meal)}
     >
-      <Box row wrap style={{ columnGap: SPACING.sm, marginTop: -SPACING.xs }}>
-        {GOAL_NUTRIENTS.map(nutrient => (
-          <AppText key={nutrient} color={`${nutrient}OnPanel`} size="caption" weight="semibold">
-            {formatNamedGrams(totals, nutrient)}
-          </AppText>
-        ))}
-        <AppText color="kcalOnPanel" size="caption">
-          {formatKcal(totals)}
-        </AppText>
+      <Box style={{ marginTop: -SPACING.xs }}>
+        <PanelNutrientLine hasKcal nutrients={getTotals(meal.items)} />
       </Box>
       {meal.items.map(item => (
         <IngredientRow key={item.id} food={item.food} items={[item]} />

@@ -31,7 +31,7 @@ export function IngredientRow({ food, items }: IngredientRowProps) {
           {formatFoodName(food)}
         </AppText>
         <AppText color="onPanelMuted" size="caption">
-          {items.length > 1 ? `${amountText} (${items.length}×)` : amountText}
+          {amountText}
         </AppText>
       </Box>
       <AppText color="onPanelMuted" size="caption">

@@ -2,7 +2,6 @@ import type { ReactNode } from 'react';
 import { GOAL_NUTRIENTS } from '../../constants/food.constant';
 import { useFormatter } from '../../hooks/useFormatter';
 import { useIsLargeText } from '../../hooks/useIsLargeText';
-import type { Goals } from '../../types/goal.type';
 import type { GoalNutrient, Nutrients } from '../../types/nutrient.type';
 import { AppText } from '../AppText';
 import { Box } from '../Box';
@@ -13,8 +12,8 @@ const MAX_FULL_SIZE_LENGTH = 7;
 
 interface TotalTilesProps {
   totals: Nutrients;
-  goals?: Goals | null;
-  /** Renders what follows the figure. It is called only if there are goals. */
+  goals?: Partial<Record<GoalNutrient, number>> | null;
+  /** Renders what follows the figure. It is called only for a nutrient that has a goal. */
   renderGoalDetail?: (nutrient: GoalNutrient, goal: number) => ReactNode;
 }
 
@@ -47,7 +46,7 @@ export function TotalTiles({ totals, goals, renderGoalDetail }: TotalTilesProps)
             <AppText color="onPanel" size={hasLongTotal ? 'heading' : 'title'}>
               {formatTotal(nutrient)}
             </AppText>
-            {goals && renderGoalDetail?.(nutrient, goals[nutrient])}
+            {goals?.[nutrient] !== undefined && renderGoalDetail?.(nutrient, goals[nutrient])}
           </Box>
         ))}
       </Box>

@@ -19,7 +19,7 @@ export function WeekShareCard({ week, days }: { week: DateRange; days: Day[] }) 
   const tallies = orderBy(tallyFoods(days.flatMap(day => day.meals)), ['count'], ['desc']);
   return (
     <CardFrame subtitle={formatDateRange(week, 'shortWithYear')} title={t('share.myWeek')}>
-      <AverageTiles goals={days.at(-1)?.goals ?? null} summary={summarizeDays(days)} />
+      <AverageTiles summary={summarizeDays(days)} />
       <PanelDivider />
       <WeekTable days={days.filter(day => day.date <= today || isDayLogged(day))} />
       <CardSection detail={t('share.weekTotals')} title={t('share.ingredients')}>
