@@ -1,53 +1,61 @@
 import type { SqlExecutor } from '../platform/database.interface';
-import { getItemNutrients, listUnits } from '../rules/amount.rule';
 import type { DateKey } from '../types/date.type';
-import type { Food } from '../types/food.type';
 import type { DailyTotal } from '../types/insights.type';
-
-/** Returns each date that has a meal, oldest first. */
-export async function selectLoggedDates(sql: SqlExecutor): Promise<DateKey[]> {
-  const rows = await sql.execute<{ date: DateKey }>(
-    'SELECT DISTINCT date FROM meals ORDER BY date',
-  );
-  return rows.map(row => row.date);
-}
+import type { Meal } from '../types/meal.type';
+import { decodeItems } from './item.storage';
+import { defineTable } from './table.storage';
 
 /**
- * Returns the known grams of every logged day up to `lastDate`, oldest first, without loading any
- * meal. `getItemNutrients` gives the grams in one unit of each food, and SQLite adds them up. Like
- * `sumNutrients`, SUM skips unknown values and is unknown only if all of them are.
+ * `daily_totals` caches each logged day's grams, so that streaks do not decode the whole diary.
+ * Any write to a meal deletes its day's row. It holds no user data and is created on first use.
  */
+const CACHE_SCHEMA = [
+  `CREATE TABLE IF NOT EXISTS daily_totals (
+    date TEXT PRIMARY KEY,
+    protein REAL,
+    fiber REAL
+  ) STRICT, WITHOUT ROWID`,
+  `CREATE TRIGGER IF NOT EXISTS invalidate_total_on_insert AFTER INSERT ON meals
+   BEGIN DELETE FROM daily_totals WHERE date = NEW.date; END`,
+  `CREATE TRIGGER IF NOT EXISTS invalidate_total_on_update AFTER UPDATE ON meals
+   BEGIN DELETE FROM daily_totals WHERE date IN (OLD.date, NEW.date); END`,
+  `CREATE TRIGGER IF NOT EXISTS invalidate_total_on_delete AFTER DELETE ON meals
+   BEGIN DELETE FROM daily_totals WHERE date = OLD.date; END`,
+];
+
+const table = defineTable<DailyTotal>('daily_totals', ['date', 'protein', 'fiber']);
+
+export async function createDailyTotalCache(sql: SqlExecutor): Promise<void> {
+  for (const statement of CACHE_SCHEMA) {
+    await sql.execute(statement);
+  }
+}
+
+/** Returns the meals of every day that has no cached total. */
+export async function selectUncachedMeals(
+  sql: SqlExecutor,
+): Promise<Pick<Meal, 'date' | 'items'>[]> {
+  const rows = await sql.execute<{ date: DateKey; items: string }>(
+    `SELECT date, items FROM meals
+     WHERE date IN (SELECT DISTINCT date FROM meals EXCEPT SELECT date FROM daily_totals)`,
+  );
+  return decodeItems(sql, rows);
+}
+
+/** Returns the cached totals up to `lastDate`, oldest first. */
 export async function selectDailyTotals(
   sql: SqlExecutor,
   lastDate: DateKey,
 ): Promise<DailyTotal[]> {
-  return sql.execute<DailyTotal>(
-    `WITH unit_values (snapshot_id, unit, protein, fiber) AS MATERIALIZED (
-       SELECT value ->> 0, value ->> 1, value ->> 2, value ->> 3 FROM json_each(?)
-     )
-     SELECT date,
-       SUM((item.value ->> '$.quantity') * unit_values.protein) AS protein,
-       SUM((item.value ->> '$.quantity') * unit_values.fiber) AS fiber
-     FROM meals
-     CROSS JOIN json_each(meals.items) AS item
-     CROSS JOIN unit_values
-       ON snapshot_id = item.value ->> '$.snapshotId' AND unit = item.value ->> '$.unit'
-     WHERE date <= ?
-     GROUP BY date
-     ORDER BY date`,
-    [JSON.stringify(await selectUnitValues(sql)), lastDate],
+  // One JSON value crosses the driver faster than thousands of rows.
+  const [row] = await sql.execute<{ totals: string }>(
+    `SELECT json_group_array(
+       json_object('date', date, 'protein', protein, 'fiber', fiber) ORDER BY date
+     ) AS totals
+     FROM daily_totals WHERE date <= ?`,
+    [lastDate],
   );
+  return JSON.parse(row?.totals ?? '[]') as DailyTotal[];
 }
 
-async function selectUnitValues(sql: SqlExecutor) {
-  const snapshots = await sql.execute<{ id: number; food: string }>(
-    'SELECT id, food FROM food_snapshots',
-  );
-  return snapshots.flatMap(snapshot => {
-    const food = JSON.parse(snapshot.food) as Food;
-    return listUnits(food).map(unit => {
-      const { protein, fiber } = getItemNutrients({ food, amount: { quantity: 1, unit } });
-      return [snapshot.id, unit, protein, fiber];
-    });
-  });
-}
+export const upsertDailyTotals = table.upsertRows;

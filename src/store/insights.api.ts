@@ -1,4 +1,5 @@
-import { getInsights, getStreaks } from '../services/insights.service';
+import { getInsights } from '../services/insights.service';
+import { getStreaks } from '../services/streak.service';
 import { baseApi, callService } from './base.api';
 
 const insightsApi = baseApi.injectEndpoints({

@@ -19,7 +19,7 @@ export function InsightsContent() {
   const [dayCount, setDayCount] = useState<number>(TREND_DAY_COUNTS[0]);
   const range = { start: shiftDate(today, 1 - dayCount), end: today };
   const skip = !useIsFocused();
-  // Reads run in this order, so the trends render while the streaks scan the whole diary.
+  // Reads run in this order, so the trends never wait for the streaks of the whole diary.
   const insightsQuery = useGetInsightsQuery({ range, regionCode }, { skip });
   const streaksQuery = useGetStreaksQuery(today, { skip });
 

@@ -18,6 +18,7 @@ interface RankingRowProps {
 export function RankingRow({ name, detail, group, nutrient, tally }: RankingRowProps) {
   const { t, formatGrams } = useFormatter();
   const isLargeText = useIsLargeText();
+  const fractionDigits = (tally.totals[nutrient] ?? 0) < 100 ? 1 : 0;
   return (
     <Box
       accessible
@@ -45,7 +46,7 @@ export function RankingRow({ name, detail, group, nutrient, tally }: RankingRowP
         wrap={isLargeText}
       >
         <AppText color={nutrient} weight="bold">
-          {formatGrams(tally.totals, nutrient)}
+          {formatGrams(tally.totals, nutrient, { fractionDigits })}
         </AppText>
         <AppText color="muted" size="caption">
           {t('insights.ranking.total')}

@@ -1,8 +1,8 @@
 import { useState } from 'react';
 import { StyleSheet, type GestureResponderEvent } from 'react-native';
-import Svg, { Path, Rect } from 'react-native-svg';
+import Svg, { Path } from 'react-native-svg';
 import { useTheme } from '../../hooks/useTheme';
-import { buildBarsPath, getColumnIndex } from '../../rules/barChart.rule';
+import { buildBarsPath, getBarHeight, getColumnIndex } from '../../rules/barChart.rule';
 import { isPointAtGoal } from '../../rules/trend.rule';
 import type { Trend } from '../../types/insights.type';
 import type { GoalNutrient } from '../../types/nutrient.type';
@@ -28,6 +28,8 @@ export function TrendPlot(props: TrendPlotProps) {
   const height = TREND_PLOT_HEIGHT;
   const plot = { width, height, maxValue };
   const selectedX = ((selectedIndex + 0.5) * width) / trend.points.length;
+  const selectedValue = trend.points[selectedIndex]?.summary.averages[nutrient];
+  const cursorLength = height - getBarHeight(selectedValue ?? 0, plot);
   const gridPath = [0.5, height / 2, height - 0.5].map(y => `M0 ${y}H${width}`).join('');
 
   function listValues(isAtGoal: boolean) {
@@ -59,7 +61,7 @@ export function TrendPlot(props: TrendPlotProps) {
               fillOpacity={0.4}
             />
             <Path d={buildBarsPath(listValues(true), plot)} fill={colors[nutrient]} />
-            <Rect fill={colors.text} height={height} width={1.5} x={selectedX - 0.75} />
+            <Path d={`M${selectedX} 0V${cursorLength}`} stroke={colors.text} strokeWidth={1.5} />
           </Svg>
           <GoalLine color="text" dailyGoals={dailyGoals} plot={plot} />
           <Box background="text" radius="pill" style={[styles.cursorHandle, { left: selectedX }]} />

@@ -8,7 +8,7 @@ export function AverageNote({ summary }: { summary: DaysSummary }) {
   const { averages, dayCount, loggedDayCount } = summary;
   return (
     <AppText align="center" color="muted" size="caption">
-      {`${t('week.averageBasis', { count: loggedDayCount, total: dayCount })} · `}
+      {`${t('week.averageBasis', { logged: loggedDayCount, total: dayCount })} · `}
       <AppText color="kcal" size="caption">
         {formatKcal(averages)}
       </AppText>

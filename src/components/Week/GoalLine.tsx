@@ -16,6 +16,7 @@ interface GoalLineProps {
 /** A dashed line over a plot area that starts at the top left of the parent. */
 export function GoalLine({ dailyGoals, plot, color }: GoalLineProps) {
   const { colors } = useTheme();
+  const path = buildGoalPath(dailyGoals, plot);
   // The extra height keeps a line at the top edge from being clipped.
   const height = plot.height + STROKE_WIDTH;
   return (
@@ -25,8 +26,9 @@ export function GoalLine({ dailyGoals, plot, color }: GoalLineProps) {
         viewBox={`0 ${-STROKE_WIDTH} ${plot.width} ${height}`}
         width={plot.width}
       >
+        <Path d={path} fill="none" stroke={colors.card} strokeWidth={2 * STROKE_WIDTH} />
         <Path
-          d={buildGoalPath(dailyGoals, plot)}
+          d={path}
           fill="none"
           stroke={colors[color]}
           strokeDasharray="4 4"

@@ -15,7 +15,7 @@ export function AveragesSection({ summary }: { summary: DaysSummary }) {
       <SectionTitle title={t('review.averages')} />
       <Card gap="sm" padding="sm" testID="review-averages">
         <AppText color="muted" size="caption">
-          {t('week.averageBasis', { count: loggedDayCount, total: dayCount })}
+          {t('week.averageBasis', { logged: loggedDayCount, total: dayCount })}
         </AppText>
         <NutrientTiles nutrients={roundAgainstGoals(averages, averageGoals)} />
         {incompleteDayCount > 0 && (
