@@ -37,7 +37,7 @@ export function CoverageBar({ suggestion, nutrient, remainingGrams }: CoverageBa
       <AppText
         align={isRow ? 'right' : 'left'}
         size="caption"
-        style={{ minWidth: '40%' }}
+        style={{ minWidth: '48%' }}
         weight="semibold"
       >
         {reachesGoal ? t('gap.reachesGoal') : coverageText}

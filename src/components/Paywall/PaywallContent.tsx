@@ -1,6 +1,6 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useWindowDimensions } from 'react-native';
+import { useIsLargeText } from '../../hooks/useIsLargeText';
 import { usePurchaseFlow } from '../../hooks/usePurchaseFlow';
 import { useGetProductsQuery } from '../../store/purchase.api';
 import type { ProductKind } from '../../types/purchase.type';
@@ -12,12 +12,10 @@ import { ProductOptions } from './ProductOptions';
 import { PurchaseBanner } from './PurchaseBanner';
 import { PurchaseProgress } from './PurchaseProgress';
 
-/** Below this height, in text-relative units, a pinned buy button would cover the renewal terms. */
-const MIN_PINNED_FOOTER_HEIGHT = 780;
-
 export function PaywallContent() {
   const { t } = useTranslation();
-  const { height, fontScale } = useWindowDimensions();
+  // At large text sizes, a pinned footer would leave no room for the products.
+  const isFooterPinned = !useIsLargeText();
   const flow = usePurchaseFlow();
   const { data: response, isFetching, refetch } = useGetProductsQuery();
   const [selectedKind, setSelectedKind] = useState<ProductKind>('annual');
@@ -26,7 +24,6 @@ export function PaywallContent() {
   const selectedProduct = products.find(({ kind }) => kind === selectedKind) ?? products[0];
   const loadFailure = isFetching || response?.status === 'success' ? undefined : response?.status;
   const notice = flow.notice ?? loadFailure;
-  const isFooterPinned = height / fontScale >= MIN_PINNED_FOOTER_HEIGHT;
 
   function reloadProducts(): void {
     flow.clearNotice();
