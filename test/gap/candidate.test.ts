@@ -24,7 +24,8 @@ async function getGapForRecent(
 async function findTableRecord(namePattern) {
   const [{ id }] = await context.catalog.execute(
     `SELECT id FROM food
-     WHERE names ->> 'en' LIKE ? AND food_number NOT IN (SELECT food_number FROM everyday_food)`,
+     WHERE data ->> '$.names.en' LIKE ?
+       AND food_number NOT IN (SELECT food_number FROM everyday_food)`,
     [namePattern],
   );
   const [food] = await findCatalogFoods(context.catalog, [id]);
