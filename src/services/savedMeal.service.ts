@@ -25,11 +25,9 @@ export function listSavedMeals({ diary }: ServiceContext): Promise<SavedMeal[]> 
 
 /** Inserts or updates `savedMeal` within a transaction. Its items do not become recents. */
 export async function writeSavedMeal(sql: SqlExecutor, savedMeal: SavedMeal, now: Date) {
-  assertValid(parseName(savedMeal.name).error);
   assertValid(validateItems(savedMeal.items));
   assertValid(validatePortionCount(savedMeal.portions));
-  const name = savedMeal.name.trim();
-  await storeSavedMeal(sql, { ...savedMeal, name, updatedAt: now.toISOString() });
+  await storeEditedMeal(sql, savedMeal, now);
 }
 
 export function updateSavedMeal(context: ServiceContext, savedMeal: SavedMeal): Promise<void> {
@@ -44,7 +42,7 @@ export async function writeSavedMealChanges(
   { id, changes }: ChangeRequest,
   now: Date,
 ) {
-  await writeSavedMeal(sql, { ...(await getSavedMeal(sql, id)), ...changes }, now);
+  await storeEditedMeal(sql, { ...(await getSavedMeal(sql, id)), ...changes }, now);
 }
 
 export function changeSavedMeal(context: ServiceContext, request: ChangeRequest): Promise<void> {
@@ -82,6 +80,12 @@ async function getSavedMeal(sql: SqlExecutor, id: string): Promise<SavedMeal> {
     throw new Error(`No saved meal has id "${id}"`);
   }
   return savedMeal;
+}
+
+async function storeEditedMeal(sql: SqlExecutor, savedMeal: SavedMeal, now: Date): Promise<void> {
+  assertValid(parseName(savedMeal.name).error);
+  const name = savedMeal.name.trim();
+  await storeSavedMeal(sql, { ...savedMeal, name, updatedAt: now.toISOString() });
 }
 
 /** Clears a `folderId` whose folder has been deleted, which would violate the foreign key. */
