@@ -8,14 +8,17 @@ import { useAppSelector } from './useStore';
 
 /** The phrases that Week, Weekly Review and Insights share. */
 export function useSummaryFormatter() {
-  const { t, formatDate, formatDateRange, formatGrams, formatGramCount } = useFormatter();
+  const { t, formatDate, formatGrams, formatGramCount } = useFormatter();
   const currentYear = useAppSelector(selectToday).slice(0, 4);
 
   /** "28 Dec – 3 Jan". A week that has no day in the current year also names its year. */
   function formatWeekRange(week: DateRange): string {
-    return week.start.startsWith(currentYear) || week.end.startsWith(currentYear)
-      ? formatDateRange(week)
-      : `${formatDate(week.start, 'short')} – ${formatDate(week.end, 'shortWithYear')}`;
+    const isCurrentYear = week.start.startsWith(currentYear) || week.end.startsWith(currentYear);
+    const dates = [
+      formatDate(week.start, 'short'),
+      formatDate(week.end, isCurrentYear ? 'short' : 'shortWithYear'),
+    ];
+    return dates.map(date => date.replace(/ /g, '\u00A0')).join(' – ');
   }
 
   /** "82.4 g", "≥ 27 g" or "unknown". */

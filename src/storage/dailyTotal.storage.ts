@@ -31,13 +31,15 @@ export async function createDailyTotalCache(sql: SqlExecutor): Promise<void> {
   }
 }
 
-/** Returns the meals of every day that has no cached total. */
+/** Returns the meals of up to `dayLimit` days that have no cached total. */
 export async function selectUncachedMeals(
   sql: SqlExecutor,
+  dayLimit: number,
 ): Promise<Pick<Meal, 'date' | 'items'>[]> {
   const rows = await sql.execute<{ date: DateKey; items: string }>(
     `SELECT date, items FROM meals
-     WHERE date IN (SELECT DISTINCT date FROM meals EXCEPT SELECT date FROM daily_totals)`,
+     WHERE date IN (SELECT DISTINCT date FROM meals EXCEPT SELECT date FROM daily_totals LIMIT ?)`,
+    [dayLimit],
   );
   return decodeItems(sql, rows);
 }

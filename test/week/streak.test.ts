@@ -20,10 +20,10 @@ test('an empty diary has streaks of zero', async () => {
   expect(await getStreaks(context, TODAY)).toEqual({ current: 0, best: 0 });
 });
 
-test('the best streak may be years old and span a leap day', async () => {
-  await logDays(context, '2020-02-25', '2020-03-31', AT_GOAL);
+test('the best streak may be years old and span a whole leap year', async () => {
+  await logDays(context, '2020-01-01', '2020-12-31', AT_GOAL);
 
-  expect(await getStreaks(context, TODAY)).toEqual({ current: 0, best: 36 });
+  expect(await getStreaks(context, TODAY)).toEqual({ current: 0, best: 366 });
 });
 
 test('float error does not miss a goal', async () => {

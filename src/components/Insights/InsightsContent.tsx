@@ -1,11 +1,7 @@
-import { useIsFocused } from '@react-navigation/native';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { TREND_DAY_COUNTS } from '../../constants/insights.constant';
-import { shiftDate } from '../../helpers/date.helper';
-import { useAppSelector } from '../../hooks/useStore';
-import { selectDeviceLocale, selectToday } from '../../store/environment.slice';
-import { useGetInsightsQuery, useGetStreaksQuery } from '../../store/insights.api';
+import { useInsights } from '../../hooks/useInsights';
 import { PillSwitch } from '../PillSwitch';
 import { QueryFallback } from '../QueryFallback';
 import { SectionTitle } from '../SectionTitle';
@@ -14,14 +10,8 @@ import { StreakPanel } from './StreakPanel';
 
 export function InsightsContent() {
   const { t } = useTranslation();
-  const today = useAppSelector(selectToday);
-  const { regionCode } = useAppSelector(selectDeviceLocale);
   const [dayCount, setDayCount] = useState<number>(TREND_DAY_COUNTS[0]);
-  const range = { start: shiftDate(today, 1 - dayCount), end: today };
-  const skip = !useIsFocused();
-  // Reads run in this order, so the trends never wait for the streaks of the whole diary.
-  const insightsQuery = useGetInsightsQuery({ range, regionCode }, { skip });
-  const streaksQuery = useGetStreaksQuery(today, { skip });
+  const { insightsQuery, streaksQuery } = useInsights(dayCount);
 
   return (
     <>

@@ -8,6 +8,7 @@ import { EmptyState } from '../EmptyState';
 import { RuledCard } from '../RuledCard';
 import { SectionTitle } from '../SectionTitle';
 import { AverageNote } from '../Week/AverageNote';
+import { DeferredContent } from '../Week/DeferredContent';
 import { ReportRow } from '../Week/ShareRows';
 import { RankingsSection } from './RankingsSection';
 import { TrendCard } from './TrendCard';
@@ -38,11 +39,13 @@ export const RangeInsights = memo(function RangeInsights({ insights }: { insight
         <TrendCard key={nutrient} nutrient={nutrient} trend={trend} />
       ))}
       <AverageNote summary={trend.summary} />
-      <RankingsSection rankings={rankings} />
-      <SectionTitle title={t('common.share')} />
-      <RuledCard>
-        <ReportRow range={trend.range} />
-      </RuledCard>
+      <DeferredContent>
+        <RankingsSection rankings={rankings} />
+        <SectionTitle title={t('common.share')} />
+        <RuledCard>
+          <ReportRow range={trend.range} />
+        </RuledCard>
+      </DeferredContent>
     </>
   );
 });

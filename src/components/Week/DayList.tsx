@@ -1,5 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { useFormatter } from '../../hooks/useFormatter';
+import { useIsLargeText } from '../../hooks/useIsLargeText';
 import { isDayLogged, roundAgainstGoals } from '../../rules/summary.rule';
 import type { Day } from '../../types/meal.type';
 import { AppText } from '../AppText';
@@ -14,6 +15,7 @@ import { Touchable } from '../Touchable';
 export function DayList({ days }: { days: Day[] }) {
   const { t, formatDateTitle } = useFormatter();
   const navigation = useNavigation();
+  const dateStyle = useIsLargeText() ? 'medium' : 'long';
   return (
     <>
       <SectionTitle title={t('week.days')} />
@@ -26,7 +28,7 @@ export function DayList({ days }: { days: Day[] }) {
           >
             <Box row gap="sm" paddingX="xs" paddingY="sm">
               <Box fill>
-                <AppText weight="semibold">{formatDateTitle(day.date, 'long')}</AppText>
+                <AppText weight="semibold">{formatDateTitle(day.date, dateStyle)}</AppText>
                 {isDayLogged(day) ? (
                   <NutrientLine isTotal nutrients={roundAgainstGoals(day.totals, day.goals)} />
                 ) : (

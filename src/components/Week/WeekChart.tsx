@@ -1,4 +1,4 @@
-import { useState } from 'react';
+import { memo, useState } from 'react';
 import { getAxisMax } from '../../rules/barChart.rule';
 import type { GoalNutrient } from '../../types/nutrient.type';
 import type { Week } from '../../types/week.type';
@@ -10,7 +10,12 @@ import { GoalLine } from './GoalLine';
 
 const PLOT_HEIGHT = 96;
 
-export function WeekChart({ week, nutrient }: { week: Week; nutrient: GoalNutrient }) {
+interface WeekChartProps {
+  week: Week;
+  nutrient: GoalNutrient;
+}
+
+export const WeekChart = memo(function WeekChart({ week, nutrient }: WeekChartProps) {
   const [width, setWidth] = useState(0);
   const dailyGoals = week.days.map(day => day.goals?.[nutrient]);
   const totals = week.days.map(day => day.totals[nutrient]);
@@ -36,4 +41,4 @@ export function WeekChart({ week, nutrient }: { week: Week; nutrient: GoalNutrie
       </Box>
     </ChartCard>
   );
-}
+});

@@ -3,9 +3,11 @@ import { GOAL_NUTRIENTS } from '../../constants/food.constant';
 import { useWeek } from '../../hooks/useWeek';
 import type { DateRange } from '../../types/date.type';
 import { Banner } from '../Banner';
+import { InsightsPreloader } from '../Insights/InsightsPreloader';
 import { QueryFallback } from '../QueryFallback';
 import { AverageNote } from './AverageNote';
 import { DayList } from './DayList';
+import { DeferredContent } from './DeferredContent';
 import { ReviewCard } from './ReviewCard';
 import { WeekShareSection } from './ShareRows';
 import { WeekChart } from './WeekChart';
@@ -27,8 +29,11 @@ export function WeekContent({ range }: { range: DateRange }) {
       ))}
       {hasMeals && <AverageNote summary={week.summary} />}
       <ReviewCard week={week.range} />
-      <DayList days={week.days} />
-      {hasMeals && <WeekShareSection week={week.range} />}
+      <DeferredContent>
+        <DayList days={week.days} />
+        {hasMeals && <WeekShareSection week={week.range} />}
+      </DeferredContent>
+      {!query.isFetching && <InsightsPreloader />}
     </>
   );
 }
