@@ -19,8 +19,8 @@ const foodRef = z.object({ kind: z.enum(FOOD_KINDS), id });
 const amount = z.object({ quantity: z.number().positive(), unit: z.enum(UNITS) });
 const item = z.object({ id, snapshotId: z.int(), ...amount.shape });
 
-/** Timestamps are compared as text, so each one is rewritten with milliseconds. */
-const timestamp = z.iso.datetime().transform(text => new Date(text).toISOString());
+/** Timestamps are compared as text, so each one is rewritten in UTC with milliseconds. */
+const timestamp = z.iso.datetime({ offset: true }).transform(text => new Date(text).toISOString());
 
 /** The name becomes part of a path, so it has no separator and no leading dot. */
 const coverFileName = z.string().regex(/^[\w-]{1,64}\.jpg$/);

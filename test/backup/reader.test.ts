@@ -29,6 +29,10 @@ describe('a backup that was saved again', () => {
     ['another key order', JSON.stringify(FILE, reverseKeys)],
     ['escaped characters', FIXTURE_BACKUP_TEXT.replaceAll('🍫', '\\ud83c\\udf6b')],
     ['timestamps without milliseconds', FIXTURE_BACKUP_TEXT.replaceAll('.000Z', 'Z')],
+    [
+      'timestamps in local time',
+      FIXTURE_BACKUP_TEXT.replaceAll('T08:00:00.000Z', 'T09:00:00+01:00'),
+    ],
   ])('with %s holds the same diary', (_description, text) => {
     expect(parseBackup(text).backup.records).toEqual(EXPECTED_RECORDS);
   });
