@@ -21,13 +21,13 @@ export const SCHEMA = [
     text TEXT,
     language TEXT,
     stem TEXT,
-    reversed_text TEXT NOT NULL,
+    ending_key TEXT NOT NULL,
     popularity INTEGER NOT NULL,
     record_count INTEGER NOT NULL,
     PRIMARY KEY (text, language)
   ) WITHOUT ROWID`,
   'CREATE INDEX term_by_stem ON term (language, stem)',
-  'CREATE INDEX term_by_ending ON term (language, length(text), reversed_text)',
+  'CREATE INDEX term_by_ending ON term (language, length(text), ending_key)',
   `CREATE TABLE translation (
     language TEXT,
     stem_key TEXT,

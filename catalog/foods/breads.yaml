@@ -123,7 +123,7 @@
   readyToEat: true
   portions: { slice: 50, thinSlice: 31 }
   default: 1 slice
-  en: Sourdough bread | sourdough
+  en: Sourdough bread | sourdough | sourdough toast
   de: Weizensauerteigbrot | Sauerteigbrot
   fr: Pain au levain
   es: Pan de masa madre

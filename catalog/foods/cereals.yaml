@@ -6,7 +6,7 @@
   readyToEat: true
   portions: { serving: 40, cup: 81, tbsp: 5 }
   default: 1 serving
-  en: Rolled oats, dry | oats | rolled oats | oat flakes | porridge oats | old-fashioned oats | quick oats | jumbo oats | dry oatmeal | raw oats
+  en: Rolled oats, dry | oats | rolled oats | oat flakes | porridge oats | old-fashioned oats | quick oats | jumbo oats | dry oatmeal | raw oats | steel-cut oats
   de: Haferflocken | Hafer | zarte Haferflocken | kernige Haferflocken | Haferflöckli
   fr: Flocons d'avoine | avoine | gruau sec
   es: Copos de avena | avena | hojuelas de avena | avena en hojuelas | avena arrollada | avena cruda

@@ -175,7 +175,7 @@
   readyToEat: true
   portions: { medium: 122, small: 61, large: 183 }
   default: 1 medium
-  en: Omelet | omelette | plain omelet
+  en: Omelet | omelette | plain omelet | egg omelet | egg omelette
   de: Omelett | Omelette | Eieromelett
   fr: Omelette nature | omelette
   es: Tortilla francesa | omelette | omelet | tortilla de huevo

@@ -453,7 +453,7 @@
   portions: { glass: 204, cup: 242, flOz: 30.2, ml: 1.02 }
   default: 1 glass
   en: Fruit juice diluted with water | diluted juice
-  de: Fruchtsaft mit Wasser | verdünnter Saft | Saftschorle
+  de: Fruchtsaft mit Wasser | verdünnter Saft | Saftschorle | Apfelschorle
   fr: Jus de fruits coupé d'eau | jus dilué
   es: Zumo rebajado con agua | jugo con agua
   it: Succo di frutta diluito

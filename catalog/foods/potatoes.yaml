@@ -7,7 +7,7 @@
   default: 1 medium
   en: Potatoes, boiled | potatoes | potato | cooked potatoes | steamed potatoes | spuds
   de: Kartoffeln, gekocht | Kartoffeln | Salzkartoffeln | Erdäpfel | Härdöpfel
-  fr: Pommes de terre, cuites à l'eau | pommes de terre | patates | pommes de terre vapeur | patates bouillies
+  fr: Pommes de terre, cuites à l'eau | pommes de terre | patates | pommes de terre vapeur | patates bouillies | pdt
   es: Patatas, cocidas | patatas | papas | papas cocidas | papas hervidas | patatas hervidas
   it: Patate, lesse | patate | patata | patate bollite | patate al vapore
   pt: Batatas, cozidas | batatas | batata-inglesa

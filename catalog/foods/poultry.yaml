@@ -6,8 +6,8 @@
   readyToEat: true
   portions: { fillet: 120, cup: 140, slice: 30 }
   default: 1 fillet
-  en: Chicken breast, cooked | chicken | chicken breast | grilled chicken | chicken fillet | shredded chicken | baked chicken
-  de: Hähnchenbrust, gegart | Hähnchen | Hähnchenbrust | Huhn | Hühnchen | Hühnerbrust | Hähnchenbrustfilet | Poulet | Pouletbrust | Hühnerfleisch | Hendlbrust
+  en: Chicken breast, cooked | chicken | chicken breast | grilled chicken | chicken fillet | shredded chicken | baked chicken | boneless skinless chicken breast
+  de: Hähnchenbrust, gegart | Hähnchen | Hähnchenbrust | Huhn | Hühnchen | Hühnerbrust | Hähnchenbrustfilet | Poulet | Pouletbrust | Hühnerfleisch | Hendlbrust | Hähnchenfilet | Hühnerbrustfilet
   fr: Blanc de poulet, cuit | poulet | blanc de poulet | filet de poulet | escalope de poulet | poitrine de poulet | poulet grillé
   es: Pechuga de pollo, cocinada | pollo | pechuga de pollo | pechuga | pollo a la plancha | filete de pollo | pollo deshebrado
   it: Petto di pollo, cotto | pollo | petto di pollo | pollo alla piastra | pollo alla griglia

@@ -1380,7 +1380,7 @@
   portions: { tbsp: 15, tsp: 5, cup: 240 }
   default: 4 tbsp
   en: Gravy | brown gravy | Bisto
-  de: Bratensauce | Bratensoße | braune Soße | Bratensaft
+  de: Bratensauce | Bratensoße | braune Soße | Bratensaft | Soße
   fr: Sauce brune | jus de viande | sauce de rôti | sauce à poutine
   es: Salsa de carne | gravy | salsa española | jugo de carne
   it: Sugo d'arrosto | salsa gravy | fondo bruno

@@ -72,7 +72,7 @@
   portions: { fillet: 135 }
   default: 1 fillet
   en: Trout, cooked | trout | rainbow trout
-  de: Forelle, gegart | Forelle | Regenbogenforelle | Lachsforelle
+  de: Forelle, gegart | Forelle | Regenbogenforelle | Lachsforelle | Forellenfilet
   fr: Truite, cuite | truite
   es: Trucha, cocinada | trucha
   it: Trota, cotta | trota | trota salmonata

@@ -59,10 +59,10 @@
   portions: { cup: 36, bowl: 72, leaf: 10 }
   default: 1 bowl
   en: Lettuce, green leaf | lettuce | leaf lettuce
-  de: Blattsalat | Pflücksalat | Bataviasalat | Eichblattsalat | Lollo bionda
-  fr: Laitue | batavia | feuille de chêne
+  de: Blattsalat | Pflücksalat | Bataviasalat | Eichblattsalat | Lollo bionda | grüner Salat
+  fr: Laitue | batavia | feuille de chêne | salade verte
   es: Lechuga | lechuga de hoja verde
-  it: Lattuga | lattuga gentile | lattughino
+  it: Lattuga | lattuga gentile | lattughino | insalata verde
   pt: Alface | alface crespa | alface frisada
 
 - source: fndds:75114000

@@ -1,6 +1,6 @@
 import { groupBy, sumBy } from 'es-toolkit';
 import { LANGUAGES } from '../../src/constants/language.constant';
-import { reverseText } from '../../src/rules/searchCorrection.rule';
+import { createEndingKey } from '../../src/rules/searchCorrection.rule';
 import { encodePosting } from '../../src/rules/searchPosting.rule';
 import { stemWord } from '../../src/rules/searchStem.rule';
 import type { Language } from '../../src/types/language.type';
@@ -113,7 +113,7 @@ function createTermRows(occurrences: Occurrence[], entries: CatalogEntry[]) {
       text,
       language,
       language === 'fi' ? null : stemWord(text, language),
-      reverseText(text),
+      createEndingKey(text),
       sumBy(group, getPopularity),
       group.filter(({ index }) => index === 'record').length,
     ],

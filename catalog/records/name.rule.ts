@@ -7,12 +7,14 @@ const ACRONYMS = new Set('ABV AOP ARA BBQ BLT DHA IGP KFC MG PDO UHT UK US USA'.
 
 const TABLE_REPLACEMENTS: Record<TableId, Replacement[]> = {
   sr28: [
+    [/^Beverages, carbonated/i, 'Carbonated drink'],
     [/^(Alcoholic beverages?|Beverages|Crustaceans|Fish|Game meat|Mollusks), /i, ''],
-    [/^(Nuts|Seeds|Snacks|Spices), /, ''],
+    [/^(Nuts|Seeds|Snacks|Spices), (?!formulated)/, ''],
     [/^Cereals ready-to-eat,/, 'Cereal,'],
     [/^Babyfood/, 'Baby food'],
     [/^(Fast food|Restaurant)s?, (.+)/i, '$2 ($1)'],
-    [/\(includes [^)]*\)|USDA Commodity,?/gi, ''],
+    [/\(includes [^)]*\)|USDA( Commodity,?)?/gi, ''],
+    [/\. Not manufactured anymore\.|, not specified|, NFSMI Recipe.*/, ''],
     [
       /, (broilers? or fryers|variety meats and by-products|mixed species|all grades|all classes)/g,
       '',
@@ -34,7 +36,7 @@ const TABLE_REPLACEMENTS: Record<TableId, Replacement[]> = {
     [/\bw\/ ?/g, 'with '],
   ],
   fndds: [
-    [/^Fish, (?!N)/, ''],
+    [/^Fish, (?!NS |NFS|raw|cake|stick|white|noodles|tofu|\w+ed\b)/, ''],
     [/, NS as to (light, heavy, or half and half|fresh, smoked or cured)/, ''],
     [/,? NS as to [^,;]*/g, ''],
     [/ including carrots, broccoli,? and\/or dark[- ]green leafy/, ' (with carrots or greens)'],
@@ -45,16 +47,18 @@ const TABLE_REPLACEMENTS: Record<TableId, Replacement[]> = {
   ],
   ciqual: [
     [/\((average|aliment moyen)\)/g, ''],
-    [/\(s\)/g, ''],
+    [/\(s\)|-> ARCHIVE/g, ''],
+    [/, sampled in the island of (La )?/, ', from '],
   ],
   swiss: [[/\((average|Durchschnitt|moyenne|media)\)/g, '']],
   uk: [[/, (average|retail)(?=,|$)/g, '']],
-  fineli: [[/, average(?=,|$)/g, '']],
+  fineli: [[/, average( of industrial products)?(?=,|$)/g, '']],
 };
 
 const COMMON_REPLACEMENTS: Replacement[] = [
   [/(,| or)? NFS\b/g, ''],
   [/\s+/g, ' '],
+  [/\( /g, '('],
   [/ ?,( ?,)*/g, ','],
   [/,(?=\p{L})/gu, ', '],
   [/^[ ,]+|[ ,]+$/g, ''],

@@ -3,7 +3,8 @@ import type { Amount, Food, Portion, PortionUnit } from '../../src/types/food.ty
 import type { CatalogGroup, TablePortion, TableRecord } from '../catalog.type';
 import { IGNORED_PORTION_PATTERN, PORTION_PATTERNS } from './portion.data';
 
-const MAX_PORTION_COUNT = 5;
+/** A serving and the portions of a drink come on top of these. */
+const MAX_TABLE_PORTION_COUNT = 4;
 const MAX_PORTION_GRAMS = 2000;
 const MAX_DEFAULT_GRAMS = 500;
 
@@ -17,6 +18,9 @@ const VOLUMES: [description: RegExp, ml: number][] = [
 
 /** In g per ml. A drink whose table gives no volume is taken to be as dense as water. */
 const WATER_DENSITY = 1;
+
+/** A lower density belongs to the powder that the drink is made from. */
+const MIN_DENSITY = 0.65;
 
 const DRINK_SERVINGS: Partial<Record<CatalogGroup, { unit: PortionUnit; ml: number } | null>> = {
   milks: { unit: 'glass', ml: 250 },
@@ -69,7 +73,7 @@ export function convertPortions(
   }
 
   const tablePortions = uniqBy(record.portions.flatMap(convertPortion), ({ unit }) => unit);
-  const leadingPortions = tablePortions.slice(0, MAX_PORTION_COUNT - 1);
+  const leadingPortions = tablePortions.slice(0, MAX_TABLE_PORTION_COUNT);
   const usualAmount = findUsualAmount(leadingPortions, record.usualGrams);
   const serving: Portion[] =
     record.usualGrams && !usualAmount
@@ -111,11 +115,12 @@ function isDrink({ names }: TableRecord, group: CatalogGroup): boolean {
 }
 
 function createDrinkPortions(record: TableRecord, group: CatalogGroup): Portion[] {
-  const [density = WATER_DENSITY] = VOLUMES.flatMap(([pattern, ml]) =>
+  const densities = VOLUMES.flatMap(([pattern, ml]) =>
     record.portions
       .filter(portion => pattern.test(portion.description))
       .map(({ grams }) => grams / ml),
   );
+  const density = densities.find(value => value >= MIN_DENSITY) ?? WATER_DENSITY;
   const serving = DRINK_SERVINGS[group];
   const milliliter: Portion = { unit: 'ml', size: density };
   return serving ? [{ unit: serving.unit, size: serving.ml * density }, milliliter] : [milliliter];

@@ -1,6 +1,6 @@
 import { uniq } from 'es-toolkit';
 import { LANGUAGES } from '../constants/language.constant';
-import { isWithinOneEdit, splitAroundMiddle } from './searchCorrection.rule';
+import { isWithinOneTypo, splitAroundMiddle } from './searchCorrection.rule';
 import { createSpellingKey, stemWord } from './searchStem.rule';
 import { listSpellings, removeStopWords, splitQuery, splitWords } from './searchText.rule';
 
@@ -31,19 +31,18 @@ export function filterByName<T>(items: T[], query: string, getName: (item: T) =>
   const words = splitQuery(query);
   if (words.length === 0) return items.filter(item => getName(item).includes(query.trim()));
 
+  const queryKey = createSpellingKey(words);
+  const startsWithQuery = (name: FoldedName) => name.spellingKeys.some(key => key.startsWith(queryKey));
   const entries = items.map(item => ({ item, name: foldName(getName(item)) }));
   const filterEntries = (createMatcher: (word: string) => NameMatcher) => {
     const matchers = removeStopWords(words).map(createMatcher);
-    return entries.filter(({ name }) => matchers.every(isMatch => isMatch(name)));
+    return entries.filter(({ name }) => startsWithQuery(name) || matchers.every(isMatch => isMatch(name)));
   };
   const literalEntries = filterEntries(createLiteralMatcher);
   const matches = literalEntries.length > 0 ? literalEntries : filterEntries(createTypoMatcher);
 
-  const queryKey = createSpellingKey(words);
   const exactMatches = matches.filter(({ name }) => name.spellingKeys.includes(queryKey));
-  const prefixMatches = matches.filter(({ name }) =>
-    name.spellingKeys.some(key => key.startsWith(queryKey)),
-  );
+  const prefixMatches = matches.filter(({ name }) => startsWithQuery(name));
   return uniq([...exactMatches, ...prefixMatches, ...matches]).map(({ item }) => item);
 }
 
@@ -66,7 +65,7 @@ function createTypoMatcher(word: string): NameMatcher {
 
   const { start, end } = splitAroundMiddle(word);
   const isCorrection = (nameWord: string) =>
-    (nameWord.startsWith(start) || nameWord.endsWith(end)) && isWithinOneEdit(word, nameWord);
+    (nameWord.startsWith(start) || nameWord.endsWith(end)) && isWithinOneTypo(word, nameWord);
   return name => name.words.some(isCorrection) || isLiteralMatch(name);
 }
 

@@ -11,6 +11,8 @@ const MIN_PART_LENGTH = 3;
 /** Two words of this length that differ by one edit are nearly always the same word. */
 const MIN_VARIANT_LENGTH = 7;
 
+const MAX_RARE_RECORD_COUNT = 2;
+
 export function isCorrectable(word: string): boolean {
   const hasValidLength =
     word.length >= MIN_CORRECTED_WORD_LENGTH && word.length <= MAX_CORRECTED_WORD_LENGTH;
@@ -18,16 +20,24 @@ export function isCorrectable(word: string): boolean {
 }
 
 /** The tables have misspellings of their own, so a word that only they contain may be one. */
-export function isPossibleVariant({ text, matches }: QueryWord): boolean {
+export function isPossibleVariant({ text, matches }: QueryWord, wordCount: number): boolean {
+  // The query's other words confirm the correction of a shorter word.
+  const isRareInPhrase = wordCount > 1 && matches.every(match => match.recordCount <= MAX_RARE_RECORD_COUNT);
   return (
-    text.length >= MIN_VARIANT_LENGTH &&
+    isCorrectable(text) &&
+    (text.length >= MIN_VARIANT_LENGTH || isRareInPhrase) &&
     matches.some(match => match.kind === 'exact') &&
     matches.every(match => match.popularity === 0)
   );
 }
 
+/** Doubling the wrong letters, as in "brocolli", counts as one typo. */
+export function isWithinOneTypo(first: string, second: string): boolean {
+  return isWithinOneEdit(first, second) || removeDoubleLetters(first) === removeDoubleLetters(second);
+}
+
 /** An edit is a missing, extra or wrong letter, or two swapped letters. */
-export function isWithinOneEdit(first: string, second: string): boolean {
+function isWithinOneEdit(first: string, second: string): boolean {
   return (
     Math.abs(first.length - second.length) <= 1 && measureEditDistance(first, second).steps <= 1
   );
@@ -39,13 +49,14 @@ export function splitAroundMiddle(word: string): { start: string; end: string } 
   return { start: word.slice(0, middleIndex), end: word.slice(middleIndex + 1) };
 }
 
-export function reverseText(text: string): string {
-  return [...text].reverse().join('');
+/** A key that sorts words by their ending, whichever of their letters are doubled. */
+export function createEndingKey(text: string): string {
+  return [...removeDoubleLetters(text)].reverse().join('');
 }
 
 /** Lists the `candidates` that `word` is a misspelling of, the most likely first. */
 export function listTypoCorrections(word: string, candidates: Term[], language: Language) {
-  const terms = candidates.filter(term => term.text !== word && isWithinOneEdit(word, term.text));
+  const terms = candidates.filter(term => term.text !== word && isWithinOneTypo(word, term.text));
   return sortByLikelihood(terms, word, language);
 }
 
@@ -81,6 +92,10 @@ export function filterKnownSplits(splits: [string, string][], matches: TermMatch
     ([, end]) => (words.has(end) ? 0 : 1),
     ([start, end]) => -Math.min(start.length, end.length),
   ]);
+}
+
+function removeDoubleLetters(text: string): string {
+  return text.replace(/(.)\1+/g, '$1');
 }
 
 function sortByLikelihood(terms: Term[], word: string, language: Language): string[] {

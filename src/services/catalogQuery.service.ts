@@ -41,7 +41,7 @@ export async function listRespelledQueries(
   words: string[],
   query: ResolvedQuery,
 ): Promise<string[][]> {
-  const variant = query.words.find(isPossibleVariant)?.text;
+  const variant = query.words.find(word => isPossibleVariant(word, query.words.length))?.text;
   if (variant === undefined) return [];
 
   const similarTerms = await selectSimilarTerms(catalog, variant, query.language);

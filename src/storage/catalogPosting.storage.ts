@@ -1,4 +1,3 @@
-import { uniq } from 'es-toolkit';
 import type { SqlExecutor } from '../platform/database.interface';
 import type { TermRange } from '../types/search.type';
 
@@ -12,16 +11,9 @@ const POSTING_LISTS_SQL = `
 
 /** Reads the posting lists of all `ranges` in one statement, and returns their accessor. */
 export async function selectPostingLists(catalog: SqlExecutor, ranges: TermRange[]) {
-  const keys = uniq(ranges.map(serializeRange));
   const rows = await catalog.execute<{ list: string | null }>(POSTING_LISTS_SQL, [
-    `[${keys.join()}]`,
+    JSON.stringify(ranges.map(range => [range.index, range.language, range.firstTerm, range.lastTerm])),
   ]);
-  const lists = new Map(
-    ranges.map(range => [range, rows[keys.indexOf(serializeRange(range))]?.list]),
-  );
+  const lists = new Map(ranges.map((range, index) => [range, rows[index]?.list]));
   return (range: TermRange) => lists.get(range) ?? '';
-}
-
-function serializeRange({ index, language, firstTerm, lastTerm }: TermRange): string {
-  return JSON.stringify([index, language, firstTerm, lastTerm]);
 }

@@ -1,7 +1,7 @@
 import { uniq } from 'es-toolkit';
 import { FALLBACK_LANGUAGE } from '../constants/language.constant';
 import type { SqlExecutor } from '../platform/database.interface';
-import { reverseText, splitAroundMiddle } from '../rules/searchCorrection.rule';
+import { createEndingKey, splitAroundMiddle } from '../rules/searchCorrection.rule';
 import { stemWord } from '../rules/searchStem.rule';
 import { getPrefixUpperBound } from '../rules/searchText.rule';
 import type { Language } from '../types/language.type';
@@ -52,7 +52,7 @@ export function selectTranslations(catalog: SqlExecutor, stemKeys: string[], lan
 /** Returns a small superset of the terms that are, or start, within one edit of `word`. */
 export function selectSimilarTerms(catalog: SqlExecutor, word: string, language: Language) {
   const { start, end } = splitAroundMiddle(word);
-  const reversedEnd = reverseText(end);
+  const endingKey = createEndingKey(end);
   return catalog.execute<Term>(
     `SELECT ${TERM_COLUMNS} FROM term
      WHERE text BETWEEN ?3 AND ?4 AND +language IN (?1, '${FALLBACK_LANGUAGE}')
@@ -60,14 +60,14 @@ export function selectSimilarTerms(catalog: SqlExecutor, word: string, language:
      UNION ALL
      SELECT ${TERM_COLUMNS} FROM term
      WHERE language IN (?1, '${FALLBACK_LANGUAGE}') AND length(text) IN (?2 - 1, ?2, ?2 + 1)
-       AND reversed_text BETWEEN ?5 AND ?6`,
+       AND ending_key BETWEEN ?5 AND ?6`,
     [
       language,
       word.length,
       start,
       getPrefixUpperBound(start),
-      reversedEnd,
-      getPrefixUpperBound(reversedEnd),
+      endingKey,
+      getPrefixUpperBound(endingKey),
     ],
   );
 }
