@@ -1,5 +1,6 @@
 import { createInterface } from 'node:readline';
 import { LANGUAGES } from '../../src/constants/language.constant';
+import { i18n } from '../../src/locales/i18n';
 import { searchCatalog } from '../../src/services/catalog.service';
 import type { Food } from '../../src/types/food.type';
 import type { Language } from '../../src/types/language.type';
@@ -42,7 +43,7 @@ function formatResult(food: Food, language: Language) {
     fiber: hasWeight ? food.nutrients.fiber : null,
     kcal: hasWeight ? food.nutrients.kcal : null,
     portions: food.portions.map(({ unit, size }) => ({
-      label: unit,
+      label: i18n.t(`units.${unit}`, { count: 1, lng: language }),
       grams: hasWeight ? size : null,
     })),
   };

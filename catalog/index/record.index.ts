@@ -25,8 +25,6 @@ const COSTS = {
   dish: 8,
   brand: 10,
   babyFood: 30,
-  /** Less than the cost of a name in English, so that a twin in the user's language goes first. */
-  twin: 50,
 };
 
 const MAX_COUNTED_POSITION = 6;
@@ -41,6 +39,7 @@ export interface IndexedRecord {
   entry: CatalogEntry;
   cost: number;
   originalNumber: number;
+  twinNumber: number;
   /** Ordered by cost. A text occurs once for each language that has it. */
   terms: RecordTerm[];
 }
@@ -72,7 +71,8 @@ export function createRecordIndex(
 
   const records = entryTerms.map(({ entry, terms }) => ({
     entry,
-    cost: getRecordCost(entry) + (twins.has(entry.foodNumber) ? COSTS.twin : 0),
+    cost: getRecordCost(entry),
+    twinNumber: twins.get(entry.foodNumber) ?? entry.foodNumber,
     originalNumber: duplicates.get(entry.foodNumber) ?? entry.foodNumber,
     terms: addCanonicalTerms(terms, canonicalTerms),
   }));

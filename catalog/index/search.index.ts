@@ -58,7 +58,10 @@ function listEverydayOccurrences(phrases: Phrase[], language: Language): Occurre
       language,
       text,
       foodNumber,
-      encodedPosting: encodePosting({ foodNumber, cost, originalNumber: foodNumber }, LANGUAGES),
+      encodedPosting: encodePosting(
+        { foodNumber, cost, originalNumber: foodNumber, twinNumber: foodNumber },
+        LANGUAGES,
+      ),
     }));
   return [
     ...convertEntries('spelling', spellingKeys),
@@ -71,6 +74,7 @@ function listRecordOccurrences({
   entry,
   cost,
   originalNumber,
+  twinNumber,
   terms,
 }: IndexedRecord): Occurrence[] {
   const { foodNumber } = entry;
@@ -81,7 +85,7 @@ function listRecordOccurrences({
     text: term.text,
     foodNumber,
     encodedPosting: encodePosting(
-      { foodNumber, cost: cost + term.cost, originalNumber },
+      { foodNumber, cost: cost + term.cost, originalNumber, twinNumber },
       nameLanguages,
     ),
   }));

@@ -3,6 +3,8 @@ import { MAX_TRANSLATED_WORD_COUNT } from '../../src/rules/searchQuery.rule';
 import { createStemKey, stemWord } from '../../src/rules/searchStem.rule';
 import type { Language } from '../../src/types/language.type';
 import type { Translation } from '../../src/types/search.type';
+import { splitCompound } from './compound.rule';
+import { createVocabulary } from './everyday.index';
 import { readGlossary } from './glossary.reader';
 import type { Phrase } from './phrase.rule';
 import type { RecordIndex } from './record.index';
@@ -37,7 +39,8 @@ export function createTranslations(
   const stemListsByKey = new Map<string, string[][]>();
 
   if (language !== 'en') {
-    for (const [stem, foodNumbers] of source.foodNumbersByStem) {
+    const { foodNumbersByStem } = createCorpus(addCompoundParts(phrases, language), language);
+    for (const [stem, foodNumbers] of foodNumbersByStem) {
       stemListsByKey.set(stem, translateWord([...foodNumbers], english));
     }
   }
@@ -67,6 +70,17 @@ function createCorpus(phrases: Phrase[], language: Language): Corpus {
     }
   }
   return { foodNumbersByStem, phrasesByFoodNumber: groupBy(phrases, phrase => phrase.foodNumber) };
+}
+
+function addCompoundParts(phrases: Phrase[], language: Language): Phrase[] {
+  const vocabulary = createVocabulary(phrases);
+  return phrases.map(phrase => ({
+    ...phrase,
+    contentWords: phrase.contentWords.flatMap(word => [
+      word,
+      ...splitCompound(word, language, vocabulary),
+    ]),
+  }));
 }
 
 /** Lists each distinct subject with the food that it names most directly. */

@@ -22,18 +22,33 @@ const VARIANT_WORDS = createWordSet([
   'pasteurised pasteurized uht choice select prime boneless mature seeds',
 ]);
 
-/** Finds the records that have the name and the figures of an earlier one of `entries`. */
+/** Maps each record that has the name and close figures of an earlier entry to that entry. */
 export function findDuplicates(entries: CatalogEntry[]): Map<number, number> {
-  return mapToOriginals(entries, word => !REDUNDANT_WORDS.has(word));
+  return mapToOriginals(entries, isNameWord, hasCloseFigures);
 }
 
-/** Finds the records that are a variant of an earlier one of `entries`, with close figures. */
+/** Maps each record to an earlier entry with its name, or with close figures and a variant name. */
 export function findNearTwins(entries: CatalogEntry[]): Map<number, number> {
-  return mapToOriginals(entries, word => !VARIANT_WORDS.has(word) && !/\d/.test(word));
+  return new Map([
+    ...mapToOriginals(entries, isInvariantWord, hasCloseFigures),
+    ...mapToOriginals(entries, isNameWord, () => true),
+  ]);
+}
+
+function isNameWord(word: string): boolean {
+  return !REDUNDANT_WORDS.has(word);
+}
+
+function isInvariantWord(word: string): boolean {
+  return !VARIANT_WORDS.has(word) && !/\d/.test(word);
 }
 
 /** Maps the number of each record that repeats an earlier entry to the number of that entry. */
-function mapToOriginals(entries: CatalogEntry[], isSignificant: (word: string) => boolean) {
+function mapToOriginals(
+  entries: CatalogEntry[],
+  isSignificant: (word: string) => boolean,
+  isRepetition: (candidate: Nutrients, original: Nutrients) => boolean,
+) {
   const createKey = (name: string) =>
     createStemKey(uniq(splitContentWords(name).filter(isSignificant)), 'en');
   const keyedEntries = entries.flatMap(entry => {
@@ -47,7 +62,7 @@ function mapToOriginals(entries: CatalogEntry[], isSignificant: (word: string) =
     if (originalNumbers.has(entry.foodNumber)) continue;
     const originals = originalsByKey.get(key) ?? [];
     const original = originals.find(({ food }) =>
-      hasCloseFigures(entry.food.nutrients, food.nutrients),
+      isRepetition(entry.food.nutrients, food.nutrients),
     );
     if (original && !entry.everyday) originalNumbers.set(entry.foodNumber, original.foodNumber);
     else originalsByKey.set(key, [...originals, entry]);

@@ -32,11 +32,14 @@ export function filterByName<T>(items: T[], query: string, getName: (item: T) =>
   if (words.length === 0) return items.filter(item => getName(item).includes(query.trim()));
 
   const queryKey = createSpellingKey(words);
-  const startsWithQuery = (name: FoldedName) => name.spellingKeys.some(key => key.startsWith(queryKey));
+  const startsWithQuery = (name: FoldedName) =>
+    name.spellingKeys.some(key => key.startsWith(queryKey));
   const entries = items.map(item => ({ item, name: foldName(getName(item)) }));
   const filterEntries = (createMatcher: (word: string) => NameMatcher) => {
     const matchers = removeStopWords(words).map(createMatcher);
-    return entries.filter(({ name }) => startsWithQuery(name) || matchers.every(isMatch => isMatch(name)));
+    return entries.filter(
+      ({ name }) => startsWithQuery(name) || matchers.every(isMatch => isMatch(name)),
+    );
   };
   const literalEntries = filterEntries(createLiteralMatcher);
   const matches = literalEntries.length > 0 ? literalEntries : filterEntries(createTypoMatcher);

@@ -1,7 +1,8 @@
 import measureEditDistance from 'damerau-levenshtein';
 import { range, sortBy, uniq } from 'es-toolkit';
 import type { Language } from '../types/language.type';
-import type { QueryWord, Term, TermMatch } from '../types/search.type';
+import type { QueryWord, Term, Vocabulary } from '../types/search.type';
+import { stemWord } from './searchStem.rule';
 
 /** In a shorter word, one edit leads to too many unrelated words. */
 const MIN_CORRECTED_WORD_LENGTH = 4;
@@ -22,18 +23,21 @@ export function isCorrectable(word: string): boolean {
 /** The tables have misspellings of their own, so a word that only they contain may be one. */
 export function isPossibleVariant({ text, matches }: QueryWord, wordCount: number): boolean {
   // The query's other words confirm the correction of a shorter word.
-  const isRareInPhrase = wordCount > 1 && matches.every(match => match.recordCount <= MAX_RARE_RECORD_COUNT);
+  const isRareInPhrase =
+    wordCount > 1 && matches.every(match => match.recordCount <= MAX_RARE_RECORD_COUNT);
   return (
     isCorrectable(text) &&
     (text.length >= MIN_VARIANT_LENGTH || isRareInPhrase) &&
-    matches.some(match => match.kind === 'exact') &&
+    matches.some(match => match.kind !== 'prefix') &&
     matches.every(match => match.popularity === 0)
   );
 }
 
 /** Doubling the wrong letters, as in "brocolli", counts as one typo. */
 export function isWithinOneTypo(first: string, second: string): boolean {
-  return isWithinOneEdit(first, second) || removeDoubleLetters(first) === removeDoubleLetters(second);
+  return (
+    isWithinOneEdit(first, second) || removeDoubleLetters(first) === removeDoubleLetters(second)
+  );
 }
 
 /** An edit is a missing, extra or wrong letter, or two swapped letters. */
@@ -84,12 +88,19 @@ export function listSplits(word: string): [string, string][] {
 }
 
 /** Keeps the `splits` that are a word plus a word or, after those, a word plus a word's start. */
-export function filterKnownSplits(splits: [string, string][], matches: TermMatch[]) {
-  const prefixes = new Set(matches.map(match => match.word));
-  const words = new Set(matches.filter(match => match.kind !== 'prefix').map(match => match.word));
-  const knownSplits = splits.filter(([start, end]) => words.has(start) && prefixes.has(end));
+export function filterKnownSplits(
+  splits: [string, string][],
+  language: Language,
+  { matches, translations }: Vocabulary,
+) {
+  const isWord = (part: string) =>
+    matches.some(match => match.word === part && match.kind !== 'prefix') ||
+    translations.some(({ stemKey }) => stemKey === stemWord(part, language));
+  const knownSplits = splits.filter(
+    ([start, end]) => isWord(start) && (isWord(end) || matches.some(match => match.word === end)),
+  );
   return sortBy(knownSplits, [
-    ([, end]) => (words.has(end) ? 0 : 1),
+    ([, end]) => (isWord(end) ? 0 : 1),
     ([start, end]) => -Math.min(start.length, end.length),
   ]);
 }

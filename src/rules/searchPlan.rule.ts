@@ -23,9 +23,6 @@ const MATCH_COSTS = {
   foreignWord: 1000,
 };
 
-/** A shorter word is far more often the start of a word than a whole one. */
-const MIN_COMPLETE_WORD_LENGTH = 2;
-
 /** A shorter query cannot span two words, and equals another language's name only by chance. */
 const MIN_DISTINCT_NAME_LENGTH = 5;
 
@@ -113,7 +110,8 @@ function listWordAlternatives(
   index: IndexName,
   language: TermLanguage,
 ): Alternative[] {
-  const isUnfinished = isPrefix && text.length < MIN_COMPLETE_WORD_LENGTH && !/\d/.test(text);
+  // A single letter is far more often the start of a word than a whole one.
+  const isUnfinished = isPrefix && /^\D$/.test(text);
   const wholeWords = matches
     .filter(match => match.language === language && match.kind !== 'prefix')
     .map(match => {

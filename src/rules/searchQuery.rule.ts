@@ -1,6 +1,6 @@
 import { range } from 'es-toolkit';
 import type { Language } from '../types/language.type';
-import type { ResolvedQuery, TermMatch, Translation } from '../types/search.type';
+import type { ResolvedQuery, TermMatch, Vocabulary } from '../types/search.type';
 import { createSpellingKey, createStemKey } from './searchStem.rule';
 import { removeStopWords } from './searchText.rule';
 
@@ -28,7 +28,7 @@ export function listPhrases(words: string[], language: Language): Phrase[] {
 export function createResolvedQuery(
   words: string[],
   language: Language,
-  vocabulary: { matches: TermMatch[]; translations: Translation[] },
+  vocabulary: Vocabulary,
 ): ResolvedQuery {
   const contentWords = removeStopWords(words);
   const phrases = listPhrases(contentWords, language);

@@ -4,6 +4,9 @@ import type { Alternative, Posting, TermRange } from '../types/search.type';
 import type { SearchPlan } from './searchPlan.rule';
 import { decodePostings } from './searchPosting.rule';
 
+/** Less than the cost of a name in English, so that a twin in the user's language goes first. */
+const NEAR_TWIN_COST = 50;
+
 /** The best posting of each matching food, by food number. */
 type Matches = Map<number, Posting>;
 
@@ -23,9 +26,39 @@ export function rankMatches(plan: SearchPlan, context: RankContext): Posting[] {
   exclusiveMatches?.forEach(posting => keepLowerCost(matches, posting));
   matchAnyAlternative(plan.names, context).forEach(posting => keepLowerCost(matches, posting));
 
-  return [...matches.values()].sort(
-    (first, second) => first.cost - second.cost || first.foodNumber - second.foodNumber,
-  );
+  return [...matches.values()].sort(compareMatches);
+}
+
+/**
+ * Fills `leadingMatches` up to `limit` from `rankedMatches`. It drops the duplicates of a food that
+ * is already listed, and moves its near twins down.
+ */
+export function appendMatches(
+  leadingMatches: Posting[],
+  rankedMatches: Posting[],
+  limit: number,
+): Posting[] {
+  const originalNumbers = new Set(leadingMatches.map(match => match.originalNumber));
+  const twinNumbers = new Set(leadingMatches.map(match => match.twinNumber));
+  const distinctMatches: Posting[] = [];
+  const twinMatches: Posting[] = [];
+
+  for (const match of rankedMatches) {
+    if (distinctMatches.length >= limit) break;
+    if (originalNumbers.has(match.originalNumber)) continue;
+
+    if (twinNumbers.has(match.twinNumber))
+      twinMatches.push({ ...match, cost: match.cost + NEAR_TWIN_COST });
+    else distinctMatches.push(match);
+    originalNumbers.add(match.originalNumber);
+    twinNumbers.add(match.twinNumber);
+  }
+  const appendedMatches = [...distinctMatches, ...twinMatches].sort(compareMatches);
+  return [...leadingMatches, ...appendedMatches].slice(0, limit);
+}
+
+function compareMatches(first: Posting, second: Posting): number {
+  return first.cost - second.cost || first.foodNumber - second.foodNumber;
 }
 
 /** A food's cost is the mean over the words. The rarest word goes first, to decode the least. */

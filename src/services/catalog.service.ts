@@ -25,7 +25,7 @@ export async function searchCatalog(
 ): Promise<Food[]> {
   if (splitQuery(query).length === 0) return [];
   const matches = await findMatches({ catalog, language, limit }, query);
-  const foodNumbers = matches.slice(0, limit).map(match => match.foodNumber);
+  const foodNumbers = matches.map(match => match.foodNumber);
   return selectFoodsByNumbers(catalog, foodNumbers);
 }
 

@@ -1,4 +1,3 @@
-import { uniqBy } from 'es-toolkit';
 import type { SqlExecutor } from '../platform/database.interface';
 import {
   createEverydayPlan,
@@ -11,7 +10,7 @@ import {
   removeLeadingAmount,
   removePreparationWords,
 } from '../rules/searchQualifier.rule';
-import { rankMatches } from '../rules/searchRank.rule';
+import { appendMatches, rankMatches } from '../rules/searchRank.rule';
 import { splitQuery } from '../rules/searchText.rule';
 import { selectPostingLists } from '../storage/catalogPosting.storage';
 import type { Language } from '../types/language.type';
@@ -21,13 +20,12 @@ import { listCorrectedQueries, listRespelledQueries, resolveQuery } from './cata
 interface SearchContext {
   catalog: SqlExecutor;
   language: Language;
-  /** The table records are searched only if fewer everyday foods than this match. */
   limit: number;
 }
 
-/** Returns the matches of `text`, the best first. Their order does not depend on the limit. */
+/** Returns the best matches of `text`, up to the limit. Their order does not depend on it. */
 export async function findMatches(context: SearchContext, text: string): Promise<Posting[]> {
-  const { catalog, language } = context;
+  const { catalog, language, limit } = context;
   let words = splitQuery(text);
   let { query, everydayMatches } = await matchEverydayFoods(context, words);
 
@@ -37,12 +35,12 @@ export async function findMatches(context: SearchContext, text: string): Promise
     ({ query, everydayMatches } = await matchEverydayFoods(context, words));
   }
 
-  const matches = await appendRecordMatches(context, query, everydayMatches);
-  if (everydayMatches.length > 0) return matches;
+  if (everydayMatches.length > 0) return appendRecordMatches(context, query, everydayMatches);
 
-  if (matches.length > 0) {
+  const recordMatches = await executePlan(catalog, createRecordPlan(query), { language });
+  if (recordMatches.length > 0) {
     const respelledQueries = await listRespelledQueries(catalog, words, query);
-    return removeDuplicates([...(await matchFirstVariant(context, respelledQueries)), ...matches]);
+    return appendMatches(await matchFirstVariant(context, respelledQueries), recordMatches, limit);
   }
 
   const unpreparedWords = removePreparationWords(words, language);
@@ -72,9 +70,9 @@ async function appendRecordMatches(
   query: ResolvedQuery,
   everydayMatches: Posting[],
 ): Promise<Posting[]> {
-  if (everydayMatches.length >= limit) return everydayMatches;
+  if (everydayMatches.length >= limit) return everydayMatches.slice(0, limit);
   const recordMatches = await executePlan(catalog, createRecordPlan(query), { language });
-  return removeDuplicates([...everydayMatches, ...recordMatches]);
+  return appendMatches(everydayMatches, recordMatches, limit);
 }
 
 /** Returns the matches of the first of `variants` that has any. */
@@ -85,10 +83,6 @@ async function matchFirstVariant(context: SearchContext, variants: string[][]): 
     if (matches.length > 0) return matches;
   }
   return [];
-}
-
-function removeDuplicates(matches: Posting[]): Posting[] {
-  return uniqBy(matches, match => match.originalNumber);
 }
 
 function isShortened(remainingWords: string[], words: string[]): boolean {

@@ -8,6 +8,7 @@ import {
   listTypoCorrections,
 } from '../rules/searchCorrection.rule';
 import { createResolvedQuery, listPhrases } from '../rules/searchQuery.rule';
+import { stemWord } from '../rules/searchStem.rule';
 import { removeStopWords } from '../rules/searchText.rule';
 import {
   selectSimilarTerms,
@@ -15,7 +16,7 @@ import {
   selectTranslations,
 } from '../storage/catalogVocabulary.storage';
 import type { Language } from '../types/language.type';
-import type { ResolvedQuery } from '../types/search.type';
+import type { ResolvedQuery, Vocabulary } from '../types/search.type';
 
 /** These limits bound the statements that a query without a match can cause. */
 const MAX_SUSPECT_WORD_COUNT = 2;
@@ -28,11 +29,8 @@ export async function resolveQuery(
 ): Promise<ResolvedQuery> {
   const contentWords = removeStopWords(words);
   const stemKeys = listPhrases(contentWords, language).map(phrase => phrase.stemKey);
-  const [matches, translations] = await Promise.all([
-    selectTermMatches(catalog, contentWords, language),
-    selectTranslations(catalog, stemKeys, language),
-  ]);
-  return createResolvedQuery(words, language, { matches, translations });
+  const vocabulary = await readVocabulary(catalog, contentWords, stemKeys, language);
+  return createResolvedQuery(words, language, vocabulary);
 }
 
 /** Lists variants of `words` in which a word that only the tables have gets its everyday spelling. */
@@ -77,13 +75,27 @@ export async function listCorrectedQueries(
 
 async function listWordCorrections(catalog: SqlExecutor, word: string, language: Language) {
   const splits = listSplits(word);
-  const [similarTerms, partMatches] = await Promise.all([
+  const stems = splits.flat().map(part => stemWord(part, language));
+  const [similarTerms, vocabulary] = await Promise.all([
     selectSimilarTerms(catalog, word, language),
-    selectTermMatches(catalog, splits.flat(), language),
+    readVocabulary(catalog, splits.flat(), stems, language),
   ]);
   return [
     ...listTypoCorrections(word, similarTerms, language).slice(0, MAX_CORRECTION_COUNT),
-    ...filterKnownSplits(splits, partMatches).slice(0, MAX_CORRECTION_COUNT),
+    ...filterKnownSplits(splits, language, vocabulary).slice(0, MAX_CORRECTION_COUNT),
     ...listTypoCompletions(word, similarTerms, language).slice(0, 1),
   ];
+}
+
+async function readVocabulary(
+  catalog: SqlExecutor,
+  words: string[],
+  stemKeys: string[],
+  language: Language,
+): Promise<Vocabulary> {
+  const [matches, translations] = await Promise.all([
+    selectTermMatches(catalog, words, language),
+    selectTranslations(catalog, stemKeys, language),
+  ]);
+  return { matches, translations };
 }

@@ -12,7 +12,9 @@ const POSTING_LISTS_SQL = `
 /** Reads the posting lists of all `ranges` in one statement, and returns their accessor. */
 export async function selectPostingLists(catalog: SqlExecutor, ranges: TermRange[]) {
   const rows = await catalog.execute<{ list: string | null }>(POSTING_LISTS_SQL, [
-    JSON.stringify(ranges.map(range => [range.index, range.language, range.firstTerm, range.lastTerm])),
+    JSON.stringify(
+      ranges.map(range => [range.index, range.language, range.firstTerm, range.lastTerm]),
+    ),
   ]);
   const lists = new Map(ranges.map((range, index) => [range, rows[index]?.list]));
   return (range: TermRange) => lists.get(range) ?? '';

@@ -25,6 +25,12 @@ export interface Translation {
   english: string;
 }
 
+/** The part of the catalog's vocabulary that concerns some words. */
+export interface Vocabulary {
+  matches: TermMatch[];
+  translations: Translation[];
+}
+
 /** A word of the query, with what the catalog's vocabulary has for it. */
 export interface QueryWord {
   text: string;
@@ -69,4 +75,6 @@ export interface Posting {
   cost: number;
   /** The number of the food that this one duplicates, or else its own. */
   originalNumber: number;
+  /** The number of the food that this one is a near twin of, or else its own. */
+  twinNumber: number;
 }

@@ -52,27 +52,40 @@ describe('buildCatalog', () => {
     ['a duplicate name', [{}, { source: otherRecord.id }], 'duplicate en name'],
     ['a record that is cited twice', [{}, { en: 'Dal' }], 'duplicate source'],
     ['an unknown record', [{ source: 'sr28:99999' }], 'no such record'],
-    ['a figure that differs from the record', [{ per100g: { protein: 9, fiber: 7.9, kcal: 116 } }], 'protein is 9, but the record has 9.02'],
+    [
+      'a figure that differs from the record',
+      [{ per100g: { protein: 9, fiber: 7.9, kcal: 116 } }],
+      'protein is 9, but the record has 9.02',
+    ],
   ])('rejects %s', async (_, rowOverrides, expectedMessage) => {
     const foods = readRows(rowOverrides.map(createRow));
 
-    await expect(buildCatalog(foods, [createRecord(), otherRecord])).rejects.toThrow(expectedMessage);
+    await expect(buildCatalog(foods, [createRecord(), otherRecord])).rejects.toThrow(
+      expectedMessage,
+    );
   });
 
   it('rejects a record whose fiber is a lower bound', async () => {
     const nutrients = { protein: 9.02, fiber: 7.9, kcal: 116, lowerBounds: ['fiber'] };
 
-    await expect(buildCatalog(readRows([createRow()]), [createRecord({ nutrients })])).rejects.toThrow('NSP');
+    await expect(
+      buildCatalog(readRows([createRow()]), [createRecord({ nutrients })]),
+    ).rejects.toThrow('NSP');
   });
 
   it('counts an everyday food and its record once', async () => {
-    const { foodCount } = await buildCatalog(readRows([createRow()]), [createRecord(), otherRecord]);
+    const { foodCount } = await buildCatalog(readRows([createRow()]), [
+      createRecord(),
+      otherRecord,
+    ]);
 
     expect(foodCount).toBe(2);
   });
 
   it('keeps an everyday food whose table is absent', async () => {
-    const { foodCount } = await buildCatalog(readRows([createRow({ source: 'ciqual:20360' })]), [otherRecord]);
+    const { foodCount } = await buildCatalog(readRows([createRow({ source: 'ciqual:20360' })]), [
+      otherRecord,
+    ]);
 
     expect(foodCount).toBe(2);
   });

@@ -4,7 +4,11 @@ import path from 'node:path';
 import { PROJECT_DIRECTORY } from '../../catalog/paths.constant';
 
 function runScript(scriptArguments, options) {
-  return spawnSync('npm', ['run', '-s', ...scriptArguments], { cwd: PROJECT_DIRECTORY, encoding: 'utf8', ...options });
+  return spawnSync('npm', ['run', '-s', ...scriptArguments], {
+    cwd: PROJECT_DIRECTORY,
+    encoding: 'utf8',
+    ...options,
+  });
 }
 
 describe('catalog --release', () => {
@@ -20,10 +24,17 @@ describe('catalog --release', () => {
 describe('catalog:search', () => {
   it('prints one line of JSON for each query', () => {
     const { stdout } = runScript(['catalog:search'], { input: 'es\tlentejas\nen\tqqqq\n' });
-    const [lentils, noMatch] = stdout.trim().split('\n').map(line => JSON.parse(line).results);
+    const [lentils, noMatch] = stdout
+      .trim()
+      .split('\n')
+      .map(line => JSON.parse(line).results);
 
     expect(lentils).toHaveLength(10);
-    expect(lentils[0]).toMatchObject({ name: 'Lentejas, cocidas', nameEn: 'Lentils, cooked', fiber: 7.9 });
+    expect(lentils[0]).toMatchObject({
+      name: 'Lentejas, cocidas',
+      nameEn: 'Lentils, cooked',
+      fiber: 7.9,
+    });
     expect(noMatch).toEqual([]);
   });
 });
@@ -39,10 +50,13 @@ describe('catalog:stats', () => {
     expect(stats.everyday).toBeGreaterThanOrEqual(1200);
   });
 
-  it.each([[150, 'sauces'], [35, 'supplements'], [100, 'cereals'], [60, 'juices'], [70, 'milks']])(
-    'counts at least %i %s',
-    (minCount, group) => {
-      expect(stats.depth[group]).toBeGreaterThanOrEqual(minCount);
-    },
-  );
+  it.each([
+    [150, 'sauces'],
+    [35, 'supplements'],
+    [100, 'cereals'],
+    [60, 'juices'],
+    [70, 'milks'],
+  ])('counts at least %i %s', (minCount, group) => {
+    expect(stats.depth[group]).toBeGreaterThanOrEqual(minCount);
+  });
 });

@@ -31,7 +31,11 @@ afterEach(() => {
 });
 
 function createFile({ urlPath = '/table.csv', sha256 = computeSha256(CONTENT) } = {}) {
-  return { path: 'uk/table.csv', sha256, url: `http://127.0.0.1:${server.address().port}${urlPath}` };
+  return {
+    path: 'uk/table.csv',
+    sha256,
+    url: `http://127.0.0.1:${server.address().port}${urlPath}`,
+  };
 }
 
 describe('downloadTableFile', () => {
@@ -63,7 +67,9 @@ describe('downloadTableFile', () => {
   });
 
   it('reports the HTTP status of a failed request', async () => {
-    await expect(downloadTableFile(createFile({ urlPath: '/moved.csv' }), directory)).rejects.toThrow('HTTP status 404');
+    await expect(
+      downloadTableFile(createFile({ urlPath: '/moved.csv' }), directory),
+    ).rejects.toThrow('HTTP status 404');
   });
 });
 

@@ -17,12 +17,17 @@ beforeAll(async () => {
 });
 
 describe('the built catalog', () => {
-  const filterNames = pattern => foods.flatMap(food => Object.values(food.names)).filter(name => pattern.test(name));
+  const filterNames = pattern =>
+    foods.flatMap(food => Object.values(food.names)).filter(name => pattern.test(name));
 
   it('matches its manifest', () => {
     const bytes = readFileSync(DATABASE_PATH);
 
-    expect(manifest).toMatchObject({ sha256: computeSha256(bytes), byteCount: bytes.length, foodCount: foods.length });
+    expect(manifest).toMatchObject({
+      sha256: computeSha256(bytes),
+      byteCount: bytes.length,
+      foodCount: foods.length,
+    });
   });
 
   it('is at most 20 MB', () => {
@@ -42,7 +47,8 @@ describe('the built catalog', () => {
   });
 
   it('has at most one portion for each unit of a food', () => {
-    const hasRepeatedUnit = ({ portions }) => new Set(portions.map(({ unit }) => unit)).size < portions.length;
+    const hasRepeatedUnit = ({ portions }) =>
+      new Set(portions.map(({ unit }) => unit)).size < portions.length;
 
     expect(foods.filter(hasRepeatedUnit)).toEqual([]);
   });
@@ -53,7 +59,9 @@ describe('the built catalog', () => {
 
   it('has only default amounts in a unit that the food offers', () => {
     const offersDefaultUnit = ({ defaultAmount, baseUnit, portions }) =>
-      defaultAmount.unit === 'g' ? baseUnit === 'g' : portions.some(({ unit }) => unit === defaultAmount.unit);
+      defaultAmount.unit === 'g'
+        ? baseUnit === 'g'
+        : portions.some(({ unit }) => unit === defaultAmount.unit);
 
     expect(foods.filter(food => !offersDefaultUnit(food))).toEqual([]);
   });

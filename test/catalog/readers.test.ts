@@ -34,12 +34,19 @@ describe('selectColumns', () => {
 });
 
 describe('SR28 without a tables directory', () => {
-  it('has every record, with the portions of the npm package', async () => {
-    const records = await readTables(null);
+  it(
+    'has every record, with the portions of the npm package',
+    async () => {
+      const records = await readTables(null);
 
-    expect(records).toHaveLength(8789);
-    expect(records.find(record => record.id === 'sr28:16070').portions).toContainEqual({ description: 'cup', grams: 198 });
-  }, READ_TIMEOUT_MS);
+      expect(records).toHaveLength(8789);
+      expect(records.find(record => record.id === 'sr28:16070').portions).toContainEqual({
+        description: 'cup',
+        grams: 198,
+      });
+    },
+    READ_TIMEOUT_MS,
+  );
 });
 
 describeWithTables('the readers of the six tables', () => {
@@ -55,7 +62,14 @@ describeWithTables('the readers of the six tables', () => {
     records.filter(record => record.table === table && predicate(record.nutrients)).length;
 
   it('read every record', () => {
-    expect(countBy(records, record => record.table)).toEqual({ sr28: 8789, fndds: 5431, ciqual: 3484, swiss: 1220, uk: 2887, fineli: 4156 });
+    expect(countBy(records, record => record.table)).toEqual({
+      sr28: 8789,
+      fndds: 5431,
+      ciqual: 3484,
+      swiss: 1220,
+      uk: 2887,
+      fineli: 4156,
+    });
   });
 
   it.each([
@@ -69,16 +83,24 @@ describeWithTables('the readers of the six tables', () => {
     expect(recordsById.get(id).nutrients).toEqual({ protein, fiber, kcal, lowerBounds: [] });
   });
 
-  it.each([['sr28', 594], ['uk', 247]])('keep missing fiber unknown in %s', (table, expectedCount) => {
+  it.each([
+    ['sr28', 594],
+    ['uk', 247],
+  ])('keep missing fiber unknown in %s', (table, expectedCount) => {
     expect(countRecords(table, ({ fiber }) => fiber === null)).toBe(expectedCount);
   });
 
   it('read NSP as a lower bound of fiber', () => {
-    expect(recordsById.get('uk:13-146').nutrients).toMatchObject({ fiber: 81.1, lowerBounds: ['fiber'] });
+    expect(recordsById.get('uk:13-146').nutrients).toMatchObject({
+      fiber: 81.1,
+      lowerBounds: ['fiber'],
+    });
   });
 
   it('read an NSP of zero as exact', () => {
-    expect(countRecords('uk', ({ fiber, lowerBounds }) => fiber === 0 && lowerBounds.length > 0)).toBe(0);
+    expect(
+      countRecords('uk', ({ fiber, lowerBounds }) => fiber === 0 && lowerBounds.length > 0),
+    ).toBe(0);
   });
 
   it('give the two foods with UK code 13-669 different ids', () => {
@@ -91,7 +113,9 @@ describeWithTables('the readers of the six tables', () => {
   });
 
   it("divide an SR28 portion's weight by its quantity", () => {
-    const ounce = recordsById.get('sr28:93600').portions.find(({ description }) => description === 'oz');
+    const ounce = recordsById
+      .get('sr28:93600')
+      .portions.find(({ description }) => description === 'oz');
 
     expect(ounce.grams).toBeCloseTo(85 / 3);
   });
@@ -105,12 +129,17 @@ describeWithTables('the readers of the six tables', () => {
 
   it('join the Swiss names in four languages', () => {
     expect(recordsById.get('swiss:1').names).toEqual({
-      en: 'Veal, breast, raw', de: 'Kalb, Brust, roh', fr: 'Veau, poitrine, crue', it: 'Vitello, petto, crudo',
+      en: 'Veal, breast, raw',
+      de: 'Kalb, Brust, roh',
+      fr: 'Veau, poitrine, crue',
+      it: 'Vitello, petto, crudo',
     });
   });
 
   it('give the same figures as every everyday food that cites a record', () => {
-    const foods = readEverydayFoods(FOODS_DIRECTORY).map(({ food }) => food).filter(food => food.source !== 'curated');
+    const foods = readEverydayFoods(FOODS_DIRECTORY)
+      .map(({ food }) => food)
+      .filter(food => food.source !== 'curated');
 
     expect(foods.map(food => [food.ref.id, food.nutrients])).toEqual(
       foods.map(food => [food.ref.id, recordsById.get(food.ref.id).nutrients]),

@@ -8,7 +8,10 @@ import { setUpCatalog } from './catalog.support';
 const { searchFoods } = setUpCatalog();
 
 /** A row has a pattern for a food's English name, the ranges of its figures, and its queries. */
-const rows = parse(readFileSync(path.join(__dirname, 'queries.tsv'), 'utf8'), { columns: true, delimiter: '\t' });
+const rows = parse(readFileSync(path.join(__dirname, 'queries.tsv'), 'utf8'), {
+  columns: true,
+  delimiter: '\t',
+});
 
 function isExpectedFood({ names, nutrients }, row) {
   const isInRange = nutrient => {

@@ -11,7 +11,8 @@ export function setUpCatalog() {
   afterAll(() => connection.close());
 
   const catalog = { execute: (sql, parameters) => connection.execute(sql, parameters) };
-  const searchFoods = (language, query, limit = 10) => searchCatalog(catalog, { query, language, limit });
+  const searchFoods = (language, query, limit = 10) =>
+    searchCatalog(catalog, { query, language, limit });
   const searchNames = async (language, query, limit) =>
     (await searchFoods(language, query, limit)).map(food => food.names.en);
   return { catalog, searchFoods, searchNames };

@@ -31,7 +31,11 @@ describe('filterByName', () => {
   });
 
   it('puts the exact name first, then names that start with the query', () => {
-    expect(filterNames(['Overnight oats', 'Oats and milk', 'Oats'], 'oats')).toEqual(['Oats', 'Oats and milk', 'Overnight oats']);
+    expect(filterNames(['Overnight oats', 'Oats and milk', 'Oats'], 'oats')).toEqual([
+      'Oats',
+      'Oats and milk',
+      'Overnight oats',
+    ]);
   });
 
   it('allows no typo if a name matches without one', () => {

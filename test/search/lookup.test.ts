@@ -1,4 +1,8 @@
-import { filterCatalogIds, findCatalogFoods, listReadyToEatFoods } from '../../src/services/catalog.service';
+import {
+  filterCatalogIds,
+  findCatalogFoods,
+  listReadyToEatFoods,
+} from '../../src/services/catalog.service';
 import { setUpCatalog } from './catalog.support';
 
 const LENTILS_ID = 'sr28:16070';

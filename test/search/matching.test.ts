@@ -21,7 +21,7 @@ describe('searchCatalog', () => {
     ['a German plural', 'de', 'Spiegeleier', 'Egg, fried'],
     ['a Spanish singular', 'es', 'nuez', 'Walnuts'],
     ['an Italian plural', 'it', 'pesche', 'Peach'],
-    ['a Portuguese plural', 'pt', 'pães brancos', 'White bread'],
+    ['a Portuguese plural', 'pt', 'limões sicilianos', 'Lemon'],
     ['run-together words', 'en', 'cottagecheese', 'Cottage cheese'],
     ['the start of run-together words', 'en', 'cottagech', 'Cottage cheese'],
     ['run-together words among others', 'en', 'crunchy peanutbutter', 'Peanut butter, crunchy'],
@@ -41,13 +41,22 @@ describe('searchCatalog', () => {
     ['a descriptive word', 'en', 'organic banana', 'Banana'],
     ['a state that the name implies', 'de', 'Apfel roh', 'Apple'],
     ['quotes and brackets', 'en', '"lentils" (cooked)', 'Lentils, cooked'],
-    ["the record's own name", 'en', 'Lentils, mature seeds, cooked, boiled, without salt', 'Lentils, cooked'],
+    [
+      "the record's own name",
+      'en',
+      'Lentils, mature seeds, cooked, boiled, without salt',
+      'Lentils, cooked',
+    ],
   ])('understands %s: %s "%s"', async (_, language, query, expectedName) => {
     expect((await searchNames(language, query))[0]).toBe(expectedName);
   });
 
   it('does not correct a word that matches', async () => {
-    expect((await searchNames('en', 'beer', 100)).filter(name => /^beef/i.test(name) && !/beer/i.test(name))).toEqual([]);
+    expect(
+      (await searchNames('en', 'beer', 100)).filter(
+        name => /^beef/i.test(name) && !/beer/i.test(name),
+      ),
+    ).toEqual([]);
   });
 
   it('translates an everyday word for the table records', async () => {
@@ -56,26 +65,34 @@ describe('searchCatalog', () => {
     expect(foods.find(food => food.names.es === undefined).names.en).toMatch(/rabbit/i);
   });
 
-  it.each([['de', 'Fasan'], ['fr', 'faisan'], ['es', 'faisán'], ['it', 'fagiano'], ['pt', 'faisão']])(
-    'translates a glossary word for the table records: %s "%s"',
-    async (language, query) => {
-      expect((await searchNames(language, query))[0]).toMatch(/^pheasant/i);
-    },
-  );
+  it.each([
+    ['de', 'Fasan'],
+    ['fr', 'faisan'],
+    ['es', 'faisán'],
+    ['it', 'fagiano'],
+    ['pt', 'faisão'],
+  ])('translates a glossary word for the table records: %s "%s"', async (language, query) => {
+    expect((await searchNames(language, query))[0]).toMatch(/^pheasant/i);
+  });
 
   it('splits a German compound that the catalog lacks', async () => {
     expect((await searchNames('de', 'Fasanenbrust'))[0]).toMatch(/pheasant, breast/i);
   });
 
-  it.each(['', '   ', '%', '_', '*', "'", '[', 'qqqq', "'; DROP TABLE food; --"])('finds nothing for "%s"', async query => {
-    await expect(searchFoods('en', query)).resolves.toEqual([]);
-  });
+  it.each(['', '   ', '%', '_', '*', "'", '[', 'qqqq', "'; DROP TABLE food; --"])(
+    'finds nothing for "%s"',
+    async query => {
+      await expect(searchFoods('en', query)).resolves.toEqual([]);
+    },
+  );
 
   it('resolves for any text', async () => {
     const textArbitrary = fc.oneof(
       fc.string(),
       fc.string({ unit: 'binary' }),
-      fc.string({ unit: fc.integer({ min: 0, max: 0xffff }).map(code => String.fromCharCode(code)) }),
+      fc.string({
+        unit: fc.integer({ min: 0, max: 0xffff }).map(code => String.fromCharCode(code)),
+      }),
       fc.constantFrom('constructor', '__proto__', 'toString'),
     );
 
@@ -88,7 +105,9 @@ describe('searchCatalog', () => {
   });
 
   it('ignores the end of a very long query', async () => {
-    expect((await searchNames('en', `${'lentils '.repeat(100_000)}qqqq`))[0]).toBe('Lentils, cooked');
+    expect((await searchNames('en', `${'lentils '.repeat(100_000)}qqqq`))[0]).toBe(
+      'Lentils, cooked',
+    );
   });
 
   it('runs at most five statements for a query that needs no correction', async () => {
@@ -104,7 +123,10 @@ describeWithTables("search in the tables' own languages", () => {
   it('finds a Finnish name', async () => {
     const [food] = await searchFoods('en', 'ruisleipä');
 
-    expect(food).toMatchObject({ source: 'finnish', names: { en: expect.stringMatching(/rye bread/i) } });
+    expect(food).toMatchObject({
+      source: 'finnish',
+      names: { en: expect.stringMatching(/rye bread/i) },
+    });
   });
 
   it('finds a French name', async () => {
