@@ -1,16 +1,13 @@
-import { REPORT_HEIGHTS } from '../constants/report.constant';
 import type { PageSize, Report } from '../types/report.type';
 import type { Formatter } from './format.helper';
 import { renderCharts } from './reportChart.helper';
 import { markup, serializeMarkup, type Markup } from './reportMarkup.helper';
-import { createTitledBlock, paginateBlocks, type ReportBlock } from './reportPage.helper';
+import { renderMethod, renderSources } from './reportNote.helper';
+import { paginateBlocks, type ReportBlock } from './reportPage.helper';
 import { renderRanking } from './reportRanking.helper';
 import { renderStyles } from './reportStyle.helper';
 import { renderBanner, renderSummary } from './reportSummary.helper';
 import { renderDayTable, renderGoalTable } from './reportTable.helper';
-
-/** The lines that the method note takes in the language where it is longest. */
-const METHOD_LINE_COUNT = 3;
 
 /**
  * Returns the report as one self-contained HTML document. Both phones render it in a web view with
@@ -50,22 +47,6 @@ function listBlocks(report: Report, formatter: Formatter): ReportBlock[] {
   ];
 }
 
-function renderMethod({ t }: Formatter): ReportBlock {
-  return createTitledBlock({
-    title: t('report.document.methodTitle'),
-    bodyHeight: METHOD_LINE_COUNT * REPORT_HEIGHTS.textLine,
-    body: markup`<p class="note">${t('report.document.method')}</p>`,
-  });
-}
-
-function renderSources({ sources }: Report, { t }: Formatter): ReportBlock {
-  return createTitledBlock({
-    title: t('report.document.sourcesTitle'),
-    bodyHeight: sources.length * REPORT_HEIGHTS.textLine,
-    body: sources.map(source => markup`<p class="note">${t(`search.sources.${source}`)}</p>`),
-  });
-}
-
 function renderPage(blocks: ReportBlock[], footer: Markup): Markup {
   const sections = blocks.map(
     ({ height, content }) => markup`<section style="min-height: ${height}px">${content}</section>`,
@@ -87,6 +68,6 @@ function renderFooter(
       <span>${formatDateRange(range, 'shortWithYear')} · ${createdText}</span>
       <span>${pageLabel}</span>
     </div>
-    <p>${t('settings.disclaimer.message')}</p>
+    <p>${t('settings.disclaimer.title')}. ${t('settings.disclaimer.message')}</p>
   </footer>`;
 }

@@ -67,7 +67,7 @@ export function renderStyles(pageSize: PageSize): Markup {
     th:first-child, td:first-child, .check, .remark { text-align: left; }
     .weekday { display: inline-block; width: 34px; color: ${COLORS.muted}; }
     .check { padding-left: 5px; }
-    .remark { padding-left: 20px; }
+    .remark, .publisher { padding-left: 20px; }
     .rankings.columns { gap: 32px; }
     .rankings td { height: ${HEIGHTS.rankingRow}px; font-size: 12px; line-height: 15px; }
     .name { display: -webkit-box; -webkit-box-orient: vertical; -webkit-line-clamp: 2; }

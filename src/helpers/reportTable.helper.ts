@@ -61,7 +61,7 @@ export function renderDayTable({ rows, goalPeriods }: Report, formatter: Formatt
     title: t('report.document.days'),
     caption: goalPeriods.length > 0 ? `✓ ${t('nutrients.goalReached')}` : '',
     headerCells: markup`
-      <th style="width: 22%">${t('report.document.date')}</th>
+      <th style="width: 24%">${t('report.document.date')}</th>
       <th style="width: 12%">${t('today.meals')}</th>
       <th class="protein">${t('nutrients.protein.name')}</th><th style="width: 3%"></th>
       <th class="fiber">${t('nutrients.fiber.name')}</th><th style="width: 3%"></th>

@@ -27,7 +27,7 @@ export function RangePresets({ range, thisWeek, today, onChange }: RangePresetsP
       options={PRESETS.map(preset => ({
         value: preset,
         label:
-          preset === 'week' ? t('report.thisWeek') : t('report.lastDays', { dayCount: preset }),
+          preset === 'week' ? t('common.tabs.week') : t('report.lastDays', { dayCount: preset }),
       }))}
       value={PRESETS.find(preset => isEqual(getPresetRange(preset), range)) ?? null}
       onChange={preset => onChange(getPresetRange(preset))}

@@ -3,7 +3,7 @@ import { getGoalProgress, isGoalMet } from '../../rules/goal.rule';
 import type { GoalNutrient } from '../../types/nutrient.type';
 import { AppText } from '../AppText';
 import { Box } from '../Box';
-import { Icon } from '../Icon';
+import { GoalCheck } from './GoalCheck';
 
 const BAR_HEIGHT = 8;
 
@@ -27,7 +27,7 @@ export function GoalProgress({ nutrient, total, goal }: GoalProgressProps) {
         <AppText color="onPanelMuted" size="caption">
           {t('nutrients.ofGoal', { goal: formatGramCount(goal) })}
         </AppText>
-        {isMet && <Icon color={`${nutrient}OnPanel`} name="check-circle" size={18} />}
+        {isMet && <GoalCheck nutrient={nutrient} size={18} />}
       </Box>
       <Box background="panel" radius="pill">
         <Box

@@ -7,8 +7,8 @@ import { AppText } from '../AppText';
 import { Box } from '../Box';
 import { UnknownMarker } from '../UnknownMarker';
 
-/** A longer text, such as "≥ 104.5 g" or "unknown", does not fit a tile at the full size. */
-const MAX_FULL_SIZE_LENGTH = 7;
+/** A longer text, such as "104.5 g" or "unknown", does not fit a narrow tile at the full size. */
+const MAX_FULL_SIZE_LENGTH = 6;
 
 interface TotalTilesProps {
   totals: Nutrients;

@@ -5,7 +5,7 @@ import { isDayAtGoal, isDayLogged } from '../../rules/summary.rule';
 import type { Day } from '../../types/meal.type';
 import { AppText } from '../AppText';
 import { Box } from '../Box';
-import { Icon } from '../Icon';
+import { GoalCheck } from './GoalCheck';
 
 /** Each day's totals. The `tab` size scales little, which keeps four columns on a phone. */
 export function WeekTable({ days }: { days: Day[] }) {
@@ -51,9 +51,7 @@ function DayCells({ day }: { day: Day }) {
     <>
       {GOAL_NUTRIENTS.map(nutrient => (
         <Box key={nutrient} row gap="xs" justify="flex-end" style={styles[nutrient]}>
-          {isDayAtGoal(day, nutrient) && (
-            <Icon color={`${nutrient}OnPanel`} name="check-circle" size={14} />
-          )}
+          {isDayAtGoal(day, nutrient) && <GoalCheck nutrient={nutrient} size={14} />}
           <AppText color="onPanel" size="tab">
             {formatGrams(day.totals, nutrient, { goal: day.goals?.[nutrient] })}
           </AppText>
