@@ -47,11 +47,15 @@ function LoadedPage({
       footer={
         <>
           {failureMessage !== undefined && <Banner message={failureMessage} tone="danger" />}
-          <Button
-            isBusy={editor.isSaving}
-            label={editor.isSaved ? t('common.done') : t('common.save')}
-            onPress={editor.submitGoals}
-          />
+          {editor.isSaved ? (
+            <Button label={t('common.done')} onPress={onFinish} />
+          ) : (
+            <Button
+              isBusy={editor.isSaving}
+              label={t('common.save')}
+              onPress={editor.submitGoals}
+            />
+          )}
         </>
       }
       header={header}

@@ -69,23 +69,20 @@ function SuggestForm({
     }
   }
 
-  // At large text sizes, a fixed result would leave no room for the fields.
-  const result = <SuggestionResult nutrient={nutrient} suggestion={suggestion} />;
+  // At large text sizes this scrolls with the fields, since as a footer it would cover them.
+  const footer = (
+    <>
+      <SuggestionResult nutrient={nutrient} suggestion={suggestion} />
+      <Button
+        disabled={nutrient === 'fiber' && !suggestion}
+        label={t('goals.apply')}
+        onPress={submitSuggestion}
+      />
+    </>
+  );
   return (
-    <SheetBody
-      // The step after an applied suggestion starts scrolled to the top.
-      key={previousSuggestion?.nutrient}
-      footer={
-        <>
-          {!isLargeText && result}
-          <Button
-            disabled={nutrient === 'fiber' && !suggestion}
-            label={t('goals.apply')}
-            onPress={submitSuggestion}
-          />
-        </>
-      }
-    >
+    // The key resets the scroll offset when the sheet continues with the other goal.
+    <SheetBody key={previousSuggestion?.nutrient} footer={isLargeText ? undefined : footer}>
       <PillSwitch
         label={t('goals.title')}
         options={GOAL_NUTRIENTS.map(value => ({ value, label: t(`nutrients.${value}.name`) }))}
@@ -103,8 +100,8 @@ function SuggestForm({
       ) : (
         <FiberFields input={form.fiberInput} onChange={form.setFiberInput} />
       )}
-      {isLargeText && result}
       <IconNote icon="information-outline" message={t('goals.adultsNote')} />
+      {isLargeText && footer}
     </SheetBody>
   );
 }

@@ -15,7 +15,8 @@ export function GoalsRow() {
       return t('settings.noGoals');
     }
     return GOAL_NUTRIENTS.map(
-      nutrient => `${formatGramCount(goals[nutrient])} ${t(`nutrients.${nutrient}.afterValue`)}`,
+      nutrient =>
+        `${formatGramCount(goals[nutrient])}\u00A0${t(`nutrients.${nutrient}.afterValue`)}`,
     ).join(' · ');
   }
 

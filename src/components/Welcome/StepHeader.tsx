@@ -1,9 +1,21 @@
 import { useTranslation } from 'react-i18next';
+import { AppText } from '../AppText';
+import { Box } from '../Box';
 import { Button } from '../Button';
-import { Header } from '../Header';
+import { BackButton, HeaderBar } from '../Header';
 
+/** Skip wraps under the title where the two do not fit on one line. */
 export function StepHeader({ title, onSkip }: { title: string; onSkip: () => void }) {
   const { t } = useTranslation();
-  const skipButton = <Button label={t('welcome.skip')} variant="plain" onPress={onSkip} />;
-  return <Header actions={skipButton} title={title} />;
+  return (
+    <HeaderBar>
+      <BackButton />
+      <Box fill row wrap justify="flex-end">
+        <AppText role="heading" size="heading" style={{ flexGrow: 1 }}>
+          {title}
+        </AppText>
+        <Button label={t('welcome.skip')} variant="plain" onPress={onSkip} />
+      </Box>
+    </HeaderBar>
+  );
 }

@@ -1,9 +1,10 @@
 import { useIsFocused } from '@react-navigation/native';
-import { StatusBar, StyleSheet } from 'react-native';
+import { StatusBar, StyleSheet, useWindowDimensions } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import Svg, { Polygon } from 'react-native-svg';
 import { displayName } from '../../../app.json';
 import { FOOD_ICONS } from '../../constants/foodIcon.constant';
+import { SPACING } from '../../constants/layout.constant';
 import { THEMES } from '../../constants/theme.constant';
 import { ThemeContext, useTheme } from '../../hooks/useTheme';
 import { AppText } from '../AppText';
@@ -15,6 +16,9 @@ import { IconDisc } from '../Icon';
 const HERO_THEME = THEMES.light;
 
 const FOOD_GROUPS = ['legumes', 'seafood', 'fruits', 'eggs', 'vegetables'] as const;
+
+/** Below this window height, in text-relative units, the full-size panel would hide the text. */
+const MIN_FULL_SIZE_HEIGHT = 660;
 
 const EDGE_HEIGHT = 130;
 const DISC_SIZE = 48;
@@ -34,14 +38,21 @@ export function HeroStatusBar() {
 
 /** The mark and the name on a green panel, which grows to fill the screen. */
 export function WelcomeHero() {
+  const { height, fontScale } = useWindowDimensions();
+  const isCompact = height / fontScale < MIN_FULL_SIZE_HEIGHT;
   return (
     <>
       <ThemeContext value={HERO_THEME}>
         <Box align="center" background="primary" justify="center" style={styles.panel}>
           <Box background="tint" padding="xs" radius="pill">
-            <BrandMark size={112} />
+            <BrandMark size={isCompact ? 56 : 112} />
           </Box>
-          <AppText color="onPrimary" role="heading" size="display" style={styles.name}>
+          <AppText
+            color="onPrimary"
+            role="heading"
+            size="display"
+            style={!isCompact && styles.fullSizeName}
+          >
             {displayName}
           </AppText>
         </Box>
@@ -83,8 +94,8 @@ function SlantedEdge() {
 }
 
 const styles = StyleSheet.create({
-  panel: { flexGrow: 1, paddingTop: 32 },
-  name: { fontSize: 64, lineHeight: 88 },
+  panel: { flexGrow: 1, paddingTop: SPACING.md },
+  fullSizeName: { fontSize: 64, lineHeight: 88 },
   // The overlap hides the seam that pixel rounding leaves under the panel.
   edge: { height: EDGE_HEIGHT, marginTop: -1 },
 });
