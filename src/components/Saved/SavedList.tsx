@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { FlatList, Keyboard, StyleSheet } from 'react-native';
 import { SPACING } from '../../constants/layout.constant';
 import { EMPTY_SAVED_FILTER } from '../../constants/savedMeal.constant';
+import { useIsLargeText } from '../../hooks/useIsLargeText';
 import type { IconName } from '../../types/icon.type';
 import type { SavedFilter, SavedSection } from '../../types/savedMeal.type';
 import { Box } from '../Box';
@@ -43,6 +44,7 @@ interface SavedListProps<Item> extends SavedListControls {
 export function SavedList<Item extends { id: string }>(props: SavedListProps<Item>) {
   const { section, queries, totalCount, matches, filter, renderCard, onFilterChange } = props;
   const { t } = useTranslation();
+  const isLargeText = useIsLargeText();
   const blockingQuery =
     queries.find(query => query.isError) ?? queries.find(query => query.data === undefined);
 
@@ -79,6 +81,7 @@ export function SavedList<Item extends { id: string }>(props: SavedListProps<Ite
         <Box fill>
           <SearchField
             label={t('saved.filter.field')}
+            placeholder={isLargeText ? t('common.name') : t('saved.filter.field')}
             value={filter.query}
             onChangeText={query => onFilterChange({ ...filter, query })}
           />
@@ -94,7 +97,7 @@ export function SavedList<Item extends { id: string }>(props: SavedListProps<Ite
       ListHeaderComponent={totalCount > 0 ? header : undefined}
       contentContainerStyle={styles.content}
       data={blockingQuery ? [] : matches}
-      initialNumToRender={4}
+      initialNumToRender={3}
       keyExtractor={item => item.id}
       keyboardShouldPersistTaps="handled"
       maxToRenderPerBatch={4}
