@@ -34,7 +34,8 @@ async function buildReleaseBundle(platform) {
   });
   await runProgram(HERMES_COMPILER, [
     '-emit-binary',
-    '-O',
+    // Optimizing takes several times as long and rejects no further syntax.
+    '-O0',
     '-w',
     `-out=${outputPath}.hbc`,
     `${outputPath}.js`,

@@ -78,12 +78,12 @@ describe.each(OPERATING_SYSTEMS)('the document picker on %s', os => {
 
     await expect(document.readText()).rejects.toThrow('ENOSPC');
   });
-});
 
-test('the document picker on iOS rejects invalid UTF-8', async () => {
-  offerDocument(Buffer.from([0xff, 0xd8, 0xff]));
+  test('reads invalid UTF-8 as replacement characters', async () => {
+    offerDocument(Buffer.from([0xff, 0xd8, 0xff]));
 
-  const document = await pickDocument('ios');
+    const document = await pickDocument(os);
 
-  await expect(document.readText()).rejects.toThrow('not valid UTF-8');
+    expect(await document.readText()).toMatch(/^\uFFFD+$/);
+  });
 });

@@ -36,10 +36,15 @@ describe.each(OPERATING_SYSTEMS)('a PDF on %s', os => {
     expect(uri).toMatch(/\/review\.pdf$/);
   });
 
-  test('has white pages of the requested size', async () => {
+  test('has white, unpadded pages of the requested size', async () => {
     await startPlatform(os).pdf.generatePdf(REQUEST);
 
-    expect(convert.mock.lastCall[0]).toMatchObject({ width: 595, height: 842, bgColor: '#FFFFFF' });
+    expect(convert.mock.lastCall[0]).toMatchObject({
+      width: 595,
+      height: 842,
+      padding: 0,
+      bgColor: '#FFFFFF',
+    });
   });
 
   test('waits for a conversion in progress', async () => {

@@ -1,5 +1,7 @@
+import { parseBackup } from '../../src/rules/backupReader.rule';
 import { createMeal } from '../../src/rules/meal.rule';
 import { createAppStore } from '../../src/store/app.store';
+import '../../src/store/backup.api';
 import { baseApi } from '../../src/store/base.api';
 import '../../src/store/diary.api';
 import { readEnvironment, setEnvironment } from '../../src/store/environment.slice';
@@ -55,6 +57,18 @@ test.each([
 
   expect(platform.widget.snapshots).toHaveLength(endpointNames.length + 1);
   expect(getLastSnapshot().protein).toBe(expectedProtein);
+});
+
+test('publishes after a backup is restored', async () => {
+  await callEndpoint('saveMeal', meal);
+  const writeTextFile = jest.spyOn(platform.files, 'writeTextFile');
+  await callEndpoint('exportBackup');
+  const { backup } = parseBackup(writeTextFile.mock.lastCall[2]);
+  await callEndpoint('removeMeal', meal.id);
+
+  await callEndpoint('restoreBackup', { backup, mode: 'replace' });
+
+  expect(platform.widget.snapshots.slice(-2)).toMatchObject([{ protein: 0 }, { protein: 12.5 }]);
 });
 
 test('publishes after the goals change', async () => {

@@ -24,12 +24,8 @@ async function copyToCache(uri: string): Promise<string> {
 }
 
 async function readUtf8File(path: string): Promise<string> {
-  const text: unknown = await fs.readFile(path, 'utf8');
-  // On iOS, invalid UTF-8 resolves without a value.
-  if (typeof text !== 'string') {
-    throw new Error('The picked document is not valid UTF-8');
-  }
-  return text;
+  // Android replaces invalid UTF-8 with U+FFFD. On iOS the call resolves without a value.
+  return (await fs.readFile(path, 'utf8')) ?? '\uFFFD';
 }
 
 /** Copies the document only when it is needed, so that an oversized one is refused unread. */
