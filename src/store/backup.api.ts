@@ -1,10 +1,20 @@
-import { exportBackup, type ExportOutcome } from '../services/backupExport.service';
 import { archiveUnreadableDiary, recoverFromBackup } from '../services/backupRecovery.service';
 import { restoreBackup, undoReplace, type RestoreResult } from '../services/backupRestore.service';
 import type { ServiceContext } from '../services/context.service';
-import { applyRestoreResult } from './backup.thunk';
+import { pushReplaceReceipt } from './backup.slice';
 import { baseApi, callService, DIARY_TAGS } from './base.api';
-import type { AppDispatch } from './root.reducer';
+import { selectSettings, setPreferences } from './preference.slice';
+import type { AppDispatch, AppThunk } from './root.reducer';
+
+function applyRestoreResult({ preferences, receipt }: RestoreResult): AppThunk<void> {
+  return (dispatch, getState) => {
+    const settings = { ...selectSettings(getState()), ...preferences.settings };
+    dispatch(setPreferences({ settings, reviewUnlock: preferences.reviewUnlock }));
+    if (receipt) {
+      dispatch(pushReplaceReceipt(receipt));
+    }
+  };
+}
 
 /**
  * Applies the result before the mutation is fulfilled, so that listeners which react to the new
@@ -25,7 +35,6 @@ function callRestoreService<Argument>(
 
 export const backupApi = baseApi.injectEndpoints({
   endpoints: build => ({
-    exportBackup: build.mutation<ExportOutcome, void>({ queryFn: callService(exportBackup) }),
     restoreBackup: build.mutation({
       queryFn: callRestoreService(restoreBackup),
       invalidatesTags: DIARY_TAGS,
@@ -46,9 +55,7 @@ export const backupApi = baseApi.injectEndpoints({
 });
 
 export const {
-  useExportBackupMutation,
   useRestoreBackupMutation,
-  useUndoReplaceMutation,
   useRecoverFromBackupMutation,
   useArchiveUnreadableDiaryMutation,
 } = backupApi;

@@ -1,21 +1,38 @@
+import { noop } from 'es-toolkit';
+import { exportBackup, type ExportOutcome } from '../services/backupExport.service';
 import { pickBackup } from '../services/backupPicker.service';
-import type { RestoreResult } from '../services/backupRestore.service';
 import type { ParsedBackup } from '../types/backup.type';
-import { pushReplaceReceipt } from './backup.slice';
-import { selectSettings, setPreferences } from './preference.slice';
+import { backupApi } from './backup.api';
+import { popReplaceReceipt, selectLastReplaceReceipt } from './backup.slice';
+import { saveSettings } from './preference.thunk';
 import type { AppThunk } from './root.reducer';
+
+/** Exports a backup, and records the time if the user chose a destination. */
+export function shareBackup(): AppThunk<Promise<ExportOutcome>> {
+  return async (dispatch, _getState, context) => {
+    const outcome = await exportBackup(context);
+    if (outcome === 'shared') {
+      const lastExportedAt = context.platform.clock.getNow().toISOString();
+      // If this write fails, the backup still exists, and the next start shows the earlier date.
+      await dispatch(saveSettings({ lastExportedAt })).catch(noop);
+    }
+    return outcome;
+  };
+}
 
 /** Not an endpoint, so that the store does not keep the file's contents. */
 export function pickBackupFile(): AppThunk<Promise<ParsedBackup | null>> {
   return (_dispatch, _getState, context) => pickBackup(context);
 }
 
-export function applyRestoreResult({ preferences, receipt }: RestoreResult): AppThunk<void> {
-  return (dispatch, getState) => {
-    const settings = { ...selectSettings(getState()), ...preferences.settings };
-    dispatch(setPreferences({ settings, reviewUnlock: preferences.reviewUnlock }));
-    if (receipt) {
-      dispatch(pushReplaceReceipt(receipt));
+export function undoLastReplace(): AppThunk<Promise<{ arePreferencesStored: boolean }>> {
+  return async (dispatch, getState) => {
+    const receipt = selectLastReplaceReceipt(getState());
+    if (!receipt) {
+      throw new Error('undoLastReplace requires a receipt, but replaceReceipts is empty');
     }
+    const result = await dispatch(backupApi.endpoints.undoReplace.initiate(receipt)).unwrap();
+    dispatch(popReplaceReceipt());
+    return result;
   };
 }

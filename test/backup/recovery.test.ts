@@ -37,13 +37,13 @@ describe('a diary that does not open', () => {
     ]);
   });
 
-  test('is succeeded by the diary in the backup', async () => {
+  test('is replaced by the diary in the backup', async () => {
     await recoverFromBackup(context, { backup });
 
     expect(await readRecords(context)).toEqual(EXPECTED_RECORDS);
   });
 
-  test('is succeeded by an empty diary if it is only archived', async () => {
+  test('is replaced by an empty diary if it is only archived', async () => {
     await archiveUnreadableDiary(context);
 
     expect(await readRecords(context)).toEqual(await readRecords(createTestContext()));

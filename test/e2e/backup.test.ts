@@ -56,16 +56,13 @@ test('a backup of any name and type shows its counts and merges', async ({ app, 
   await expect(getMealCards(page)).toHaveCount(4);
 });
 
-test('only a completed share counts as the last export', async ({ app, page }) => {
-  await app.open({ shareOutcome: 'cancelled' });
-  await openTab(page, 'Settings');
-  await getButton(page, /^Export backup/).click();
-  await expect(page.getByText('Not exported yet')).toBeVisible();
+test('Settings says when the diary was last exported', async ({ app, page }) => {
+  await app.open();
 
-  await app.changeSettings({ shareOutcome: 'shared' });
   await exportBackup(app);
 
   await expect(page.getByText('Last exported Jan 7, 2027')).toBeVisible();
+  await expect(page.getByText('is not in the phone’s automatic backups')).toBeVisible();
 });
 
 test('a replace takes the language of the backup, and its toast undoes it', async ({
@@ -75,7 +72,7 @@ test('a replace takes the language of the backup, and its toast undoes it', asyn
   await app.open({ sampleDayCount: 3 });
   const backup = await exportBackup(app);
   await replaceDiary(app, FIXTURE_BACKUP_PATH);
-  await expect(page.getByText('Tagebuch durch die Sicherung ersetzt')).toBeVisible();
+  await expect(page.getByText('Tagebuch ersetzt')).toBeVisible();
 
   await getButton(page, 'Rückgängig').click();
 

@@ -36,7 +36,7 @@ test.describe('a diary that does not open', () => {
     await expect(getRing(page, 'protein')).toContainText('of 90.5 g');
   });
 
-  test('gives way to an empty diary after a confirmation', async ({ page }) => {
+  test('is replaced by an empty diary after a confirmation', async ({ page }) => {
     await getButton(page, /^Start an empty diary/).click();
     await getButton(page, 'Start empty').click();
 

@@ -53,8 +53,8 @@ export const DISK_OPTIONS = [
 ];
 
 export const DIARY_FILE_OPTIONS = [
-  { value: false, label: 'Opens' },
-  { value: true, label: 'Damaged: does not open' },
+  { value: false, label: 'Intact' },
+  { value: true, label: 'Damaged' },
 ];
 
 export const ENTITLEMENT_OPTIONS = [

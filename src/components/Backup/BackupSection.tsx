@@ -11,7 +11,7 @@ import { TaskRow } from './TaskRow';
 export function BackupSection() {
   const { t } = useTranslation();
   const { showToast } = useToast();
-  const { restore, undoLastReplace, canUndo, isUndoing } = useBackupRestore();
+  const { restore, runUndo, canUndo, isUndoing } = useBackupRestore();
 
   function reportUndoFailure(): void {
     showToast({ tone: 'danger', message: t('errors.undoFailed') });
@@ -30,7 +30,7 @@ export function BackupSection() {
             icon="undo"
             isBusy={isUndoing}
             title={t('backup.undo.title')}
-            onPress={() => undoLastReplace().catch(reportUndoFailure)}
+            onPress={() => runUndo().catch(reportUndoFailure)}
           />
         )}
       </RuledCard>

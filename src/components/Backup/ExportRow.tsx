@@ -1,34 +1,32 @@
+import { attemptAsync } from 'es-toolkit';
+import { useState } from 'react';
 import { MAX_BACKUP_MEGABYTES } from '../../constants/backup.constant';
 import { toDateKey } from '../../helpers/date.helper';
 import { useFormatter } from '../../hooks/useFormatter';
-import { usePlatform } from '../../hooks/usePlatform';
 import { useAppDispatch, useAppSelector } from '../../hooks/useStore';
 import { useToast } from '../../hooks/useToast';
-import { useWriteFeedback } from '../../hooks/useWriteFeedback';
-import { useExportBackupMutation } from '../../store/backup.api';
+import { shareBackup } from '../../store/backup.thunk';
 import { selectSettings } from '../../store/preference.slice';
-import { saveSettings } from '../../store/preference.thunk';
 import { TaskRow } from './TaskRow';
 
 export function ExportRow() {
   const { t, formatDate } = useFormatter();
-  const { clock } = usePlatform();
   const { showToast } = useToast();
-  const { reportWrite } = useWriteFeedback();
   const dispatch = useAppDispatch();
   const lastExportedAt = useAppSelector(state => selectSettings(state).lastExportedAt);
-  const [exportBackup, { isLoading }] = useExportBackupMutation();
+  const [isExporting, setIsExporting] = useState(false);
 
   async function runExport(): Promise<void> {
-    const { data: outcome, error } = await exportBackup();
+    setIsExporting(true);
+    const [error, outcome] = await attemptAsync(() => dispatch(shareBackup()));
+    setIsExporting(false);
     if (error) {
       showToast({ tone: 'danger', message: t('backup.export.failed') });
     } else if (outcome === 'tooLarge') {
       const message = t('backup.export.tooLarge', { max: MAX_BACKUP_MEGABYTES });
       showToast({ tone: 'danger', message });
     } else if (outcome === 'shared') {
-      const write = dispatch(saveSettings({ lastExportedAt: clock.getNow().toISOString() }));
-      await reportWrite(write, () => ({ message: t('backup.export.shared') }));
+      showToast({ message: t('backup.export.shared') });
     }
   }
 
@@ -45,7 +43,7 @@ export function ExportRow() {
       busyCaption={t('backup.export.busy')}
       caption={formatLastExport()}
       icon="tray-arrow-up"
-      isBusy={isLoading}
+      isBusy={isExporting}
       title={t('backup.export.title')}
       onPress={runExport}
     />

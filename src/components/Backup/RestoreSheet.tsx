@@ -1,6 +1,7 @@
 import { useState } from 'react';
 import { getMinuteOfDay, toDateKey } from '../../helpers/date.helper';
 import { useFormatter } from '../../hooks/useFormatter';
+import { useIsLargeText } from '../../hooks/useIsLargeText';
 import type { SheetState } from '../../hooks/useSheet';
 import type { RestoreRequest } from '../../services/backupRestore.service';
 import type { Backup, RestoreMode } from '../../types/backup.type';
@@ -29,6 +30,7 @@ interface RestoreSheetProps extends RestoreOptions {
 /** Shows what a backup holds, and restores it. It cannot be closed while it restores. */
 export function RestoreSheet({ sheet, notice, onRestore, onRestored }: RestoreSheetProps) {
   const { t, formatDate, formatTime } = useFormatter();
+  const isLargeText = useIsLargeText();
   const [mode, setMode] = useState<RestoreMode>(DEFAULT_MODE);
   const [status, setStatus] = useState<'idle' | 'restoring' | 'restored' | 'failed'>('idle');
   const [progress, setProgress] = useState(0);
@@ -84,13 +86,15 @@ export function RestoreSheet({ sheet, notice, onRestore, onRestored }: RestoreSh
       onClose={() => !isLocked && sheet.close()}
       onHidden={handleHidden}
     >
-      <SheetBody footer={footer}>
+      <SheetBody footer={isLargeText ? undefined : footer}>
         <BackupSummary backup={backup} />
         {notice === undefined ? (
           <RestoreModeOptions isLocked={isLocked} selectedMode={mode} onSelect={setMode} />
         ) : (
           <Banner message={notice} />
         )}
+        {/* Large text pushes the modes out of view, so the button scrolls with them. */}
+        {isLargeText && footer}
       </SheetBody>
     </Sheet>
   );
