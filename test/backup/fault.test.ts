@@ -28,7 +28,7 @@ beforeEach(async () => {
   await logMeal(context, [buildItem()]);
   await createFavorite(context, { name: 'Oats', items: [buildItem()] });
   const [savedMeal] = await listSavedMeals(context);
-  await saveCover(context, { savedMeal, base64: 'cGhvbmU=' });
+  await saveCover(context, { savedMealId: savedMeal.id, base64: 'cGhvbmU=' });
 });
 
 async function expectAtomicWrite(operation) {
