@@ -1,6 +1,6 @@
 import { uniqBy } from 'es-toolkit';
 import type { Amount, Food, FoodGroup, WeightUnit } from '../types/food.type';
-import type { GapCandidate, GapOrigin } from '../types/gap.type';
+import type { GapCandidate, GapOrigin, RankedFood } from '../types/gap.type';
 import { isMeasuredUnit } from './amount.rule';
 import { getInitialAmount } from './amountInput.rule';
 import { getFoodKey } from './food.rule';
@@ -37,7 +37,7 @@ interface GapSources {
   /** Newest first. */
   recentFoods: Food[];
   labelFoods: Food[];
-  readyToEatFoods: { food: Food; rank: number }[];
+  readyToEatFoods: RankedFood[];
   /** The `readyToEat` flag of each recent that is an everyday food, by catalog id. */
   readyToEatFlags: Map<string, boolean>;
   /** By `getFoodKey`. */

@@ -1,3 +1,4 @@
+import type { SqlExecutor } from '../platform/database.interface';
 import { listFoodIds } from '../rules/food.rule';
 import { buildGap } from '../rules/gap.rule';
 import { listGapCandidates } from '../rules/gapCandidate.rule';
@@ -5,12 +6,15 @@ import { convertLabelToFood } from '../rules/labelFood.rule';
 import { selectReadyToEatFlags } from '../storage/readyToEat.storage';
 import type { DateKey } from '../types/date.type';
 import type { WeightUnit } from '../types/food.type';
-import type { DayGaps, GapCandidate } from '../types/gap.type';
+import type { DayGaps, GapCandidate, RankedFood } from '../types/gap.type';
 import { listReadyToEatFoods } from './catalog.service';
 import type { ServiceContext } from './context.service';
 import { getDay } from './day.service';
 import { listLabelFoods } from './labelFood.service';
 import { getRecentFoods } from './recent.service';
+
+/** The catalog is read-only, and this list is the slowest read behind the suggestions. */
+const readyToEatCache = new WeakMap<SqlExecutor, RankedFood[]>();
 
 /** Resolves to `null` if no goals are set. */
 export async function getDayGaps(
@@ -39,7 +43,7 @@ async function loadCandidates(
   const [{ foods: recentFoods, lastAmounts }, labels, readyToEatFoods] = await Promise.all([
     getRecentFoods(context),
     listLabelFoods(context),
-    listReadyToEatFoods(context.catalog),
+    getCachedReadyToEatFoods(context.catalog),
   ]);
   const recentRefs = recentFoods.map(food => food.ref);
   const recentIds = listFoodIds(recentRefs, 'catalog');
@@ -51,4 +55,10 @@ async function loadCandidates(
     lastAmounts,
     weightUnit,
   });
+}
+
+async function getCachedReadyToEatFoods(catalog: SqlExecutor): Promise<RankedFood[]> {
+  const foods = readyToEatCache.get(catalog) ?? (await listReadyToEatFoods(catalog));
+  readyToEatCache.set(catalog, foods);
+  return foods;
 }

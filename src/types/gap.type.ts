@@ -4,6 +4,11 @@ import type { GoalNutrient, Nutrients } from './nutrient.type';
 
 export type GapOrigin = 'recent' | 'label' | 'everyday';
 
+export interface RankedFood {
+  food: Food;
+  rank: number;
+}
+
 /** An amount of a food that a person would eat at once. */
 export interface GapPortion {
   amount: Amount;

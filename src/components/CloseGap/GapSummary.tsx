@@ -1,7 +1,7 @@
 import { useFormatter } from '../../hooks/useFormatter';
 import { useIsLargeText } from '../../hooks/useIsLargeText';
 import { getGoalProgress, isGoalMet } from '../../rules/goal.rule';
-import { isLowerBound } from '../../rules/nutrient.rule';
+import { isExact, isLowerBound } from '../../rules/nutrient.rule';
 import type { GoalNutrient, Nutrients } from '../../types/nutrient.type';
 import { AppText } from '../AppText';
 import { Box } from '../Box';
@@ -43,7 +43,7 @@ export function GapSummary({ nutrient, totals, goal }: GapSummaryProps) {
         <AppText color={color} size="caption" weight="bold">
           {t(`gap.${nutrient}.today`)}
         </AppText>
-        <AppText color="onPanel" size="title">
+        <AppText color="onPanel" size={isExact(totals, nutrient) ? 'title' : 'subheading'}>
           {isMet ? totalText : formatRemaining(totals, nutrient, goal)}
         </AppText>
         <AppText color="onPanelMuted" size="caption">
