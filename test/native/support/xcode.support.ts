@@ -4,10 +4,14 @@ import { readText } from './file.support';
 
 export const PROJECT_PATH = 'ios/Lupini.xcodeproj/project.pbxproj';
 
-export const { objects, rootObject } = parse(readText(PROJECT_PATH));
+const project = parse(readText(PROJECT_PATH));
+
+export const { objects } = project;
 
 export function getTarget(name) {
-  return objects[rootObject].targets.map(id => objects[id]).find(target => target.name === name);
+  return objects[project.rootObject].targets
+    .map(id => objects[id])
+    .find(target => target.name === name);
 }
 
 export function listBuildPhases(targetName) {
