@@ -39,8 +39,21 @@ const ENDING_REPLACEMENTS: Record<Language, [ending: RegExp, replacement: string
   ],
 };
 
+/**
+ * The stemmers remove a participle's whole suffix, which merges different foods: "cocido" and
+ * "coco", "burrata" and "burro". These patterns capture a stem that keeps it.
+ */
+const PARTICIPLE_PATTERNS: Partial<Record<Language, RegExp>> = {
+  es: /^(.+[ai]d)[ao]s?$/,
+  it: /^(.+[aiu]t)[aeio]$/,
+  pt: /^(.+[ai]d)[ao]s?$/,
+};
+
 /** `word` must be folded. */
 export function stemWord(word: string, language: Language): string {
+  const participleStem = PARTICIPLE_PATTERNS[language]?.exec(word)?.[1];
+  if (participleStem) return participleStem;
+
   const rule = ENDING_REPLACEMENTS[language].find(([ending]) => ending.test(word));
   return STEMMERS[language](rule ? word.replace(rule[0], rule[1]) : word);
 }

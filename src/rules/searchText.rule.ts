@@ -12,17 +12,17 @@ const WORD_PATTERN = /\d+(?:\.\d+)?|[a-z\u00c0-\u1fff\u3040-\ud7ff]+/g;
 /** Articles, prepositions and conjunctions of the six languages that name no food in any. */
 const STOP_WORDS = new Set(
   [
-    'a an and in n of on or with',
-    'am auf aus im mit nach oder und vom von',
-    'au aux avec d de des du en et l la le les ou',
-    'al con del el las los o y',
-    'agli ai all alla alle allo da dei dell della di e il',
+    'a an and for in n of on or with',
+    'am auf aus fur im mit nach oder und vom von',
+    'au aux avec d de des du en et l la le les ou pour',
+    'al con del el las los o para y',
+    'agli ai all alla alle allo da dei dell della di e il per',
     'ao com do dos em na',
   ].flatMap(line => line.split(' ')),
 );
 
 /** Lower-cases `text` and removes its accents. It avoids `normalize`, which varies by engine. */
-export function foldText(text: string): string {
+function foldText(text: string): string {
   return text
     .toLowerCase()
     .replace(COMBINING_MARKS, '')
