@@ -21,7 +21,7 @@ export function renderBanner({ range }: Report, { t, formatDateRange }: Formatte
           <circle cx="29.5" cy="24" r="8.5" stroke="${fiberOnPanel}" />
           <path d="M18.5 15.5a8.5 8.5 0 0 1 8.5 8.5" />
         </g>
-        <text x="24" y="54" class="serif" font-size="14" text-anchor="middle">${t('share.appName')}</text>
+        <text x="24" y="54" class="serif" font-size="14" text-anchor="middle">${t('common.appName')}</text>
       </g>
     </svg>`;
   return { height, content };

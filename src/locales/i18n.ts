@@ -3,12 +3,12 @@ import 'intl-pluralrules';
 import { createInstance } from 'i18next';
 import { FALLBACK_LANGUAGE } from '../constants/language.constant';
 import type { Language } from '../types/language.type';
-import de from './de';
-import en from './en';
-import es from './es';
-import fr from './fr';
-import it from './it';
-import pt from './pt';
+import de from './de.json';
+import en from './en.json';
+import es from './es.json';
+import fr from './fr.json';
+import it from './it.json';
+import pt from './pt.json';
 
 declare module 'i18next' {
   interface CustomTypeOptions {

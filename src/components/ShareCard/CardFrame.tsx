@@ -30,7 +30,7 @@ export function CardFrame({ title, subtitle, children }: CardFrameProps) {
           <Box row gap="xxs">
             <BrandMark size={40} />
             <AppText color="onPanel" size="subheading">
-              {t('share.appName')}
+              {t('common.appName')}
             </AppText>
           </Box>
           <AppText color="onPanelMuted" size="caption">
