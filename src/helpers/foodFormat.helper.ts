@@ -17,7 +17,7 @@ export function createFoodFormatter(
 
   /** Food names contain commas, so the list is separated by dots. */
   function formatFoodNames(items: FoodAmount[]): string {
-    return items.map(item => formatFoodName(item.food)).join(' · ');
+    return items.map(item => formatFoodName(item.food)).join('\u00A0· ');
   }
 
   function formatMealName({ name, period }: MealTitle): string {

@@ -1,7 +1,7 @@
 import { useNavigation, useRoute } from '@react-navigation/native';
 import { useEffect, useRef } from 'react';
 import type { TextInput } from 'react-native';
-import type { SavedMealEditorProps } from '../navigation/savedMeal.route';
+import type { DraftScreenProps } from '../navigation/route.type';
 import type { SavedMealField } from '../types/savedMeal.type';
 
 /** React Native ignores `focus` on the input it last focused, even if the keyboard is closed. */
@@ -12,8 +12,8 @@ function refocusInput(input: TextInput | null): void {
 
 /** Focuses the input that has `inputRef` each time `field` prevents a Save. */
 export function useInvalidFieldFocus(field: SavedMealField) {
-  const navigation = useNavigation<SavedMealEditorProps['navigation']>();
-  const { params } = useRoute<SavedMealEditorProps['route']>();
+  const navigation = useNavigation<DraftScreenProps<'SavedMealEditor'>['navigation']>();
+  const { params } = useRoute<DraftScreenProps<'SavedMealEditor'>['route']>();
   const inputRef = useRef<TextInput>(null);
 
   useEffect(() => {

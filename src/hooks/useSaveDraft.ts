@@ -1,6 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { Keyboard } from 'react-native';
-import type { SavedMealEditorProps } from '../navigation/savedMeal.route';
+import type { DraftScreenProps } from '../navigation/route.type';
 import { findInvalidField } from '../rules/savedMealForm.rule';
 import { useCommitDraftMutation } from '../store/draft.api';
 import { selectDraft } from '../store/draft.slice';
@@ -16,7 +16,7 @@ import { useWriteFeedback } from './useWriteFeedback';
  */
 export function useSaveDraft() {
   const { t } = useFormatter();
-  const navigation = useNavigation<SavedMealEditorProps['navigation']>();
+  const navigation = useNavigation<DraftScreenProps<'SavedMealEditor'>['navigation']>();
   const { showToast } = useToast();
   const { describeFailure } = useWriteFeedback();
   const draft = useAppSelector(selectDraft);

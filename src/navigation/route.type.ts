@@ -4,6 +4,7 @@ import type { NativeStackScreenProps } from '@react-navigation/native-stack';
 import type { DateKey, DateRange } from '../types/date.type';
 import type { LabelFood } from '../types/labelFood.type';
 import type { Meal } from '../types/meal.type';
+import type { SavedMealField } from '../types/savedMeal.type';
 
 export type TabParams = {
   /** Without `date`, the screen follows the clock. */
@@ -17,7 +18,8 @@ export type TabParams = {
 export type DraftParams = {
   FoodSearch: undefined;
   MealBuilder: undefined;
-  SavedMealEditor: undefined;
+  /** `invalidField` is the field that prevented the last Save. */
+  SavedMealEditor: { invalidField: SavedMealField } | undefined;
 };
 
 export type DraftScreenName = keyof DraftParams;

@@ -3,9 +3,7 @@ import type { View } from 'react-native';
 import type { ShareableFile } from './file.interface';
 
 export type PhotoPickResult =
-  | { status: 'picked'; base64: string }
-  | { status: 'cancelled' }
-  | { status: 'denied' };
+  { status: 'picked'; base64: string } | { status: 'cancelled' } | { status: 'denied' };
 
 export interface PhotoPicker {
   /** Picks one photo, downsized so that neither side exceeds `maxDimension` pixels. */

@@ -3,7 +3,6 @@ import type { SqlExecutor } from '../platform/database.interface';
 import { getTotals } from '../rules/amount.rule';
 import { countStreaks } from '../rules/streak.rule';
 import {
-  createDailyTotalCache,
   selectDailyTotals,
   selectUncachedMeals,
   upsertDailyTotals,
@@ -37,7 +36,6 @@ export async function getStreaks(
 
 /** Adds up days that are new or have changed, and resolves to their count. */
 async function cacheNextBatch(sql: SqlExecutor): Promise<number> {
-  await createDailyTotalCache(sql);
   const mealsByDate = groupBy(await selectUncachedMeals(sql, DAYS_PER_BATCH), meal => meal.date);
   const dailyTotals = Object.entries(mealsByDate).map(([date, meals]) => {
     const { protein, fiber } = getTotals(meals.flatMap(meal => meal.items));

@@ -7,29 +7,9 @@ import { defineTable } from './table.storage';
 
 /**
  * `daily_totals` caches each logged day's grams, so that streaks do not decode the whole diary.
- * Any write to a meal deletes its day's row. It holds no user data and is created on first use.
+ * Any write to a meal deletes its day's row. It holds no user data.
  */
-const CACHE_SCHEMA = [
-  `CREATE TABLE IF NOT EXISTS daily_totals (
-    date TEXT PRIMARY KEY,
-    protein REAL,
-    fiber REAL
-  ) STRICT, WITHOUT ROWID`,
-  `CREATE TRIGGER IF NOT EXISTS invalidate_total_on_insert AFTER INSERT ON meals
-   BEGIN DELETE FROM daily_totals WHERE date = NEW.date; END`,
-  `CREATE TRIGGER IF NOT EXISTS invalidate_total_on_update AFTER UPDATE ON meals
-   BEGIN DELETE FROM daily_totals WHERE date IN (OLD.date, NEW.date); END`,
-  `CREATE TRIGGER IF NOT EXISTS invalidate_total_on_delete AFTER DELETE ON meals
-   BEGIN DELETE FROM daily_totals WHERE date = OLD.date; END`,
-];
-
 const table = defineTable<DailyTotal>('daily_totals', ['date', 'protein', 'fiber']);
-
-export async function createDailyTotalCache(sql: SqlExecutor): Promise<void> {
-  for (const statement of CACHE_SCHEMA) {
-    await sql.execute(statement);
-  }
-}
 
 /** Returns the meals of up to `dayLimit` days that have no cached total. */
 export async function selectUncachedMeals(

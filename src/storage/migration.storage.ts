@@ -71,6 +71,17 @@ const MIGRATIONS: string[][] = [
       id INTEGER PRIMARY KEY CHECK (id = 1),
       content TEXT NOT NULL
     ) STRICT`,
+    `CREATE TABLE daily_totals (
+      date TEXT PRIMARY KEY,
+      protein REAL,
+      fiber REAL
+    ) STRICT, WITHOUT ROWID`,
+    `CREATE TRIGGER invalidate_total_on_insert AFTER INSERT ON meals
+     BEGIN DELETE FROM daily_totals WHERE date = NEW.date; END`,
+    `CREATE TRIGGER invalidate_total_on_update AFTER UPDATE ON meals
+     BEGIN DELETE FROM daily_totals WHERE date IN (OLD.date, NEW.date); END`,
+    `CREATE TRIGGER invalidate_total_on_delete AFTER DELETE ON meals
+     BEGIN DELETE FROM daily_totals WHERE date = OLD.date; END`,
   ],
 ];
 

@@ -1,11 +1,10 @@
 import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
 import type { ReplaceReceipt } from '../types/backup.type';
-import { rootReducer, type RootState } from './root.reducer';
 
 const initialState: ReplaceReceipt[] = [];
 
 /** The replaces that can still be undone, oldest first. They are kept in memory only. */
-const replaceReceiptSlice = createSlice({
+export const replaceReceiptSlice = createSlice({
   name: 'replaceReceipts',
   initialState,
   reducers: {
@@ -16,14 +15,11 @@ const replaceReceiptSlice = createSlice({
       receipts.pop();
     },
   },
+  selectors: {
+    selectLastReplaceReceipt: receipts => receipts.at(-1),
+  },
 });
-
-rootReducer.inject(replaceReceiptSlice);
 
 export const { pushReplaceReceipt, popReplaceReceipt } = replaceReceiptSlice.actions;
 
-export function selectLastReplaceReceipt(
-  state: RootState & { replaceReceipts?: ReplaceReceipt[] },
-) {
-  return state.replaceReceipts?.at(-1);
-}
+export const { selectLastReplaceReceipt } = replaceReceiptSlice.selectors;

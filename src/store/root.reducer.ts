@@ -6,12 +6,19 @@ import {
   type UnknownAction,
 } from '@reduxjs/toolkit';
 import type { ServiceContext } from '../services/context.service';
+import { replaceReceiptSlice } from './backup.slice';
 import { baseApi } from './base.api';
 import { draftSlice } from './draft.slice';
 import { environmentSlice } from './environment.slice';
 import { preferenceSlice } from './preference.slice';
 
-export const rootReducer = combineSlices(baseApi, draftSlice, environmentSlice, preferenceSlice);
+export const rootReducer = combineSlices(
+  baseApi,
+  draftSlice,
+  environmentSlice,
+  preferenceSlice,
+  replaceReceiptSlice,
+);
 
 export type RootState = ReturnType<typeof rootReducer>;
 export type AppDispatch = ThunkDispatch<RootState, ServiceContext, UnknownAction>;

@@ -16,5 +16,4 @@ export interface Entitlement {
 export type PurchaseFailure = 'offline' | 'refused' | 'cancelled';
 
 export type PurchaseResult<Value> =
-  | { status: 'success'; value: Value }
-  | { status: PurchaseFailure };
+  { status: 'success'; value: Value } | { status: PurchaseFailure };

@@ -9,7 +9,9 @@ const YESTERDAY = '2027-01-06';
 export async function getGapOfSize(context, nutrient, grams, { weightUnit = 'g' } = {}) {
   await saveGoals(context, buildGoals(GOAL_RANGES.protein.max, GOAL_RANGES.fiber.max));
   const loggedGrams = GOAL_RANGES[nutrient].max - grams;
-  await logMeal(context, [buildItem({ name: 'Eaten today', basis: 'serving', [nutrient]: loggedGrams })]);
+  await logMeal(context, [
+    buildItem({ name: 'Eaten today', basis: 'serving', [nutrient]: loggedGrams }),
+  ]);
   const { gaps } = await getDayGaps(context, { date: TODAY, weightUnit });
   return gaps[nutrient];
 }

@@ -1,9 +1,8 @@
-import { compact } from 'es-toolkit';
 import { useWindowDimensions } from 'react-native';
 import { SPACING } from '../../constants/layout.constant';
+import { describeGoalRing } from '../../helpers/goalRing.helper';
 import { useFormatter } from '../../hooks/useFormatter';
 import { useIsLargeText } from '../../hooks/useIsLargeText';
-import { getGoalProgress } from '../../rules/goal.rule';
 import type { GoalNutrient, Nutrients } from '../../types/nutrient.type';
 import { AppText } from '../AppText';
 import { Box } from '../Box';
@@ -22,20 +21,21 @@ interface GoalRingProps {
 }
 
 export function GoalRing({ nutrient, totals, goal }: GoalRingProps) {
-  const { t, formatFigure, formatGrams, formatGramCount, formatRemaining } = useFormatter();
+  const formatter = useFormatter();
   const { width } = useWindowDimensions();
   const isLargeText = useIsLargeText();
-  const name = t(`nutrients.${nutrient}.name`);
-  const figure = formatFigure(totals, nutrient, { goal });
-  const goalText = goal ? t('nutrients.ofGoal', { goal: formatGramCount(goal) }) : undefined;
-  const remainingText = goal ? formatRemaining(totals, nutrient, goal) : undefined;
-  const totalText = compact([formatGrams(totals, nutrient, { goal }), goalText]).join(' ');
+  const { label, figure, caption, progress, remainingText, accessibilityLabel } = describeGoalRing(
+    formatter,
+    totals,
+    nutrient,
+    goal,
+  );
 
   return (
     <Box
       accessible
       align="center"
-      aria-label={compact([name, totalText, remainingText]).join(', ')}
+      aria-label={accessibilityLabel}
       fill={!isLargeText}
       gap="sm"
       role="img"
@@ -43,14 +43,14 @@ export function GoalRing({ nutrient, totals, goal }: GoalRingProps) {
     >
       <ProgressRing
         color={`${nutrient}OnPanel`}
-        progress={goal ? getGoalProgress(totals[nutrient], goal) : 0}
+        progress={progress}
         size={isLargeText ? LARGE_TEXT_RING_SIZE : Math.min(RING_SIZE, width * 0.38)}
       >
         <AppText color="onPanel" size={figure.length > MAX_FULL_SIZE_LENGTH ? 'title' : 'figure'}>
           {figure}
         </AppText>
         <AppText color="onPanelMuted" size="caption">
-          {totals[nutrient] === null ? t('nutrients.unknown') : (goalText ?? t('nutrients.grams'))}
+          {caption}
         </AppText>
       </ProgressRing>
       <Box
@@ -64,7 +64,7 @@ export function GoalRing({ nutrient, totals, goal }: GoalRingProps) {
         style={{ alignSelf: 'stretch', alignContent: 'center', flexGrow: 1, columnGap: SPACING.xs }}
       >
         <AppText color={`${nutrient}OnPanel`} size="caption" weight="bold">
-          {name}
+          {label}
         </AppText>
         {remainingText !== undefined && (
           <AppText align="center" color="onPanel" size="caption">
