@@ -1,7 +1,7 @@
 import { parseBackup } from '../../src/rules/backupReader.rule';
 import { createMeal } from '../../src/rules/meal.rule';
 import { createAppStore } from '../../src/store/app.store';
-import '../../src/store/backup.api';
+import { shareBackup } from '../../src/store/backup.thunk';
 import { baseApi } from '../../src/store/base.api';
 import '../../src/store/diary.api';
 import { readEnvironment, setEnvironment } from '../../src/store/environment.slice';
@@ -62,7 +62,7 @@ test.each([
 test('publishes after a backup is restored', async () => {
   await callEndpoint('saveMeal', meal);
   const writeTextFile = jest.spyOn(platform.files, 'writeTextFile');
-  await callEndpoint('exportBackup');
+  await dispatchAction(shareBackup());
   const { backup } = parseBackup(writeTextFile.mock.lastCall[2]);
   await callEndpoint('removeMeal', meal.id);
 
