@@ -7,7 +7,7 @@
   portions: { slice: 28, thinSlice: 24, thickSlice: 43 }
   default: 1 slice
   en: White bread | bread | sandwich bread | sliced bread | white loaf
-  de: Weißbrot | Brot | Toastbrot | Sandwichbrot | Weizenbrot
+  de: Weißbrot | Toastbrot | Sandwichbrot | Weizenbrot
   fr: Pain de mie | pain tranché | pain blanc tranché
   es: Pan de molde blanco | pan de molde | pan de caja | pan Bimbo | pan lactal
   it: Pane in cassetta | pancarré | pan bauletto | pane da toast
@@ -45,9 +45,22 @@
   readyToEat: true
   portions: { slice: 36, thinSlice: 24, thickSlice: 43 }
   default: 1 slice
-  en: Whole wheat bread | wholemeal bread | whole grain bread
+  en: Whole wheat bread | whole grain bread
+  de: Weizenvollkornbrot, amerikanische Art
+  fr: Pain complet, type américain | pain de blé entier
+  es: Pan integral, estilo americano
+  it: Pane integrale, all'americana
+  pt: Pão integral, estilo americano
+
+- source: uk:11-981
+  per100g: { protein: 9.4, fiber: 7, kcal: 217 }
+  rank: 1
+  readyToEat: true
+  portions: { slice: 36, thinSlice: 24, thickSlice: 43 }
+  default: 1 slice
+  en: Wholemeal bread
   de: Weizenvollkornbrot | Vollkornbrot | Grahambrot
-  fr: Pain complet | pain de blé entier | pain intégral
+  fr: Pain complet | pain intégral
   es: Pan integral | pan de trigo integral
   it: Pane integrale
   pt: Pão integral | pão de trigo integral
@@ -91,8 +104,8 @@
   it: Pane semintegrale | pane tipo 2
   pt: Pão semi-integral | pão escuro
 
-- source: fndds:51601020
-  per100g: { protein: 13.36, fiber: 7.4, kcal: 265 }
+- source: ciqual:7255
+  per100g: { protein: 9.58, fiber: 5.2, kcal: 269 }
   rank: 1
   readyToEat: true
   portions: { slice: 36, thinSlice: 24, thickSlice: 43 }
@@ -116,6 +129,19 @@
   es: Pan de semillas
   it: Pane ai semi
   pt: Pão de sementes | pão de grãos
+
+- source: swiss:831
+  per100g: { protein: 9.2, fiber: 6.4, kcal: 331 }
+  rank: 4
+  readyToEat: true
+  portions: { slice: 45, thinSlice: 30 }
+  default: 1 slice
+  en: Walnut bread
+  de: Walnussbrot | Nussbrot | Baumnussbrot
+  fr: Pain aux noix
+  es: Pan de nueces
+  it: Pane alle noci
+  pt: Pão de nozes
 
 - source: ciqual:7002
   per100g: { protein: 7.41, fiber: 2.1, kcal: 261 }
@@ -189,7 +215,7 @@
   portions: { slice: 45, thinSlice: 30 }
   default: 1 slice
   en: Wheat and rye bread
-  de: Mischbrot | Graubrot | Weizenmischbrot | Hausbrot
+  de: Mischbrot | Graubrot | Weizenmischbrot | Hausbrot | Brot
   fr: Pain de méteil | pain blé et seigle
   es: Pan de trigo y centeno
   it: Pane misto di grano e segale
@@ -214,25 +240,25 @@
   readyToEat: true
   portions: { slice: 50 }
   default: 1 slice
-  en: Whole grain rye bread | German rye bread
-  de: Roggenvollkornbrot | Schwarzbrot
-  fr: Pain de seigle complet | pain noir
-  es: Pan integral de centeno | pan negro | pan alemán
-  it: Pane di segale integrale | pane nero
-  pt: Pão integral de centeio | pão preto
+  en: Whole grain rye bread | German rye bread | German pumpernickel
+  de: Roggenvollkornbrot | Schwarzbrot | Pumpernickel
+  fr: Pain de seigle complet | pain noir | pumpernickel
+  es: Pan integral de centeno | pan negro | pan alemán | pumpernickel
+  it: Pane di segale integrale | pane nero | pumpernickel
+  pt: Pão integral de centeio | pão preto | pumpernickel
 
 - source: fndds:51404010
   per100g: { protein: 8.7, fiber: 6.5, kcal: 250 }
-  rank: 3
+  rank: 4
   readyToEat: true
   portions: { slice: 32, thickSlice: 43 }
   default: 1 slice
-  en: Pumpernickel
-  de: Pumpernickel
-  fr: Pumpernickel
-  es: Pan pumpernickel
-  it: Pumpernickel
-  pt: Pão pumpernickel
+  en: Pumpernickel, American style | pumpernickel
+  de: Pumpernickel, amerikanische Art
+  fr: Pumpernickel, type américain
+  es: Pan pumpernickel, estilo americano
+  it: Pumpernickel, all'americana
+  pt: Pão pumpernickel, estilo americano
 
 - source: swiss:829
   per100g: { protein: 9.5, fiber: 4.1, kcal: 234 }
@@ -324,6 +350,19 @@
   es: Pan de pasas
   it: Pane all'uvetta
   pt: Pão de passas
+
+- source: uk:11-462
+  per100g: { protein: 7.8, fiber: 3.5, kcal: 295 }
+  rank: 4
+  readyToEat: true
+  portions: { slice: 28, thickSlice: 43 }
+  default: 2 slice
+  en: Malt loaf | Soreen
+  de: Malzbrot mit Rosinen
+  fr: Pain au malt et aux raisins
+  es: Pan de malta con pasas
+  it: Pane al malto con uvetta
+  pt: Pão de malte com passas
 
 - source: swiss:820
   per100g: { protein: 9, fiber: 2.1, kcal: 325 }
@@ -430,6 +469,19 @@
   es: Panecillo tierno | pan de Viena
   it: Panino morbido | panino all'olio
   pt: Pãozinho macio | bisnaguinha | pão careca
+
+- source: ciqual:7711
+  per100g: { protein: 8.69, fiber: 3.5, kcal: 357 }
+  rank: 3
+  readyToEat: true
+  portions: { piece: 35 }
+  default: 1 piece
+  en: Milk roll | brioche roll
+  de: Milchbrötchen
+  fr: Pain au lait
+  es: Pan de leche | bollo de leche
+  it: Panino al latte
+  pt: Pão de leite
 
 - source: uk:11-986
   per100g: { protein: 10.4, fiber: 5.5, kcal: 244 }
@@ -799,6 +851,19 @@
   it: Pane croccante di segale | Wasa | pane croccante
   pt: Pão crocante de centeio | pão sueco | Wasa
 
+- source: swiss:918
+  per100g: { protein: 12, fiber: 14.8, kcal: 325 }
+  rank: 3
+  readyToEat: true
+  portions: { slice: 10 }
+  default: 2 slice
+  en: Whole grain crispbread | wholemeal crispbread
+  de: Vollkornknäckebrot | Vollkornknäcke
+  fr: Pain croustillant complet
+  es: Pan crujiente integral
+  it: Pane croccante integrale
+  pt: Pão crocante integral
+
 - source: swiss:919
   per100g: { protein: 13.1, fiber: 14.6, kcal: 354 }
   rank: 4
@@ -956,6 +1021,19 @@
   es: Masa de hojaldre, cruda | hojaldre
   it: Pasta sfoglia, cruda
   pt: Massa folhada, crua
+
+- source: sr28:18338
+  per100g: { protein: 7.1, fiber: 1.9, kcal: 299 }
+  rank: 5
+  readyToEat: false
+  portions: { leaf: 19 }
+  default: 2 leaf
+  en: Phyllo dough, raw | filo | filo pastry | phyllo
+  de: Filoteig, roh | Yufkateig
+  fr: Pâte filo, crue
+  es: Masa filo, cruda | pasta filo
+  it: Pasta fillo, cruda
+  pt: Massa filo, crua
 
 - source: ciqual:23414
   per100g: { protein: 5.93, fiber: 2, kcal: 390 }

@@ -8,10 +8,10 @@
   default: 1 slice
   en: Cheese, hard or semi-hard | cheese | hard cheese | sliced cheese
   de: Käse (Schnitt- oder Hartkäse) | Käse | Schnittkäse | Hartkäse | Käsescheibe
-  fr: Fromage à pâte pressée | fromage | fromage à pâte dure
-  es: Queso curado o semicurado | queso | queso curado | queso semicurado
-  it: Formaggio stagionato | formaggio | formaggio a pasta dura
-  pt: Queijo curado ou meia cura | queijo | queijo curado | queijo meia cura
+  fr: Fromage à pâte pressée | fromage | fromage à pâte dure | fromage en tranches
+  es: Queso curado o semicurado | queso | queso curado | queso semicurado | queso en lonchas | queso en rebanadas
+  it: Formaggio stagionato | formaggio | formaggio a pasta dura | formaggio a fette
+  pt: Queijo curado ou meia cura | queijo | queijo curado | queijo meia cura | queijo fatiado
 
 - source: sr28:01009
   per100g: { protein: 22.87, fiber: 0, kcal: 404 }
@@ -50,7 +50,7 @@
   fr: Gouda
   es: Queso gouda | gouda
   it: Gouda
-  pt: Queijo gouda | gouda
+  pt: Queijo gouda | gouda | queijo prato
 
 - source: uk:12-355
   per100g: { protein: 26.7, fiber: 0, kcal: 341 }
@@ -201,10 +201,10 @@
   readyToEat: true
   portions: { slice: 28, thinSlice: 21, cube: 17, cup: 113 }
   default: 1 slice
-  en: Tilsit
-  de: Tilsiter
-  fr: Tilsit
-  es: Queso tilsit
+  en: Tilsit | havarti
+  de: Tilsiter | Havarti
+  fr: Tilsit | havarti
+  es: Queso tilsit | queso havarti
   it: Tilsiter
   pt: Queijo tilsit
 
@@ -302,7 +302,7 @@
 - source: sr28:01033
   per100g: { protein: 35.75, fiber: 0, kcal: 392 }
   rank: 1
-  readyToEat: true
+  readyToEat: false
   portions: { tbsp: 5, serving: 30, cup: 100 }
   default: 2 tbsp
   en: Parmesan | parmesan cheese | Parmigiano Reggiano | parm
@@ -328,7 +328,7 @@
 - source: ciqual:12123
   per100g: { protein: 33.9, fiber: 0, kcal: 399 }
   rank: 2
-  readyToEat: true
+  readyToEat: false
   portions: { tbsp: 5, serving: 30 }
   default: 2 tbsp
   en: Grana Padano
@@ -364,6 +364,19 @@
   it: Formaggio di pecora | manchego
   pt: Queijo de ovelha | queijo de ovelha curado | manchego
 
+- source: ciqual:12850
+  per100g: { protein: 22.1, fiber: 0, kcal: 344 }
+  rank: 4
+  readyToEat: true
+  portions: { serving: 30, slice: 28 }
+  default: 1 serving
+  en: Goat cheese, firm | goat gouda
+  de: Ziegenschnittkäse | Ziegengouda
+  fr: Tomme de chèvre
+  es: Queso de cabra semicurado
+  it: Caprino stagionato
+  pt: Queijo de cabra curado
+
 - source: sr28:01035
   per100g: { protein: 25.58, fiber: 0, kcal: 351 }
   rank: 3
@@ -374,7 +387,7 @@
   de: Provolone
   fr: Provolone
   es: Queso provolone | provolone | provoleta
-  it: Provolone
+  it: Provolone | caciocavallo | scamorza
   pt: Queijo provolone | provolone
 
 - source: sr28:01020
@@ -650,7 +663,7 @@
   fr: Halloumi | fromage à griller
   es: Queso halloumi | halloumi | queso para asar
   it: Halloumi
-  pt: Queijo halloumi | halloumi | queijo para grelhar
+  pt: Queijo halloumi | halloumi | queijo para grelhar | queijo coalho
 
 - source: uk:12-495
   per100g: { protein: 26, fiber: 0, kcal: 328 }
@@ -752,7 +765,7 @@
   en: Fresh white cheese, firm | farmer cheese
   de: Schnittfester Frischkäse
   fr: Fromage frais à trancher
-  es: Queso blanco firme | queso blanco
+  es: Queso blanco firme | queso blanco | queso panela
   it: Formaggio fresco da taglio | formaggio fresco
   pt: Queijo branco firme | queijo branco | queijo minas
 
@@ -888,6 +901,32 @@
   it: Coulommiers
   pt: Queijo coulommiers
 
+- source: ciqual:12008
+  per100g: { protein: 16.6, fiber: 0.041, kcal: 346 }
+  rank: 4
+  readyToEat: true
+  portions: { wedge: 30 }
+  default: 1 wedge
+  en: Soft-ripened cheese, extra creamy
+  de: Doppelrahm-Weichkäse | Géramont
+  fr: Fromage à pâte molle double crème | Caprice des Dieux
+  es: Queso de pasta blanda extracremoso
+  it: Formaggio molle a doppia crema
+  pt: Queijo de pasta mole extracremoso
+
+- source: ciqual:12049
+  per100g: { protein: 15.1, fiber: 0, kcal: 280 }
+  rank: 4
+  readyToEat: true
+  portions: { serving: 30 }
+  default: 1 serving
+  en: Saint-Marcellin
+  de: Saint-Marcellin
+  fr: Saint-marcellin
+  es: Queso Saint-Marcellin
+  it: Saint-Marcellin
+  pt: Queijo Saint-Marcellin
+
 - source: ciqual:12812
   per100g: { protein: 18.8, fiber: 0, kcal: 285 }
   rank: 2
@@ -900,6 +939,19 @@
   es: Rulo de queso de cabra | queso de cabra | rulo de cabra
   it: Formaggio di capra | tronchetto di capra
   pt: Queijo de cabra | chèvre
+
+- source: ciqual:12833
+  per100g: { protein: 22.4, fiber: 0, kcal: 344 }
+  rank: 4
+  readyToEat: true
+  portions: { serving: 30 }
+  default: 1 serving
+  en: Crottin
+  de: Crottin
+  fr: Crottin de chèvre | crottin
+  es: Queso Crottin
+  it: Crottin
+  pt: Queijo Crottin
 
 - source: ciqual:12045
   per100g: { protein: 20.3, fiber: 0, kcal: 322 }
@@ -914,6 +966,19 @@
   it: Reblochon
   pt: Queijo reblochon
 
+- source: ciqual:12051
+  per100g: { protein: 17.9, fiber: 0, kcal: 293 }
+  rank: 4
+  readyToEat: true
+  portions: { serving: 30 }
+  default: 1 serving
+  en: Mont d'Or
+  de: Mont d'Or
+  fr: Mont d'Or
+  es: Queso Mont d'Or
+  it: Mont d'Or
+  pt: Queijo Mont d'Or
+
 - source: ciqual:12039
   per100g: { protein: 20.4, fiber: 0.19, kcal: 324 }
   rank: 4
@@ -926,6 +991,19 @@
   es: Queso munster francés
   it: Munster francese
   pt: Queijo munster francês
+
+- source: ciqual:12036
+  per100g: { protein: 21.9, fiber: 0, kcal: 325 }
+  rank: 4
+  readyToEat: true
+  portions: { serving: 30, cube: 17 }
+  default: 1 serving
+  en: Maroilles
+  de: Maroilles
+  fr: Maroilles
+  es: Queso Maroilles
+  it: Maroilles
+  pt: Queijo Maroilles
 
 - source: ciqual:12034
   per100g: { protein: 20, fiber: 0.087, kcal: 313 }
@@ -991,6 +1069,19 @@
   es: Queso roquefort | roquefort
   it: Roquefort
   pt: Queijo roquefort | roquefort
+
+- source: ciqual:12522
+  per100g: { protein: 20.6, fiber: 0, kcal: 339 }
+  rank: 4
+  readyToEat: true
+  portions: { serving: 30, cube: 17 }
+  default: 1 serving
+  en: Fourme d'Ambert
+  de: Fourme d'Ambert
+  fr: Fourme d'Ambert
+  es: Queso Fourme d'Ambert
+  it: Fourme d'Ambert
+  pt: Queijo Fourme d'Ambert
 
 - source: uk:12-367
   per100g: { protein: 23.7, fiber: 0, kcal: 410 }

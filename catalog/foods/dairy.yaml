@@ -8,7 +8,7 @@
   default: 1 pot
   en: Yogurt, plain | yogurt | yoghurt | natural yogurt | natural yoghurt | whole milk yogurt | yogurt 3.5% | dahi
   de: Naturjoghurt | Joghurt | Jogurt | Joghurt nature | Joghurt 3,5 % | Joghurt 3,8 % | Vollmilchjoghurt
-  fr: Yaourt nature | yaourt | yogourt | yoghourt | yogourt nature | yaourt au lait entier
+  fr: Yaourt nature | yaourt | yogourt | yoghourt | yogourt nature | yaourt au lait entier | yaourt brassé
   es: Yogur natural | yogur | yogurt | yoghurt | yogur entero
   it: Yogurt bianco intero | yogurt | yogurt bianco | yogurt naturale | yogurt intero
   pt: Iogurte natural | iogurte | iogurte integral
@@ -149,7 +149,7 @@
   readyToEat: true
   portions: { pot: 170, cup: 245, tbsp: 15 }
   default: 1 pot
-  en: Greek yogurt, plain, whole milk | Greek yogurt | Greek yoghurt | strained yogurt | Greek yogurt 5%
+  en: Greek yogurt, plain, whole milk | Greek yogurt | Greek yoghurt | strained yogurt | Greek yogurt 5% | Fage
   de: Griechischer Joghurt 5 % | abgetropfter Joghurt
   fr: Yaourt grec égoutté 5 % | yaourt grec | yogourt grec
   es: Yogur griego colado 5 % | yogur colado
@@ -162,7 +162,7 @@
   readyToEat: true
   portions: { pot: 170, cup: 245, tbsp: 15 }
   default: 1 pot
-  en: Greek yogurt, plain, low-fat | Greek yogurt 2% | low-fat Greek yogurt
+  en: Greek yogurt, plain, low-fat | Greek yogurt 2% | low-fat Greek yogurt | Fage 2%
   de: Griechischer Joghurt 2 %
   fr: Yaourt grec 2 % | yogourt grec 2 %
   es: Yogur griego 2 % | yogur griego ligero
@@ -175,7 +175,7 @@
   readyToEat: true
   portions: { pot: 170, cup: 245, tbsp: 15 }
   default: 1 pot
-  en: Greek yogurt, plain, nonfat | Greek yogurt 0% | nonfat Greek yogurt | fat-free Greek yogurt | fat-free Greek yoghurt
+  en: Greek yogurt, plain, nonfat | Greek yogurt 0% | nonfat Greek yogurt | fat-free Greek yogurt | fat-free Greek yoghurt | Fage 0%
   de: Griechischer Joghurt 0 % | griechischer Joghurt fettfrei
   fr: Yaourt grec 0 % | yogourt grec 0 %
   es: Yogur griego 0 % | yogur griego desnatado | yogur griego sin grasa
@@ -284,7 +284,7 @@
   fr: Yaourt à boire | yogourt à boire | Yop
   es: Yogur líquido | yogur bebible | yogur para beber
   it: Yogurt da bere
-  pt: Iogurte líquido | iogurte de beber | bebida láctea
+  pt: Iogurte líquido | iogurte de beber
 
 - source: fndds:11446000
   per100g: { protein: 5.25, fiber: 1.3, kcal: 104 }
@@ -587,9 +587,9 @@
   en: Clotted cream
   de: Clotted Cream
   fr: Crème caillée anglaise | clotted cream
-  es: Nata cuajada | clotted cream
+  es: Nata espesa inglesa | clotted cream
   it: Panna rappresa | clotted cream
-  pt: Nata coalhada | clotted cream
+  pt: Nata espessa inglesa | clotted cream
 
 - source: sr28:01049
   per100g: { protein: 3.13, fiber: 0, kcal: 123 }

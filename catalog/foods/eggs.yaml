@@ -102,6 +102,19 @@
   it: Albume crudo | albume liquido | albume pastorizzato
   pt: Clara de ovo crua | clara pasteurizada
 
+- source: sr28:01226
+  per100g: { protein: 10, fiber: 0, kcal: 48 }
+  rank: 5
+  readyToEat: false
+  portions: { cup: 240, tbsp: 15 }
+  default: 0.5 cup
+  en: Egg substitute, liquid, from egg whites | egg substitute | Egg Beaters
+  de: Flüssiger Ei-Ersatz aus Eiklar
+  fr: Substitut d'œuf liquide, aux blancs
+  es: Sustituto de huevo líquido, de claras
+  it: Sostituto d'uovo liquido, di albume
+  pt: Substituto de ovo líquido, de claras
+
 - source: sr28:01125
   per100g: { protein: 15.86, fiber: 0, kcal: 322 }
   rank: 4
@@ -153,6 +166,19 @@
   es: Huevos rellenos | huevos endiablados
   it: Uova ripiene | uova alla diavola
   pt: Ovos recheados
+
+- source: uk:19-518
+  per100g: { protein: 12, fiber: 1.7, kcal: 241 }
+  rank: 5
+  readyToEat: true
+  portions: { piece: 113 }
+  default: 1 piece
+  en: Scotch egg
+  de: Schottisches Ei
+  fr: Œuf écossais
+  es: Huevo escocés
+  it: Uovo alla scozzese
+  pt: Ovo escocês | bolovo
 
 - source: fndds:32101500
   per100g: { protein: 13.81, fiber: 0.6, kcal: 288 }

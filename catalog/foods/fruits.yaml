@@ -589,6 +589,19 @@
   it: Mango
   pt: Manga
 
+- source: fndds:63129050
+  per100g: { protein: 0.82, fiber: 1.6, kcal: 60 }
+  rank: 4
+  readyToEat: true
+  portions: { cup: 150 }
+  default: 1 cup
+  en: Mango, frozen
+  de: Mango, tiefgekühlt | TK-Mango
+  fr: Mangue, surgelée
+  es: Mango, congelado
+  it: Mango, surgelato
+  pt: Manga, congelada
+
 - source: sr28:09266
   per100g: { protein: 0.54, fiber: 1.4, kcal: 50 }
   rank: 2
@@ -697,7 +710,7 @@
   per100g: { protein: 0.68, fiber: 1.8, kcal: 68 }
   rank: 4
   readyToEat: true
-  portions: { cup: 180, piece: 75 }
+  portions: { cup: 180 }
   default: 1 cup
   en: Dragon fruit | pitaya
   de: Drachenfrucht | Pitahaya
@@ -1093,11 +1106,24 @@
   portions: { piece: 7, half: 3.5, cup: 130 }
   default: 5 piece
   en: Apricots, dried
-  de: Aprikosen, getrocknet | getrocknete Marillen | Dörraprikosen | Softaprikosen
+  de: Aprikosen, getrocknet | getrocknete Marillen | Dörraprikosen
   fr: Abricots secs | abricots séchés
   es: Orejones de albaricoque | orejones | albaricoques secos | chabacanos secos | damascos secos
   it: Albicocche secche | albicocche disidratate
   pt: Damascos secos | alperces secos
+
+- source: uk:14-392
+  per100g: { protein: 2.2, fiber: 5.3, kcal: 161 }
+  rank: 4
+  readyToEat: true
+  portions: { handful: 40 }
+  default: 1 handful
+  en: Apricots, soft dried | ready-to-eat apricots
+  de: Softaprikosen | Softmarillen
+  fr: Abricots moelleux
+  es: Orejones tiernos
+  it: Albicocche secche morbide
+  pt: Damascos secos macios
 
 - source: sr28:09094
   per100g: { protein: 3.3, fiber: 9.8, kcal: 249 }

@@ -7,11 +7,11 @@
   portions: { cup: 158, tbsp: 10 }
   default: 1 cup
   en: White rice, cooked | rice | white rice | boiled rice | steamed rice | cooked rice | long-grain rice
-  de: Reis, gekocht | Reis | weißer Reis | Langkornreis
-  fr: Riz blanc, cuit | riz | riz blanc | riz cuit | riz nature
-  es: Arroz blanco, cocido | arroz | arroz blanco | arroz cocido | arroz hervido
+  de: Reis, gekocht | Reis | weißer Reis | Langkornreis | Rundkornreis
+  fr: Riz blanc, cuit | riz | riz blanc | riz cuit | riz nature | riz rond
+  es: Arroz blanco, cocido | arroz | arroz blanco | arroz cocido | arroz hervido | arroz bomba | arroz redondo
   it: Riso bianco, cotto | riso | riso bianco | riso in bianco | riso bollito | riso cotto
-  pt: Arroz branco, cozido | arroz | arroz branco | arroz cozido | arroz agulha
+  pt: Arroz branco, cozido | arroz | arroz branco | arroz cozido | arroz agulha | arroz carolino
 
 - source: sr28:20044
   per100g: { protein: 7.13, fiber: 1.3, kcal: 365 }
@@ -184,8 +184,8 @@
   it: Quinoa, cruda
   pt: Quinoa, crua
 
-- source: sr28:20029
-  per100g: { protein: 3.79, fiber: 1.4, kcal: 112 }
+- source: ciqual:9683
+  per100g: { protein: 5.81, fiber: 2.8, kcal: 164 }
   rank: 2
   readyToEat: true
   portions: { cup: 157, tbsp: 10 }
@@ -549,6 +549,32 @@
   es: Harina de garbanzo
   it: Farina di ceci
   pt: Farinha de grão-de-bico
+
+- source: ciqual:9570
+  per100g: { protein: 5.69, fiber: 12.6, kcal: 362 }
+  rank: 5
+  readyToEat: false
+  portions: { serving: 30 }
+  default: 30 g
+  en: Chestnut flour
+  de: Kastanienmehl | Maronenmehl
+  fr: Farine de châtaigne
+  es: Harina de castaña
+  it: Farina di castagne
+  pt: Farinha de castanha portuguesa
+
+- source: uk:11-898
+  per100g: { protein: 34.3, fiber: 18, kcal: 409 }
+  rank: 5
+  readyToEat: false
+  portions: { tbsp: 5.2, cup: 84 }
+  default: 2 tbsp
+  en: Soy flour, full-fat | soya flour
+  de: Sojamehl, vollfett
+  fr: Farine de soja, entière
+  es: Harina de soja, entera | harina de soya
+  it: Farina di soia, non sgrassata
+  pt: Farinha de soja, integral
 
 - source: sr28:20022
   per100g: { protein: 7.11, fiber: 3.9, kcal: 370 }

@@ -30,12 +30,12 @@
   readyToEat: true
   portions: { cup: 198, tbsp: 12.3 }
   default: 1 cup
-  en: Green lentils, cooked | green lentils | Puy lentils | French lentils
-  de: Grüne Linsen, gekocht | grüne Linsen | Puy-Linsen
-  fr: Lentilles vertes, cuites | lentilles vertes | lentilles du Puy
-  es: Lentejas verdes, cocidas | lentejas verdes | lentejas verdinas
-  it: Lenticchie verdi, cotte | lenticchie verdi
-  pt: Lentilhas verdes, cozidas | lentilhas verdes
+  en: Green lentils, cooked | green lentils | Puy lentils | French lentils | beluga lentils | black lentils
+  de: Grüne Linsen, gekocht | grüne Linsen | Puy-Linsen | Belugalinsen | schwarze Linsen
+  fr: Lentilles vertes, cuites | lentilles vertes | lentilles du Puy | lentilles beluga | lentilles noires
+  es: Lentejas verdes, cocidas | lentejas verdes | lentejas verdinas | lentejas beluga
+  it: Lenticchie verdi, cotte | lenticchie verdi | lenticchie nere
+  pt: Lentilhas verdes, cozidas | lentilhas verdes | lentilhas beluga
 
 - source: ciqual:20510
   per100g: { protein: 6.83, fiber: 4, kcal: 90.4 }
@@ -50,8 +50,8 @@
   it: Lenticchie in scatola, sgocciolate | lenticchie in barattolo
   pt: Lentilhas em conserva, escorridas | lentilhas em lata | lentilhas enlatadas
 
-- source: sr28:16069
-  per100g: { protein: 24.63, fiber: 10.7, kcal: 352 }
+- source: ciqual:20359
+  per100g: { protein: 25.1, fiber: 16.3, kcal: 327 }
   rank: 3
   readyToEat: false
   portions: { cup: 192, tbsp: 12 }
@@ -256,7 +256,7 @@
   en: Pinto beans, cooked | pinto beans | pintos | brown beans
   de: Pintobohnen, gekocht | Pintobohnen | Wachtelbohnen
   fr: Haricots pinto, cuits | haricots pinto
-  es: Frijoles pintos, cocidos | frijoles | frijoles pintos | alubias pintas | judías pintas | frijoles bayos | frijoles de la olla | frijoles cocidos | porotos | fréjoles | habichuelas
+  es: Frijoles pintos, cocidos | frijoles | frijoles pintos | alubias pintas | judías pintas | frijoles bayos | frijoles cocidos | porotos | fréjoles | habichuelas | frijol peruano | frijol flor de mayo
   it: Fagioli pinto, cotti | fagioli pinto
   pt: Feijão-carioca, cozido, sem caldo | feijão | feijões | feijão cozido | feijão-carioca | feijão carioquinha
 
@@ -282,7 +282,7 @@
   en: Pinto beans, canned, with liquid | pinto beans with broth
   de: Pintobohnen, Dose, mit Flüssigkeit
   fr: Haricots pinto en conserve, avec jus
-  es: Frijoles pintos en conserva, con caldo | frijoles con caldo
+  es: Frijoles pintos en conserva, con caldo | frijoles con caldo | frijoles de la olla
   it: Fagioli pinto in scatola, con liquido
   pt: Feijão-carioca em conserva, com caldo | feijão com caldo | feijão pronto
 
@@ -371,7 +371,7 @@
   portions: { cup: 188, tbsp: 11.7 }
   default: 0.5 cup
   en: Butter beans, cooked | butter beans | lima beans
-  de: Limabohnen, gekocht | Limabohnen | Riesenbohnen | Mondbohnen
+  de: Limabohnen, gekocht | Limabohnen | Riesenbohnen | Mondbohnen | Käferbohnen
   fr: Haricots de Lima, cuits | haricots de Lima | fèves de Lima | pois du Cap
   es: Garrofón, cocido | garrofón | judiones | pallares | frijoles de Lima
   it: Fagioli di Lima, cotti | fagioli di Lima | fagioli bianchi di Spagna

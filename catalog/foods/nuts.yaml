@@ -64,6 +64,19 @@
   it: Mandorle pelate | mandorle a lamelle
   pt: Amêndoas sem pele | amêndoas laminadas
 
+- source: ciqual:15041
+  per100g: { protein: 21.4, fiber: 9.9, kcal: 631 }
+  rank: 4
+  readyToEat: false
+  portions: { serving: 30 }
+  default: 30 g
+  en: Almonds, blanched and ground | ground almonds | almond flour | almond meal
+  de: Mandeln, blanchiert und gemahlen | gemahlene Mandeln | geriebene Mandeln
+  fr: Poudre d'amande | amandes en poudre | farine d'amande
+  es: Almendra molida | harina de almendra
+  it: Farina di mandorle | mandorle macinate
+  pt: Farinha de amêndoa | amêndoa moída
+
 - source: sr28:12155
   per100g: { protein: 15.23, fiber: 6.7, kcal: 654 }
   rank: 1
@@ -297,7 +310,7 @@
   fr: Noix de coco râpée | coco râpée | copeaux de coco
   es: Coco rallado | coco deshidratado
   it: Cocco rapè | cocco grattugiato | cocco disidratato | scaglie di cocco
-  pt: Coco ralado | coco em flocos | coco seco
+  pt: Coco ralado | coco em flocos | coco desidratado
 
 - source: sr28:12109
   per100g: { protein: 3.13, fiber: 9.9, kcal: 456 }
@@ -335,9 +348,9 @@
   en: Flaxseed, ground | flaxseed | flax | linseed | milled flaxseed | flax meal | ground linseed
   de: Leinsamen, geschrotet | Leinsamen | Leinsaat | gemahlene Leinsamen | Goldleinsamen
   fr: Graines de lin, moulues | graines de lin | lin | lin moulu
-  es: Linaza, molida | linaza | semillas de lino | lino | lino molido
+  es: Linaza, molida | linaza | semillas de lino | lino | lino molido | harina de linaza
   it: Semi di lino, macinati | semi di lino | lino
-  pt: Linhaça, moída | linhaça | sementes de linhaça | linhaça dourada | linhaça triturada
+  pt: Linhaça, moída | linhaça | sementes de linhaça | linhaça dourada | linhaça triturada | farinha de linhaça
 
 - source: ciqual:15052
   per100g: { protein: 18, fiber: 26.9, kcal: 533 }
@@ -416,6 +429,19 @@
   es: Semillas de cáñamo, peladas | semillas de cáñamo | hemp
   it: Semi di canapa, decorticati | semi di canapa
   pt: Sementes de cânhamo, descascadas | sementes de cânhamo
+
+- source: fineli:33121
+  per100g: { protein: 24.6, fiber: 27.6, kcal: 455 }
+  rank: 5
+  readyToEat: true
+  portions: { tbsp: 10, tsp: 3 }
+  default: 1 tbsp
+  en: Hemp seeds, unhulled | whole hemp seeds
+  de: Hanfsamen, ungeschält
+  fr: Graines de chanvre, entières
+  es: Semillas de cáñamo, con cáscara
+  it: Semi di canapa, integrali
+  pt: Sementes de cânhamo, com casca
 
 - source: sr28:12023
   per100g: { protein: 17.73, fiber: 11.8, kcal: 573 }

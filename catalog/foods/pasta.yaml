@@ -6,11 +6,11 @@
   readyToEat: true
   portions: { plate: 220, cup: 140 }
   default: 1 plate
-  en: Pasta, cooked | pasta | penne | macaroni | fusilli | rigatoni | farfalle | plain pasta
-  de: Nudeln, gekocht | Nudeln | Pasta | Teigwaren | Penne | Makkaroni | Fusilli | Hörnli
-  fr: Pâtes, cuites | pâtes | coquillettes | penne | macaroni | fusilli | pâtes nature
-  es: Pasta, cocida | pasta | macarrones | fideos | espirales | coditos
-  it: Pasta, cotta | pasta | penne | fusilli | maccheroni | rigatoni | farfalle | pasta in bianco
+  en: Pasta, cooked | pasta | penne | macaroni | fusilli | rigatoni | farfalle | plain pasta | orzo | rotini | pasta shells
+  de: Nudeln, gekocht | Nudeln | Pasta | Teigwaren | Penne | Makkaroni | Fusilli | Hörnli | Spirelli | Farfalle | Rigatoni
+  fr: Pâtes, cuites | pâtes | coquillettes | penne | macaroni | fusilli | pâtes nature | torsades | farfalle
+  es: Pasta, cocida | pasta | macarrones | fideos | espirales | coditos | plumas | tirabuzones
+  it: Pasta, cotta | pasta | penne | fusilli | maccheroni | rigatoni | farfalle | pasta in bianco | orecchiette | trofie | paccheri | mezze maniche
   pt: Macarrão, cozido | macarrão | massa | massa cozida | penne | parafuso
 
 - source: sr28:20421

@@ -1,6 +1,6 @@
 # Tofu, tempeh and seitan
-- source: sr28:16426
-  per100g: { protein: 17.27, fiber: 2.3, kcal: 144 }
+- source: sr28:16160
+  per100g: { protein: 12.68, fiber: 0.6, kcal: 145 }
   rank: 1
   readyToEat: true
   portions: { serving: 100, slice: 30, cup: 252 }

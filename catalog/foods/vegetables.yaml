@@ -156,6 +156,19 @@
   it: Indivia riccia | scarola | indivia
   pt: Escarola | chicória
 
+- source: fndds:72116220
+  per100g: { protein: 1.12, fiber: 2.7, kcal: 37 }
+  rank: 4
+  readyToEat: true
+  portions: { cup: 135 }
+  default: 1 cup
+  en: Escarole, cooked
+  de: Endivie, gegart
+  fr: Scarole, cuite
+  es: Escarola, cocida
+  it: Scarola, cotta | scarola in padella
+  pt: Escarola, cozida | escarola refogada
+
 - source: ciqual:20026
   per100g: { protein: 1.19, fiber: 1.1, kcal: 16.6 }
   rank: 3
@@ -300,6 +313,19 @@
   it: Cavolo da foglia, cotto
   pt: Couve-manteiga, cozida | couve | couve-galega | couve-portuguesa
 
+- source: fndds:72107227
+  per100g: { protein: 3.14, fiber: 4.2, kcal: 61 }
+  rank: 3
+  readyToEat: true
+  portions: { cup: 135, tbsp: 8.4 }
+  default: 0.5 cup
+  en: Collard greens, sautéed
+  de: Blattkohl, gebraten
+  fr: Chou cavalier, sauté
+  es: Berza, salteada | berza rehogada
+  it: Cavolo da foglia, saltato
+  pt: Couve refogada | couve à mineira | couve salteada
+
 - source: sr28:11161
   per100g: { protein: 3.02, fiber: 4, kcal: 32 }
   rank: 5
@@ -325,6 +351,19 @@
   es: Acelgas, cocidas | acelgas
   it: Bietole, cotte | bietole | bieta | coste | erbette
   pt: Acelga, cozida | acelga
+
+- source: sr28:11087
+  per100g: { protein: 2.57, fiber: 2.9, kcal: 27 }
+  rank: 5
+  readyToEat: true
+  portions: { cup: 144 }
+  default: 1 cup
+  en: Beet greens, cooked | beetroot leaves
+  de: Rote-Bete-Blätter, gekocht
+  fr: Fanes de betterave, cuites
+  es: Hojas de remolacha, cocidas
+  it: Foglie di barbabietola, cotte
+  pt: Folhas de beterraba, cozidas
 
 - source: sr28:11097
   per100g: { protein: 3.83, fiber: 2.8, kcal: 33 }
@@ -457,11 +496,11 @@
   it: Broccolo romanesco, cotto | cavolo romano
   pt: Couve romanesco, cozida
 
-- source: sr28:11099
-  per100g: { protein: 2.55, fiber: 2.6, kcal: 36 }
+- source: fndds:75209011
+  per100g: { protein: 3.51, fiber: 3.9, kcal: 45 }
   rank: 2
   readyToEat: true
-  portions: { cup: 156, piece: 21 }
+  portions: { cup: 155, piece: 20 }
   default: 1 cup
   en: Brussels sprouts, cooked | Brussels sprouts | sprouts
   de: Rosenkohl, gekocht | Rosenkohl | Kohlsprossen
@@ -503,7 +542,7 @@
   portions: { cup: 150 }
   default: 1 cup
   en: Red cabbage, cooked | red cabbage | purple cabbage
-  de: Rotkohl, gekocht | Rotkohl | Rotkraut | Blaukraut | Rotkabis
+  de: Rotkohl, gekocht | Rotkohl | Rotkraut | Blaukraut | Rotkabis | Apfelrotkohl
   fr: Chou rouge, cuit | chou rouge
   es: Lombarda, cocida | lombarda | col morada | repollo morado
   it: Cavolo rosso, cotto | cavolo rosso | cavolo viola
@@ -610,7 +649,7 @@
   en: Tomato | fresh tomato | raw tomato | Roma tomato | vine tomato
   de: Tomate | Paradeiser | Rispentomate | Fleischtomate
   fr: Tomate | tomate crue
-  es: Tomate | jitomate | tomate rojo
+  es: Tomate | jitomate | tomate rojo | tomate pera | tomate de rama
   it: Pomodoro | pomodori
   pt: Tomate | tomate cru
 
@@ -626,6 +665,19 @@
   es: Tomates cherry | jitomates cherry | tomatitos
   it: Pomodorini | ciliegini | datterini | pachino
   pt: Tomate-cereja | tomate cherry | tomatinhos
+
+- source: fndds:99997410
+  per100g: { protein: 1.1, fiber: 1.5, kcal: 22 }
+  rank: 3
+  readyToEat: true
+  portions: { medium: 110, cup: 240 }
+  default: 1 medium
+  en: Tomatoes, cooked | grilled tomato | roasted tomatoes
+  de: Tomaten, gegart | gekochte Tomaten | Grilltomate
+  fr: Tomates, cuites | tomates au four
+  es: Tomate, cocido | tomate asado | jitomate cocido
+  it: Pomodori, cotti | pomodori al forno
+  pt: Tomate, cozido | tomate assado
 
 - source: sr28:11531
   per100g: { protein: 0.79, fiber: 1.9, kcal: 16 }
@@ -718,8 +770,8 @@
   it: Peperone verde, crudo
   pt: Pimentão verde, cru | pimento verde
 
-- source: sr28:11951
-  per100g: { protein: 1, fiber: 0.9, kcal: 27 }
+- source: fineli:388
+  per100g: { protein: 0.9, fiber: 2, kcal: 30 }
   rank: 3
   readyToEat: true
   portions: { medium: 119, large: 186, cup: 149 }
@@ -754,7 +806,7 @@
   de: Paprika, gebraten
   fr: Poivron, poêlé | poivrons sautés
   es: Pimientos fritos | pimiento salteado
-  it: Peperoni in padella | peperoni fritti
+  it: Peperoni in padella | peperoni fritti | peperoni saltati
   pt: Pimentão, refogado | pimentos salteados
 
 - source: sr28:11943
@@ -842,12 +894,25 @@
   readyToEat: true
   portions: { cup: 180 }
   default: 1 cup
-  en: Yellow squash, cooked | summer squash | crookneck squash
-  de: Gelber Sommerkürbis, gekocht
-  fr: Courge d'été jaune, cuite
+  en: Yellow squash, cooked | summer squash | crookneck squash | pattypan squash
+  de: Gelber Sommerkürbis, gekocht | Patisson
+  fr: Courge d'été jaune, cuite | pâtisson
   es: Calabacín amarillo, cocido
   it: Zucchine gialle, cotte
   pt: Abobrinha amarela, cozida
+
+- source: sr28:11417
+  per100g: { protein: 1.09, fiber: 0.9, kcal: 15 }
+  rank: 5
+  readyToEat: true
+  portions: { cup: 134 }
+  default: 0.5 cup
+  en: Squash blossoms, cooked | zucchini flowers | courgette flowers
+  de: Kürbisblüten, gegart | Zucchiniblüten
+  fr: Fleurs de courge, cuites | fleurs de courgette
+  es: Flor de calabaza, cocida | flor de calabacín
+  it: Fiori di zucca, cotti | fiori di zucchina
+  pt: Flor de abóbora, cozida
 
 - source: sr28:11210
   per100g: { protein: 0.83, fiber: 2.5, kcal: 35 }
@@ -874,6 +939,19 @@
   es: Berenjena, asada | berenjena a la plancha
   it: Melanzane, al forno | melanzane grigliate
   pt: Berinjela, assada | beringela grelhada
+
+- source: fndds:75412010
+  per100g: { protein: 3.66, fiber: 2, kcal: 218 }
+  rank: 4
+  readyToEat: true
+  portions: { serving: 110, cup: 220 }
+  default: 1 serving
+  en: Eggplant, battered and fried | fried eggplant
+  de: Aubergine, im Teig frittiert | gebackene Melanzani
+  fr: Beignets d'aubergine
+  es: Berenjena, rebozada y frita | berenjenas rebozadas
+  it: Melanzane, fritte in pastella
+  pt: Berinjela, empanada e frita
 
 - source: sr28:11209
   per100g: { protein: 0.98, fiber: 3, kcal: 25 }
@@ -946,12 +1024,12 @@
   readyToEat: true
   portions: { cup: 205, serving: 150 }
   default: 1 serving
-  en: Red kuri squash, cooked | Hokkaido pumpkin
+  en: Red kuri squash, cooked | Hokkaido pumpkin | kabocha
   de: Hokkaido-Kürbis, gekocht | Hokkaido
   fr: Potimarron, cuit | potimarron
   es: Calabaza Hokkaido, cocida
   it: Zucca Hokkaido, cotta
-  pt: Abóbora Hokkaido, cozida
+  pt: Abóbora Hokkaido, cozida | abóbora cabotiá | abóbora japonesa
 
 - source: sr28:11483
   per100g: { protein: 1.12, fiber: 4.4, kcal: 56 }
@@ -1012,12 +1090,25 @@
   readyToEat: true
   portions: { cup: 156, piece: 46, tbsp: 9.7 }
   default: 0.5 cup
-  en: Carrots, cooked | boiled carrots | steamed carrots
-  de: Karotten, gekocht | Möhren gekocht | Möhrengemüse | Rüebli gekocht
-  fr: Carottes, cuites | carottes vapeur
-  es: Zanahorias, cocidas | zanahorias hervidas
-  it: Carote, cotte | carote lesse
-  pt: Cenoura, cozida
+  en: Carrots, cooked | boiled carrots | steamed carrots | roasted carrots
+  de: Karotten, gekocht | Möhren gekocht | Möhrengemüse | Rüebli gekocht | Ofenkarotten
+  fr: Carottes, cuites | carottes vapeur | carottes rôties
+  es: Zanahorias, cocidas | zanahorias hervidas | zanahorias asadas
+  it: Carote, cotte | carote lesse | carote al forno
+  pt: Cenoura, cozida | cenoura assada
+
+- source: ciqual:20261
+  per100g: { protein: 0.88, fiber: 3.1, kcal: 30.1 }
+  rank: 4
+  readyToEat: true
+  portions: { serving: 150 }
+  default: 1 serving
+  en: Carrot puree | mashed carrots
+  de: Karottenpüree | Möhrenpüree
+  fr: Purée de carottes
+  es: Puré de zanahoria
+  it: Purea di carote | purè di carote
+  pt: Purê de cenoura
 
 - source: sr28:11960
   per100g: { protein: 0.64, fiber: 2.9, kcal: 35 }
@@ -1326,10 +1417,10 @@
   readyToEat: true
   portions: { stalk: 15, cup: 180 }
   default: 6 stalk
-  en: Green asparagus, cooked | asparagus
+  en: Green asparagus, cooked | asparagus | grilled asparagus | roasted asparagus
   de: Grüner Spargel, gekocht | Grünspargel | grüner Spargel
   fr: Asperges vertes, cuites | asperges
-  es: Espárragos verdes, cocidos | espárragos | espárragos trigueros
+  es: Espárragos verdes, cocidos | espárragos | espárragos trigueros | espárragos a la plancha
   it: Asparagi verdi, cotti | asparagi
   pt: Aspargos verdes, cozidos | aspargos | espargos
 
@@ -1421,7 +1512,7 @@
   de: Artischockenherzen, Dose
   fr: Cœurs d'artichaut en conserve
   es: Corazones de alcachofa en conserva
-  it: Cuori di carciofo al naturale
+  it: Cuori di carciofo al naturale | carciofini
   pt: Corações de alcachofra em conserva
 
 - source: sr28:11961
@@ -1462,6 +1553,19 @@
   es: Brotes de bambú en conserva
   it: Germogli di bambù in scatola
   pt: Broto de bambu em conserva | rebentos de bambu
+
+- source: sr28:11590
+  per100g: { protein: 0.88, fiber: 2.5, kcal: 50 }
+  rank: 5
+  readyToEat: false
+  portions: { cup: 140, piece: 7 }
+  default: 0.5 cup
+  en: Water chestnuts, canned | water chestnuts
+  de: Wasserkastanien, Dose
+  fr: Châtaignes d'eau en conserve
+  es: Castañas de agua en conserva
+  it: Castagne d'acqua in scatola
+  pt: Castanhas-d'água em conserva
 
 - source: sr28:11964
   per100g: { protein: 1.35, fiber: 2, kcal: 15 }
@@ -1603,7 +1707,7 @@
   en: Sweet corn, canned, drained | canned corn | tinned sweetcorn
   de: Mais, Dose, abgetropft | Dosenmais
   fr: Maïs en conserve, égoutté | maïs en boîte
-  es: Maíz dulce en conserva, escurrido | maíz de lata | elote en lata
+  es: Maíz dulce en conserva, escurrido | maíz de lata | elote en lata | choclo en lata
   it: Mais in scatola, sgocciolato
   pt: Milho em conserva, escorrido | milho em lata
 
@@ -1619,6 +1723,19 @@
   es: Mazorca de maíz, cocida | elote | choclo | mazorca | jojoto
   it: Pannocchia, lessa | pannocchia
   pt: Espiga de milho, cozida | maçaroca
+
+- source: uk:13-634
+  per100g: { protein: 2.2, fiber: 2.4, kcal: 31 }
+  rank: 4
+  readyToEat: true
+  portions: { handful: 80 }
+  default: 1 handful
+  en: Baby corn, cooked | baby corn | baby sweetcorn
+  de: Babymais, gekocht | Maiskölbchen
+  fr: Mini-épis de maïs, cuits
+  es: Minimazorcas, cocidas | elotitos | maíz baby
+  it: Pannocchiette, cotte | mais baby
+  pt: Minimilho, cozido
 
 - source: sr28:11174
   per100g: { protein: 1.74, fiber: 1.2, kcal: 72 }
@@ -1666,8 +1783,8 @@
   readyToEat: true
   portions: { cup: 156, piece: 12 }
   default: 0.5 cup
-  en: Mushrooms, cooked | mushrooms | button mushrooms | white mushrooms
-  de: Champignons, gegart | Pilze | Champignons | Schwammerl
+  en: Mushrooms, cooked | mushrooms | button mushrooms | white mushrooms | cremini | baby bella | chestnut mushrooms
+  de: Champignons, gegart | Pilze | Champignons | Schwammerl | braune Champignons | Egerlinge
   fr: Champignons de Paris, cuits | champignons | champignons de Paris
   es: Champiñones, cocidos | champiñones | setas | hongos
   it: Funghi champignon, cotti | funghi | champignon | prataioli
@@ -1686,12 +1803,12 @@
   it: Funghi champignon, crudi
   pt: Cogumelos, crus | cogumelos frescos
 
-- source: uk:13-507
-  per100g: { protein: 1.4, fiber: 1, kcal: 106 }
+- source: fndds:75219033
+  per100g: { protein: 3.5, fiber: 2.1, kcal: 70 }
   rank: 3
   readyToEat: true
-  portions: { cup: 108 }
-  default: 1 cup
+  portions: { cup: 160, piece: 13 }
+  default: 0.5 cup
   en: Mushrooms, fried in oil | sautéed mushrooms | fried mushrooms
   de: Champignons, gebraten | Pilzpfanne | gebratene Pilze
   fr: Champignons, poêlés | champignons sautés
