@@ -4,8 +4,11 @@ export interface ShareableFile {
   mimeType: string;
 }
 
-/** `shared` means that the user chose a destination. The system does not confirm delivery. */
-export type ShareOutcome = 'shared' | 'cancelled';
+/**
+ * `shared` means that the user chose a destination; the system does not confirm delivery.
+ * `unconfirmed` means that the system cannot tell a completed share from a cancelled one.
+ */
+export type ShareOutcome = 'shared' | 'cancelled' | 'unconfirmed';
 
 export interface FileSharer {
   /** Writes UTF-8 text to the cache directory, which is cleared at the next start. */

@@ -7,14 +7,20 @@ import { popReplaceReceipt, selectLastReplaceReceipt } from './backup.slice';
 import { saveSettings } from './preference.thunk';
 import type { AppThunk } from './root.reducer';
 
+export function recordExport(): AppThunk<Promise<void>> {
+  return async (dispatch, _getState, { platform }) => {
+    const lastExportedAt = platform.clock.getNow().toISOString();
+    // If this write fails, the backup still exists, and the next start shows the earlier date.
+    await dispatch(saveSettings({ lastExportedAt })).catch(noop);
+  };
+}
+
 /** Exports a backup, and records the time if the user chose a destination. */
 export function shareBackup(): AppThunk<Promise<ExportOutcome>> {
   return async (dispatch, _getState, context) => {
     const outcome = await exportBackup(context);
     if (outcome === 'shared') {
-      const lastExportedAt = context.platform.clock.getNow().toISOString();
-      // If this write fails, the backup still exists, and the next start shows the earlier date.
-      await dispatch(saveSettings({ lastExportedAt })).catch(noop);
+      await dispatch(recordExport());
     }
     return outcome;
   };

@@ -40,8 +40,8 @@ test('a completed share is recorded as the last export', async () => {
   expect(await readLastExportedAt()).toBe(context.platform.clock.getNow().toISOString());
 });
 
-test('a cancelled share is not recorded', async () => {
-  context.platform.files.shareFile = async () => 'cancelled';
+test.each(['cancelled', 'unconfirmed'])('a share that is %s is not recorded', async outcome => {
+  context.platform.files.shareFile = async () => outcome;
 
   await store.dispatch(shareBackup());
 

@@ -45,15 +45,21 @@ describe.each(OPERATING_SYSTEMS)('sharing on %s', os => {
     expect(await shareBackup(os)).toBe('shared');
   });
 
-  test('dismissing the sheet is reported as cancelled', async () => {
-    RNShare.open.mockResolvedValue({ success: false, message: os === 'ios' ? '' : 'CANCELED' });
-
-    expect(await shareBackup(os)).toBe('cancelled');
-  });
-
   test('an error from the destination rejects', async () => {
     RNShare.open.mockRejectedValue(new Error('activityError'));
 
     await expect(shareBackup(os)).rejects.toThrow('activityError');
   });
+});
+
+test('on iOS, a share without success is cancelled', async () => {
+  RNShare.open.mockResolvedValue({ success: false, message: '' });
+
+  expect(await shareBackup('ios')).toBe('cancelled');
+});
+
+test('on Android, a share without success is unconfirmed', async () => {
+  RNShare.open.mockResolvedValue({ success: false, message: 'CANCELED' });
+
+  expect(await shareBackup('android')).toBe('unconfirmed');
 });

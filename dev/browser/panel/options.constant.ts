@@ -45,6 +45,7 @@ export const PHOTO_PERMISSION_OPTIONS = [
 export const SHARE_OUTCOME_OPTIONS = [
   { value: 'shared', label: 'Downloads the file' },
   { value: 'cancelled', label: 'Is cancelled' },
+  { value: 'unconfirmed', label: 'Reports no result' },
 ] as const;
 
 export const DISK_OPTIONS = [

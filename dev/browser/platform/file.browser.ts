@@ -14,7 +14,7 @@ export const browserFileSharer: FileSharer = {
   writeTextFile,
   async shareFile({ uri, fileName }) {
     const { shareOutcome } = previewSettings.read();
-    if (shareOutcome === 'shared') {
+    if (shareOutcome !== 'cancelled') {
       const link = document.createElement('a');
       link.href = uri;
       link.download = fileName;

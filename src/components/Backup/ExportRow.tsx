@@ -3,10 +3,12 @@ import { useState } from 'react';
 import { MAX_BACKUP_MEGABYTES } from '../../constants/backup.constant';
 import { toDateKey } from '../../helpers/date.helper';
 import { useFormatter } from '../../hooks/useFormatter';
+import { useSheet } from '../../hooks/useSheet';
 import { useAppDispatch, useAppSelector } from '../../hooks/useStore';
 import { useToast } from '../../hooks/useToast';
 import { shareBackup } from '../../store/backup.thunk';
 import { selectSettings } from '../../store/preference.slice';
+import { ExportQuestionSheet } from './ExportQuestionSheet';
 import { TaskRow } from './TaskRow';
 
 export function ExportRow() {
@@ -15,6 +17,7 @@ export function ExportRow() {
   const dispatch = useAppDispatch();
   const lastExportedAt = useAppSelector(state => selectSettings(state).lastExportedAt);
   const [isExporting, setIsExporting] = useState(false);
+  const questionSheet = useSheet();
 
   async function runExport(): Promise<void> {
     setIsExporting(true);
@@ -27,6 +30,8 @@ export function ExportRow() {
       showToast({ tone: 'danger', message });
     } else if (outcome === 'shared') {
       showToast({ message: t('backup.export.shared') });
+    } else if (outcome === 'unconfirmed') {
+      questionSheet.open();
     }
   }
 
@@ -39,13 +44,16 @@ export function ExportRow() {
   }
 
   return (
-    <TaskRow
-      busyCaption={t('backup.export.busy')}
-      caption={formatLastExport()}
-      icon="tray-arrow-up"
-      isBusy={isExporting}
-      title={t('backup.export.title')}
-      onPress={runExport}
-    />
+    <>
+      <TaskRow
+        busyCaption={t('backup.export.busy')}
+        caption={formatLastExport()}
+        icon="tray-arrow-up"
+        isBusy={isExporting}
+        title={t('backup.export.title')}
+        onPress={runExport}
+      />
+      <ExportQuestionSheet sheet={questionSheet} />
+    </>
   );
 }

@@ -1,3 +1,4 @@
+import { Platform } from 'react-native';
 import BlobUtil from 'react-native-blob-util';
 import Share from 'react-native-share';
 import type { FileSharer } from '../file.interface';
@@ -11,9 +12,12 @@ export function createFileSharer(cache: FileCache): FileSharer {
       );
     },
     async shareFile({ uri, mimeType }) {
-      // On Android, `success` is also false if the chosen app returns no result, as many do.
       const { success } = await Share.open({ url: uri, type: mimeType, failOnCancel: false });
-      return success ? 'shared' : 'cancelled';
+      if (success) {
+        return 'shared';
+      }
+      // Android gives RESULT_CANCELED both for a dismissed sheet and for an app that sets no result.
+      return Platform.OS === 'android' ? 'unconfirmed' : 'cancelled';
     },
   };
 }
