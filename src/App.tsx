@@ -8,11 +8,13 @@ import { ThemeProvider } from './components/ThemeProvider';
 import { ToastProvider } from './components/ToastProvider';
 import { useEnvironmentSync } from './hooks/useEnvironmentSync';
 import { PlatformContext } from './hooks/usePlatform';
+import { useAppSelector } from './hooks/useStore';
 import { i18n } from './locales/i18n';
 import { RootNavigator } from './navigation/RootNavigator';
 import type { AppPlatform } from './platform/platform.interface';
 import { DiaryRecoveryScreen } from './screens/DiaryRecoveryScreen';
 import { createAppStore, type AppStore } from './store/app.store';
+import { selectIsDiaryCorrupt } from './store/corruption.slice';
 import { useLoadDraftQuery } from './store/draft.api';
 
 export function App({ platform }: { platform: AppPlatform }) {
@@ -47,10 +49,11 @@ export function App({ platform }: { platform: AppPlatform }) {
 function AppContent() {
   useEnvironmentSync();
   // This is the diary's first read, so it fails exactly when the diary does not open.
-  const { data: restoredDraft, error, refetch } = useLoadDraftQuery();
+  const { data: restoredDraft, error } = useLoadDraftQuery();
+  const isDiaryCorrupt = useAppSelector(selectIsDiaryCorrupt);
 
-  if (error) {
-    return <DiaryRecoveryScreen onRetry={() => refetch().unwrap()} />;
+  if (error || isDiaryCorrupt) {
+    return <DiaryRecoveryScreen />;
   }
   if (restoredDraft === undefined) {
     return null;

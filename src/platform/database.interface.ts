@@ -5,7 +5,7 @@ export interface SqlExecutor {
   execute<Row>(sql: string, parameters?: SqlValue[]): Promise<Row[]>;
 }
 
-/** A plain SQLite connection. `storage/database.storage.ts` adds queueing and transactions. */
+/** A plain SQLite connection. `storage/diary.storage.ts` adds queueing and transactions. */
 export interface SqlConnection extends SqlExecutor {
   close(): Promise<void>;
 }

@@ -1,10 +1,5 @@
 import { unionBy } from 'es-toolkit';
-import type {
-  BackupPreferences,
-  DiaryRecords,
-  ReplaceReceipt,
-  RestoreMode,
-} from '../types/backup.type';
+import type { BackupPreferences, DiaryRecords, ReplaceReceipt } from '../types/backup.type';
 import type { DatedGoals } from '../types/goal.type';
 import type { Recent } from '../types/meal.type';
 import { getFoodKey } from './food.rule';
@@ -57,14 +52,19 @@ export function findEditsSinceReplace(
   return { ...edits, folders: unionBy(edits.folders, neededFolders, folder => folder.id) };
 }
 
-/** Only a replace takes the backup's settings. A free review recorded on the phone never moves. */
+/** Goals do not count, because the welcome sets them on a new phone. */
+export function isDiaryEmpty({ meals, savedMeals, labelFoods }: DiaryRecords): boolean {
+  return [meals, savedMeals, labelFoods].every(records => records.length === 0);
+}
+
+/** A free review recorded on the phone never moves. */
 export function combinePreferences(
   phone: BackupPreferences,
   backup: BackupPreferences,
-  mode: RestoreMode,
+  { shouldRestoreSettings }: { shouldRestoreSettings: boolean },
 ): BackupPreferences {
   return {
-    settings: mode === 'replace' ? backup.settings : phone.settings,
+    settings: shouldRestoreSettings ? backup.settings : phone.settings,
     reviewUnlock: phone.reviewUnlock ?? backup.reviewUnlock,
   };
 }

@@ -79,6 +79,8 @@ const labelFood = z.object({
   updatedAt: timestamp,
 });
 
+export const recordSchemas = { food, amount, meal, savedMeal };
+
 export const backupHeaderSchema = z.object({ schemaVersion: z.int().positive() });
 
 /** Checks each value on its own. Other keys, such as a meal's `totals`, are dropped. */

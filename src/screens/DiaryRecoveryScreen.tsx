@@ -12,21 +12,19 @@ import { RecoveryNotice } from '../components/Recovery/RecoveryNotice';
 import { RuledCard } from '../components/RuledCard';
 import { ScrollScreen } from '../components/Screen';
 import { SectionTitle } from '../components/SectionTitle';
+import { useAppDispatch } from '../hooks/useStore';
 import { useRecoverFromBackupMutation } from '../store/backup.api';
+import { reopenDiary } from '../store/recovery.thunk';
 
-interface DiaryRecoveryScreenProps {
-  /** Opens the diary again. Rejects if it still does not open. */
-  onRetry: () => Promise<unknown>;
-}
-
-export function DiaryRecoveryScreen({ onRetry }: DiaryRecoveryScreenProps) {
+export function DiaryRecoveryScreen() {
   const { t } = useTranslation();
+  const dispatch = useAppDispatch();
   const [recoverFromBackup] = useRecoverFromBackupMutation();
   const [retryStatus, setRetryStatus] = useState<'idle' | 'pending' | 'failed'>('idle');
 
-  function reopenDiary(): void {
+  function retryOpening(): void {
     setRetryStatus('pending');
-    onRetry().catch(() => setRetryStatus('failed'));
+    dispatch(reopenDiary()).catch(() => setRetryStatus('failed'));
   }
 
   const header = (
@@ -39,15 +37,15 @@ export function DiaryRecoveryScreen({ onRetry }: DiaryRecoveryScreenProps) {
     <ScrollScreen header={header} testID="diary-recovery-screen">
       <RecoveryNotice />
       {retryStatus === 'failed' && <Banner message={t('recovery.retryFailed')} tone="danger" />}
-      <Button isBusy={retryStatus === 'pending'} label={t('common.retry')} onPress={reopenDiary} />
+      <Button isBusy={retryStatus === 'pending'} label={t('common.retry')} onPress={retryOpening} />
       <SectionTitle title={t('recovery.alternatives')} />
       <RuledCard>
         <RestoreRow
           notice={t('recovery.restoreNotice')}
           onRestore={request => recoverFromBackup(request).unwrap()}
-          onRestored={reopenDiary}
+          onRestored={retryOpening}
         />
-        <EmptyDiaryRow onArchived={reopenDiary} />
+        <EmptyDiaryRow onArchived={retryOpening} />
       </RuledCard>
     </ScrollScreen>
   );

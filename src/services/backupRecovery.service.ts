@@ -1,23 +1,21 @@
-import { asyncNoop, attemptAsync } from 'es-toolkit';
+import { readBackupPreferences } from '../storage/backupPreference.storage';
 import { restoreBackup, type RestoreRequest, type RestoreResult } from './backupRestore.service';
 import type { ServiceContext } from './context.service';
 
-/**
- * Moves a diary that does not open to a new name, so that the next read creates an empty one.
- * A diary that opens stays: only a closed file may be moved.
- */
-export async function archiveUnreadableDiary({ diary, platform }: ServiceContext): Promise<void> {
-  const [openError] = await attemptAsync(() => diary.read(asyncNoop));
-  if (openError) {
-    await platform.databases.archiveDiary();
-  }
+export function archiveUnreadableDiary({ diary }: ServiceContext): Promise<void> {
+  return diary.archiveIfUnreadable();
 }
 
-/** Restores by merging, so that a diary that does open after all loses nothing. */
+/**
+ * Restores by merging, so that a diary that does open after all loses nothing. The phone keeps its
+ * settings: they are outside the diary, and newer than the backup's.
+ */
 export async function recoverFromBackup(
   context: ServiceContext,
-  request: Omit<RestoreRequest, 'mode'>,
+  { backup, onProgress }: Omit<RestoreRequest, 'mode'>,
 ): Promise<RestoreResult> {
   await archiveUnreadableDiary(context);
-  return restoreBackup(context, { ...request, mode: 'merge' });
+  const { settings } = await readBackupPreferences(context.platform.keyValueStore);
+  const preferences = { ...backup.preferences, settings };
+  return restoreBackup(context, { backup: { ...backup, preferences }, mode: 'merge', onProgress });
 }

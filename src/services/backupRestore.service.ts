@@ -4,6 +4,7 @@ import {
   combinePreferences,
   findEditsSinceReplace,
   findNewerRecords,
+  isDiaryEmpty,
 } from '../rules/backupMerge.rule';
 import { deleteAllRecords, selectRecords, upsertRecords } from '../storage/backup.storage';
 import { readBackupPreferences, writeBackupPreferences } from '../storage/backupPreference.storage';
@@ -40,7 +41,9 @@ export async function restoreBackup(
   const { backup, mode } = request;
   const previousPreferences = await readBackupPreferences(context.platform.keyValueStore);
   const previousRecords = await writeCoversAndRecords(context, request);
-  const preferences = combinePreferences(previousPreferences, backup.preferences, mode);
+  const preferences = combinePreferences(previousPreferences, backup.preferences, {
+    shouldRestoreSettings: mode === 'replace' || isDiaryEmpty(previousRecords),
+  });
   const result = await storePreferences(context, preferences);
   const receipt = { previousRecords, previousPreferences, restoredRecords: backup.records };
   return mode === 'replace' ? { ...result, receipt } : result;

@@ -1,25 +1,24 @@
+import { noop } from 'es-toolkit';
 import type { SqlExecutor } from '../platform/database.interface';
 import type { AppPlatform } from '../platform/platform.interface';
-import type { Database } from '../storage/database.storage';
-import { openDiary } from '../storage/diary.storage';
+import { createDiary, type Diary } from '../storage/diary.storage';
 
 /** The first parameter of every service function. */
 export interface ServiceContext {
   platform: AppPlatform;
-  diary: Database;
+  diary: Diary;
   catalog: SqlExecutor;
 }
 
 /** Each database opens on first use, so Today never waits for the catalog. */
-export function createServiceContext(platform: AppPlatform): ServiceContext {
-  const getDiary = cacheUnlessRejected(() => openDiary(platform.databases));
+export function createServiceContext(
+  platform: AppPlatform,
+  onDiaryCorruption: () => void = noop,
+): ServiceContext {
   const getCatalog = cacheUnlessRejected(() => platform.databases.openCatalog());
   return {
     platform,
-    diary: {
-      read: async operation => (await getDiary()).read(operation),
-      write: async operation => (await getDiary()).write(operation),
-    },
+    diary: createDiary(platform.databases, onDiaryCorruption),
     catalog: {
       execute: async (sql, parameters) => (await getCatalog()).execute(sql, parameters),
     },

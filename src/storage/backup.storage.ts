@@ -4,11 +4,9 @@ import type { DiaryRecords } from '../types/backup.type';
 import { selectFolders, upsertFolders } from './folder.storage';
 import { selectGoalHistory, upsertGoals } from './goal.storage';
 import { selectLabelFoods, upsertLabelFoods } from './labelFood.storage';
-import { selectMealsInRange, upsertMeals } from './meal.storage';
+import { ALL_DATES, selectMealsInRange, upsertMeals } from './meal.storage';
 import { selectRecents, upsertRecents } from './recent.storage';
 import { selectSavedMeals, upsertSavedMeals } from './savedMeal.storage';
-
-const ALL_DATES = { start: '0000-01-01', end: '9999-12-31' };
 
 const MEALS_PER_PROGRESS_STEP = 1000;
 

@@ -2,6 +2,7 @@ import { memoize, uniq } from 'es-toolkit';
 import type { SqlExecutor } from '../platform/database.interface';
 import type { Food, Unit } from '../types/food.type';
 import type { MealItem } from '../types/meal.type';
+import { CorruptionError, parseJsonColumn } from './corruption.storage';
 
 /**
  * A meal's items are always read and written together, so they are one JSON column. Each item
@@ -55,13 +56,16 @@ export async function decodeItems<Row extends { items: string }>(
   if (rows.length === 0) {
     return [];
   }
-  const owners = rows.map(row => ({ row, items: JSON.parse(row.items) as StoredItem[] }));
+  const owners = rows.map(row => ({
+    row,
+    items: parseJsonColumn<StoredItem[]>('items', row.items),
+  }));
   const snapshotIds = uniq(owners.flatMap(({ items }) => items.map(item => item.snapshotId)));
   const snapshots = await sql.execute<SnapshotRow>(
     'SELECT id, food FROM food_snapshots WHERE id IN (SELECT value FROM json_each(?))',
     [JSON.stringify(snapshotIds)],
   );
-  const foods = new Map(snapshots.map(({ id, food }) => [id, JSON.parse(food) as Food]));
+  const foods = new Map(snapshots.map(({ id, food }) => [id, parseJsonColumn<Food>('food', food)]));
   const decodeItem = ({ id, snapshotId, quantity, unit }: StoredItem): MealItem => ({
     id,
     food: getSnapshotEntry(foods, snapshotId, id),
@@ -73,7 +77,7 @@ export async function decodeItems<Row extends { items: string }>(
 function getSnapshotEntry<Key, Value>(entries: Map<Key, Value>, key: Key, itemId: string): Value {
   const value = entries.get(key);
   if (value === undefined) {
-    throw new Error(`food_snapshots has no row for item id "${itemId}"`);
+    throw new CorruptionError(`food_snapshots has no row for item id "${itemId}"`);
   }
   return value;
 }

@@ -4,6 +4,8 @@ import type { Meal } from '../types/meal.type';
 import { decodeItems, encodeItems, type WithItems } from './item.storage';
 import { defineTable } from './table.storage';
 
+export const ALL_DATES: DateRange = { start: '0000-01-01', end: '9999-12-31' };
+
 const table = defineTable<WithItems<Meal, string>>('meals', [
   'id',
   'date',

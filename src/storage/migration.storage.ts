@@ -1,4 +1,5 @@
-import type { Database } from './database.storage';
+import type { SqlExecutor } from '../platform/database.interface';
+import { runTransaction } from './transaction.storage';
 
 /**
  * Entry N upgrades `user_version` N to N + 1. Append new entries and never edit a released one.
@@ -86,10 +87,8 @@ const MIGRATIONS: string[][] = [
 ];
 
 /** Applies each pending migration in its own transaction. */
-export async function migrateDiary(diary: Database): Promise<void> {
-  const [row] = await diary.read(sql =>
-    sql.execute<{ user_version: number }>('PRAGMA user_version'),
-  );
+export async function migrateDiary(sql: SqlExecutor): Promise<void> {
+  const [row] = await sql.execute<{ user_version: number }>('PRAGMA user_version');
   const currentVersion = row?.user_version ?? 0;
   if (currentVersion > MIGRATIONS.length) {
     throw new Error(
@@ -97,7 +96,7 @@ export async function migrateDiary(diary: Database): Promise<void> {
     );
   }
   for (const [offset, statements] of MIGRATIONS.slice(currentVersion).entries()) {
-    await diary.write(async sql => {
+    await runTransaction(sql, async () => {
       for (const statement of statements) {
         await sql.execute(statement);
       }

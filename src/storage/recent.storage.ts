@@ -2,6 +2,7 @@ import type { SqlExecutor } from '../platform/database.interface';
 import { getFoodKey } from '../rules/food.rule';
 import type { Amount, FoodRef } from '../types/food.type';
 import type { Recent } from '../types/meal.type';
+import { parseJsonColumn } from './corruption.storage';
 import { defineTable } from './table.storage';
 
 interface RecentRow {
@@ -21,7 +22,11 @@ const table = defineTable<RecentRow>('recents', [
 ]);
 
 function decodeRow({ foodKind, foodId, amount, usedAt }: RecentRow): Recent {
-  return { foodRef: { kind: foodKind, id: foodId }, amount: JSON.parse(amount) as Amount, usedAt };
+  return {
+    foodRef: { kind: foodKind, id: foodId },
+    amount: parseJsonColumn<Amount>('amount', amount),
+    usedAt,
+  };
 }
 
 function encodeRow({ foodRef, amount, usedAt }: Recent): RecentRow {

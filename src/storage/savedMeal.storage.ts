@@ -1,5 +1,6 @@
 import type { SqlExecutor } from '../platform/database.interface';
 import type { SavedMeal } from '../types/savedMeal.type';
+import { parseJsonColumn } from './corruption.storage';
 import { decodeItems, encodeItems } from './item.storage';
 import { defineTable } from './table.storage';
 
@@ -20,7 +21,7 @@ const table = defineTable<SavedMealRow>('saved_meals', [
 
 async function decodeRows(sql: SqlExecutor, rows: SavedMealRow[]): Promise<SavedMeal[]> {
   const savedMeals = await decodeItems(sql, rows);
-  return savedMeals.map(row => ({ ...row, tags: JSON.parse(row.tags) as string[] }));
+  return savedMeals.map(row => ({ ...row, tags: parseJsonColumn<string[]>('tags', row.tags) }));
 }
 
 /** Returns all saved meals, newest first. */

@@ -4,6 +4,7 @@ import { createServiceContext, type ServiceContext } from '../services/context.s
 import { readPreferences } from '../storage/preference.storage';
 import { baseApi } from './base.api';
 import { startCatalogListener } from './catalog.listener';
+import { reportCorruption } from './corruption.slice';
 import { startCoverListener } from './cover.listener';
 import { startDraftListener } from './draft.listener';
 import { startEntitlementListener } from './entitlement.listener';
@@ -17,7 +18,9 @@ import { startWidgetListener } from './widget.listener';
 export type AppStore = Awaited<ReturnType<typeof createAppStore>>;
 
 export async function createAppStore(platform: AppPlatform) {
-  const context = createServiceContext(platform);
+  const context: ServiceContext = createServiceContext(platform, () => {
+    store.dispatch(reportCorruption());
+  });
   const { middleware: listenerMiddleware, startListening } = createListenerMiddleware<
     RootState,
     AppDispatch,

@@ -8,12 +8,14 @@ import {
 import type { ServiceContext } from '../services/context.service';
 import { replaceReceiptSlice } from './backup.slice';
 import { baseApi } from './base.api';
+import { corruptionSlice } from './corruption.slice';
 import { draftSlice } from './draft.slice';
 import { environmentSlice } from './environment.slice';
 import { preferenceSlice } from './preference.slice';
 
 export const rootReducer = combineSlices(
   baseApi,
+  corruptionSlice,
   draftSlice,
   environmentSlice,
   preferenceSlice,

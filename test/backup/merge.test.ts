@@ -51,8 +51,19 @@ test('a merge deletes nothing', async () => {
   });
 });
 
-test('a merge keeps the settings of the phone', async () => {
+test('a merge into a diary that has only goals takes the settings of the backup', async () => {
   const context = createTestContext();
+  await saveGoals(context, buildGoals(84, 30));
+
+  await restoreBackupText(context, FIXTURE_BACKUP_TEXT, 'merge');
+
+  const { settings } = await readPreferences(context.platform.keyValueStore);
+  expect(settings).toMatchObject(JSON.parse(FIXTURE_BACKUP_TEXT).settings);
+});
+
+test('a merge keeps the settings of a phone that has a meal', async () => {
+  const context = createTestContext();
+  await logMeal(context, [buildItem()]);
 
   await restoreBackupText(context, FIXTURE_BACKUP_TEXT, 'merge');
 

@@ -43,6 +43,12 @@ describe('a diary that does not open', () => {
     expect(await readRecords(context)).toEqual(EXPECTED_RECORDS);
   });
 
+  test('is restored without the settings of the backup', async () => {
+    const { preferences } = await recoverFromBackup(context, { backup });
+
+    expect(preferences.settings).toEqual({ language: null, unit: 'g', theme: 'system' });
+  });
+
   test('is replaced by an empty diary if it is only archived', async () => {
     await archiveUnreadableDiary(context);
 
