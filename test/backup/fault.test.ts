@@ -13,7 +13,11 @@ import {
   createTestContext,
   logMeal,
 } from '../support/diary.support';
-import { createFaultInjector, DISK_FULL_MESSAGE } from '../support/fault.support';
+import {
+  createFaultInjector,
+  DISK_FULL_MESSAGE,
+  expectAtomicWrite,
+} from '../support/fault.support';
 
 const { backup } = parseBackup(FIXTURE_BACKUP_TEXT);
 
@@ -31,25 +35,15 @@ beforeEach(async () => {
   await saveCover(context, { savedMealId: savedMeal.id, base64: 'cGhvbmU=' });
 });
 
-async function expectAtomicWrite(operation) {
-  const dataBefore = await readStoredData(context);
-
-  const failedStatements = await faults.failEachStatement(operation, async () => {
-    expect(await readStoredData(context)).toEqual(dataBefore);
-  });
-
-  expect(failedStatements.at(-1)).toBe('COMMIT');
-}
-
 describe.each(['merge', 'replace'])('a %s', mode => {
   test('changes nothing if any statement or the commit fails', async () => {
-    await expectAtomicWrite(() => restoreBackup(context, { backup, mode }));
+    await expectAtomicWrite(context, faults, () => restoreBackup(context, { backup, mode }));
   });
 
   test('that fails keeps a cover which both the phone and the backup have', async () => {
     await context.platform.covers.writeCover(COVER_FILE_NAME, backup.covers[0].base64);
 
-    await expectAtomicWrite(() => restoreBackup(context, { backup, mode }));
+    await expectAtomicWrite(context, faults, () => restoreBackup(context, { backup, mode }));
   });
 
   test('changes nothing if its second cover is only partly written', async () => {
@@ -84,5 +78,5 @@ describe.each(['merge', 'replace'])('a %s', mode => {
 test('undoing a replace changes nothing if any statement or the commit fails', async () => {
   const { receipt } = await restoreBackup(context, { backup, mode: 'replace' });
 
-  await expectAtomicWrite(() => undoReplace(context, receipt));
+  await expectAtomicWrite(context, faults, () => undoReplace(context, receipt));
 });

@@ -1,4 +1,6 @@
 import { attemptAsync } from 'es-toolkit';
+import { loadDraft } from '../../src/services/draft.service';
+import { readStoredData } from './backup.support';
 
 export const DISK_FULL_MESSAGE = 'SQLITE_FULL: database or disk is full';
 
@@ -52,4 +54,17 @@ export function createFaultInjector({ databases }) {
   }
 
   return { failStatement, failEachStatement };
+}
+
+/** Fails each statement of `write` in turn, and expects the stored data and draft to be unchanged. */
+export async function expectAtomicWrite(context, faults, write) {
+  const readState = () => Promise.all([readStoredData(context), loadDraft(context)]);
+  const stateBefore = await readState();
+
+  const failedStatements = await faults.failEachStatement(write, async () => {
+    expect(await readState()).toEqual(stateBefore);
+  });
+
+  expect(failedStatements.at(-1)).toBe('COMMIT');
+  expect(await readState()).not.toEqual(stateBefore);
 }
