@@ -58,7 +58,7 @@ export const everydayRowSchema = z
     perServing: nutrientsSchema.optional(),
     rank: z.int().min(1).max(5),
     readyToEat: z.boolean().default(false),
-    portions: portionsSchema,
+    portions: portionsSchema.default([]),
     default: amountSchema,
     en: phrasesSchema,
     de: phrasesSchema,

@@ -1,4 +1,5 @@
-# Where no source gives a spoon weight, `serving` is only a suggested amount and the default is in grams.
+# A food has only the portions whose size a source states; a teaspoon is a third of a tablespoon.
+# Without one, its default is a suggested amount in grams.
 
 # Psyllium
 
@@ -106,7 +107,6 @@
   per100g: { protein: null, fiber: 90.4, kcal: null }
   rank: 3
   readyToEat: false
-  portions: { serving: 5 }
   default: 5 g
   en: Fructooligosaccharides (FOS) | FOS | fructooligosaccharides | oligofructose | NutraFlora
   de: Fructooligosaccharide (FOS) | FOS | Fructooligosaccharide | Oligofruktose
@@ -134,7 +134,6 @@
   per100g: { protein: 0.3, fiber: 69, kcal: null }
   rank: 3
   readyToEat: false
-  portions: { serving: 4 }
   default: 4 g
   en: Galactooligosaccharides (GOS) | GOS | galactooligosaccharides | Bimuno | Vivinal
   de: Galactooligosaccharide (GOS) | GOS | Galactooligosaccharide | Bimuno
@@ -214,7 +213,7 @@
   pt: Dextrina de trigo | Benefiber
 
 - source: curated:resistant-maltodextrin
-  citation: Fibersol-2 AG (2.5 g of fiber in 2.8 g), http://www.fibersol.com/products/fibersol-2ag/faqs/. Scoop weight from a retail pack of Fibersol-2, https://apo-boznerplatz.at/?p=39538
+  citation: Fibersol-2 AG (2.5 g of fiber in 2.8 g), http://www.fibersol.com/products/fibersol-2ag/faqs/. Weight of a heaped scoop from a retail pack of Fibersol-2, https://apo-boznerplatz.at/?p=39538
   per100g: { protein: null, fiber: 89.3, kcal: null }
   rank: 3
   readyToEat: false
@@ -246,7 +245,6 @@
   per100g: { protein: 0, fiber: 91, kcal: 191 }
   rank: 4
   readyToEat: false
-  portions: { serving: 5 }
   default: 5 g
   en: Polydextrose
   de: Polydextrose
@@ -260,7 +258,6 @@
   per100g: { protein: null, fiber: 69, kcal: 162 }
   rank: 5
   readyToEat: false
-  portions: { serving: 10 }
   default: 10 g
   en: Chicory root syrup | fiber syrup | fibre syrup | inulin syrup
   de: Zichoriensirup | Inulinsirup | Ballaststoffsirup
@@ -276,7 +273,6 @@
   per100g: { protein: 3, fiber: 79.9, kcal: 194 }
   rank: 3
   readyToEat: false
-  portions: { serving: 2 }
   default: 2 g
   en: Glucomannan powder | glucomannan | konjac flour | konjac powder
   de: Glucomannan-Pulver | Glucomannan | Konjakmehl | Konjakpulver
@@ -304,7 +300,6 @@
   per100g: { protein: null, fiber: 40.3, kcal: null }
   rank: 3
   readyToEat: false
-  portions: { serving: 14 }
   default: 14 g
   en: Oat beta-glucan concentrate, 21% | oat beta-glucan | beta-glucan
   de: Hafer-Beta-Glucan-Konzentrat, 21 % | Hafer-Beta-Glucan | Beta-Glucan
@@ -317,8 +312,7 @@
   per100g: { protein: 4.6, fiber: 77.3, kcal: 332 }
   rank: 4
   readyToEat: false
-  portions: { tsp: 2.5, tbsp: 7.5 }
-  default: 1 tsp
+  default: 2 g
   en: Guar gum or locust bean gum | guar gum | locust bean gum
   de: Guarkernmehl oder Johannisbrotkernmehl | Guarkernmehl | Johannisbrotkernmehl
   fr: Gomme de guar ou de caroube | gomme de guar | gomme de caroube
@@ -330,8 +324,7 @@
   per100g: { protein: 2.4, fiber: 74.1, kcal: 160 }
   rank: 4
   readyToEat: false
-  portions: { tsp: 3, tbsp: 9 }
-  default: 1 tsp
+  default: 2 g
   en: Agar powder | agar | agar-agar
   de: Agar-Agar | Agar
   fr: Agar-agar | agar
@@ -374,12 +367,12 @@
   readyToEat: false
   portions: { scoop: 1 }
   default: 1 scoop
-  en: Citrus pectin, modified | pectin | pectin powder | PectaSol
-  de: Citruspektin, modifiziert | Pektin | PectaSol
-  fr: Pectine d'agrumes modifiée | pectine | PectaSol
-  es: Pectina cítrica modificada | pectina | PectaSol
-  it: Pectina di agrumi modificata | pectina | PectaSol
-  pt: Pectina cítrica modificada | pectina | PectaSol
+  en: Citrus pectin, modified | PectaSol
+  de: Citruspektin, modifiziert | PectaSol
+  fr: Pectine d'agrumes modifiée | PectaSol
+  es: Pectina cítrica modificada | PectaSol
+  it: Pectina di agrumi modificata | PectaSol
+  pt: Pectina cítrica modificada | PectaSol
 
 - source: curated:pectin-tablets
   citation: Label of HealthSmart Grapefruit Pectin 1000 mg (3 tablets), NHANES Dietary Supplement Database 1999–2023, DSDPID 5076
@@ -416,7 +409,6 @@
   per100g: { protein: 2, fiber: 7, kcal: 365 }
   rank: 4
   readyToEat: false
-  portions: { serving: 15 }
   default: 15 g
   en: Green banana flour | green plantain flour | banana flour
   de: Grünes Bananenmehl | Kochbananenmehl | Bananenmehl
@@ -444,7 +436,6 @@
   per100g: { protein: null, fiber: 51.1, kcal: null }
   rank: 4
   readyToEat: false
-  portions: { serving: 10 }
   default: 10 g
   en: Apple fiber | apple fibre | dried apple pomace
   de: Apfelfaser | Apfeltrester
@@ -458,7 +449,6 @@
   per100g: { protein: 0.2, fiber: 97.5, kcal: 199 }
   rank: 5
   readyToEat: false
-  portions: { serving: 5 }
   default: 5 g
   en: Bamboo fiber | bamboo fibre | bamboo flour
   de: Bambusfaser | Bambusmehl
@@ -472,7 +462,6 @@
   per100g: { protein: 8, fiber: 67, kcal: null }
   rank: 5
   readyToEat: false
-  portions: { serving: 5 }
   default: 5 g
   en: Sugar beet fiber | sugar beet fibre | Fibrex
   de: Zuckerrübenfaser | Fibrex
@@ -528,23 +517,25 @@
 # Protein powders
 
 - source: fineli:34990
+  citation: Scoop weight is the median of the 151 one-scoop labels in github.com/alyssaq/iherb-scraper-searcher at 5fb132000383, app/data/whey-protein.json
   per100g: { protein: 74.2, fiber: 0, kcal: 391 }
   rank: 1
   readyToEat: false
-  portions: { scoop: 30, tbsp: 4.5 }
+  portions: { scoop: 31, tbsp: 4.5 }
   default: 1 scoop
-  en: Whey protein powder | protein powder | whey protein | whey
-  de: Whey-Proteinpulver | Proteinpulver | Eiweißpulver | Whey | Whey Protein | Molkenprotein
+  en: Whey protein powder | protein powder | whey protein | whey | vanilla protein powder | chocolate protein powder
+  de: Whey-Proteinpulver | Proteinpulver | Eiweißpulver | Whey | Whey Protein | Molkenprotein | Eiweißpulver Vanille | Eiweißpulver Schoko
   fr: Whey en poudre | protéine en poudre | whey | protéine de lactosérum | protéine whey
-  es: Proteína de suero en polvo | proteína en polvo | proteína de suero | whey | proteína whey
+  es: Proteína de suero en polvo | proteína en polvo | proteína de suero | whey | proteína whey | proteína de suero de leche
   it: Proteine whey in polvere | proteine in polvere | whey | proteine del siero del latte
   pt: Whey protein | proteína em pó | whey | proteína do soro do leite
 
 - source: fineli:34983
+  citation: Scoop weight from the label of NOW Whey Protein Concentrate, iHerb product 58451 in github.com/alyssaq/iherb-scraper-searcher at 5fb132000383, app/data/whey-protein.json
   per100g: { protein: 75, fiber: 0, kcal: 394 }
   rank: 3
   readyToEat: false
-  portions: { scoop: 33, tbsp: 4.5 }
+  portions: { scoop: 33 }
   default: 1 scoop
   en: Whey protein concentrate | whey concentrate | WPC
   de: Whey-Konzentrat | Molkenproteinkonzentrat
@@ -554,6 +545,7 @@
   pt: Whey protein concentrado | whey concentrado
 
 - source: fineli:34997
+  citation: Scoop weight from the label of NOW Sports Whey Protein Isolate, iHerb product 1160 in github.com/alyssaq/iherb-scraper-searcher at 5fb132000383, app/data/whey-protein.json
   per100g: { protein: 90, fiber: 0, kcal: 408 }
   rank: 2
   readyToEat: false
@@ -581,12 +573,11 @@
   pt: Whey protein hidrolisado | whey hidrolisado
 
 - source: curated:casein
-  citation: Bulk unflavored casein, as listed in github.com/jhermann/ice-creamery at ca51a1070e78, docs/info/nutrition.md. Scoop weight from https://compareproteinpowder.com.au/protein-sources/casein-protein-powder
+  citation: Bulk unflavored casein, as listed in github.com/jhermann/ice-creamery at ca51a1070e78, docs/info/nutrition.md
   per100g: { protein: 82, fiber: null, kcal: 356 }
   rank: 3
   readyToEat: false
-  portions: { scoop: 33 }
-  default: 1 scoop
+  default: 30 g
   en: Casein protein powder | casein | micellar casein
   de: Casein-Proteinpulver | Casein | Kasein | mizellares Casein
   fr: Caséine en poudre | caséine | caséine micellaire
@@ -628,11 +619,11 @@
   readyToEat: false
   portions: { scoop: 10 }
   default: 1 scoop
-  en: Collagen peptides | collagen | collagen powder | hydrolyzed collagen
+  en: Collagen peptides | collagen | collagen powder | hydrolyzed collagen | marine collagen
   de: Kollagenpulver | Kollagen | Kollagenpeptide | Kollagenhydrolysat
-  fr: Collagène en poudre | collagène | peptides de collagène
-  es: Colágeno hidrolizado | colágeno | colágeno en polvo
-  it: Collagene idrolizzato | collagene | collagene in polvere
+  fr: Collagène en poudre | collagène | peptides de collagène | collagène marin
+  es: Colágeno hidrolizado | colágeno | colágeno en polvo | colágeno marino
+  it: Collagene idrolizzato | collagene | collagene in polvere | collagene marino
   pt: Colágeno hidrolisado | colágeno | colagénio | colágeno em pó
 
 - source: sr28:19177
@@ -649,12 +640,11 @@
   pt: Gelatina em pó sem sabor | gelatina incolor
 
 - source: curated:plant-protein-blend
-  citation: Volksshake pea, rice, hemp and seed protein, as listed in github.com/jhermann/ice-creamery at ca51a1070e78, docs/info/nutrition.md. Scoop weight of soy protein powder, FNDDS 95230010
+  citation: Volksshake pea, rice, hemp and seed protein, as listed in github.com/jhermann/ice-creamery at ca51a1070e78, docs/info/nutrition.md
   per100g: { protein: 79, fiber: null, kcal: 391 }
   rank: 2
   readyToEat: false
-  portions: { scoop: 30 }
-  default: 1 scoop
+  default: 30 g
   en: Plant protein powder | vegan protein powder | vegan protein | plant-based protein powder
   de: Veganes Proteinpulver | pflanzliches Eiweißpulver | veganes Protein
   fr: Protéine végétale en poudre | protéine vegan
@@ -663,12 +653,12 @@
   pt: Proteína vegetal em pó | proteína vegana
 
 - source: curated:pea-protein
-  citation: NOW Organic Pea Protein (a serving of 20 g), as quoted at https://shoecar.info/2018/04/20/everything-you-need-to-know-about-pea-protein-powder/. Scoop weight of soy protein powder, FNDDS 95230010
+  citation: NOW Organic Pea Protein (a serving of 20 g), as quoted at https://shoecar.info/2018/04/20/everything-you-need-to-know-about-pea-protein-powder/
   per100g: { protein: 75, fiber: 5, kcal: 400 }
   rank: 3
   readyToEat: false
-  portions: { scoop: 30 }
-  default: 1 scoop
+  portions: { serving: 20 }
+  default: 1 serving
   en: Pea protein powder | pea protein | pea protein isolate
   de: Erbsenprotein | Erbsenproteinpulver | Erbseneiweiß
   fr: Protéine de pois | protéine de pois en poudre
@@ -677,12 +667,12 @@
   pt: Proteína de ervilha | proteína de ervilha em pó
 
 - source: curated:rice-protein
-  citation: Growing Naturals rice protein (15–16 g of protein in a serving of 20–21 g), https://growingnaturals.com/blogs/blog/rice-protein-vs-rice-flour. Scoop weight of soy protein powder, FNDDS 95230010
+  citation: Growing Naturals rice protein (15–16 g of protein in a serving of 20–21 g), https://growingnaturals.com/blogs/blog/rice-protein-vs-rice-flour
   per100g: { protein: 75, fiber: null, kcal: null }
   rank: 4
   readyToEat: false
-  portions: { scoop: 30 }
-  default: 1 scoop
+  portions: { serving: 20 }
+  default: 1 serving
   en: Rice protein powder | rice protein | brown rice protein
   de: Reisprotein | Reisproteinpulver | Reiseiweiß
   fr: Protéine de riz | protéine de riz en poudre
@@ -691,6 +681,7 @@
   pt: Proteína de arroz | proteína de arroz em pó
 
 - source: sr28:16122
+  citation: Scoop and spoon weights of soy protein powders, FNDDS 95230010 and 95201300
   per100g: { protein: 88.32, fiber: 0, kcal: 335 }
   rank: 3
   readyToEat: false
@@ -704,12 +695,11 @@
   pt: Proteína isolada de soja | proteína de soja em pó
 
 - source: curated:hemp-protein
-  citation: Sevenhills organic hemp protein powder, as listed in github.com/jhermann/ice-creamery at ca51a1070e78, docs/info/nutrition.md. Scoop weight of soy protein powder, FNDDS 95230010
+  citation: Sevenhills organic hemp protein powder, as listed in github.com/jhermann/ice-creamery at ca51a1070e78, docs/info/nutrition.md
   per100g: { protein: 48.3, fiber: 23, kcal: 349 }
   rank: 4
   readyToEat: false
-  portions: { scoop: 30 }
-  default: 1 scoop
+  default: 30 g
   en: Hemp protein powder | hemp protein
   de: Hanfprotein | Hanfproteinpulver | Hanfeiweiß
   fr: Protéine de chanvre
@@ -733,10 +723,11 @@
 # Shakes
 
 - source: fndds:95120010
+  citation: Bottle weight (11 fl oz) from FNDDS 95106000
   per100g: { protein: 6.59, fiber: 0.4, kcal: 61 }
   rank: 2
   readyToEat: false
-  portions: { bottle: 341, glass: 260, ml: 1.04 }
+  portions: { bottle: 352, glass: 270, ml: 1.08 }
   default: 1 bottle
   en: Protein shake, ready to drink | protein shake | protein drink
   de: Proteinshake, trinkfertig | Proteinshake | Eiweißshake | Proteindrink

@@ -14,6 +14,7 @@ describe('reading an everyday food', () => {
     ['a portion of 0 g', { portions: { cup: 0 } }, 'portions'],
     ['an unknown unit', { portions: { cup: 198, bucket: 900 } }, 'portions'],
     ['a default that is not a portion', { default: '1 slice' }, "default's unit"],
+    ['a household default without portions', { portions: undefined }, "default's unit"],
     ['a curated food without a citation', { source: 'curated:lentils' }, 'citation'],
     ['an unknown key', { ranking: 1 }, 'ranking'],
   ])('rejects %s', (_, overrides, expectedMessage) => {
@@ -22,6 +23,12 @@ describe('reading an everyday food', () => {
 
   it('rejects a file that is not named after a group', () => {
     expect(() => readRows([createRow()], 'pulses.yaml')).toThrow('not a food group');
+  });
+
+  it('accepts a food without portions whose default is in grams', () => {
+    const [{ food }] = readRows([createRow({ portions: undefined, default: '5 g' })]);
+
+    expect(food).toMatchObject({ portions: [], defaultAmount: { quantity: 5, unit: 'g' } });
   });
 
   it('measures a label without a weight in servings', () => {
