@@ -3,15 +3,15 @@
 - source: sr28:08120
   per100g: { protein: 13.15, fiber: 10.1, kcal: 379 }
   rank: 1
-  readyToEat: true
+  readyToEat: false
   portions: { serving: 40, cup: 81, tbsp: 5 }
   default: 1 serving
-  en: Rolled oats, dry | oats | rolled oats | oat flakes | porridge oats | old-fashioned oats | quick oats | jumbo oats | dry oatmeal | raw oats | steel-cut oats
+  en: Rolled oats, dry | oats | rolled oats | oat flakes | porridge oats | old-fashioned oats | quick oats | jumbo oats | dry oatmeal | raw oats | steel-cut oats | Quaker oats
   de: Haferflocken | Hafer | zarte Haferflocken | kernige Haferflocken | Haferflöckli
   fr: Flocons d'avoine | avoine | gruau sec
-  es: Copos de avena | avena | hojuelas de avena | avena en hojuelas | avena arrollada | avena cruda
+  es: Copos de avena | avena | hojuelas de avena | avena en hojuelas | avena arrollada | avena cruda | avena Quaker
   it: Fiocchi d'avena | avena | fiocchi di avena
-  pt: Aveia em flocos | aveia | flocos de aveia
+  pt: Aveia em flocos | aveia | flocos de aveia | aveia Quaker
 
 - source: sr28:08122
   per100g: { protein: 11.92, fiber: 10, kcal: 362 }
@@ -25,6 +25,19 @@
   es: Avena instantánea, seca | avena instantánea
   it: Avena istantanea, secca | avena istantanea
   pt: Aveia instantânea, seca | aveia instantânea | aveia em flocos finos
+
+- source: uk:11-792
+  per100g: { protein: 11, fiber: 8.5, kcal: 352 }
+  rank: 4
+  readyToEat: false
+  portions: { serving: 30 }
+  default: 1 serving
+  en: Smooth oat cereal, dry | Ready Brek
+  de: Feiner Instant-Haferbrei, trocken
+  fr: Avoine fine pour bouillie, sèche
+  es: Avena molida instantánea, seca
+  it: Avena solubile, secca
+  pt: Aveia solúvel para mingau, seca
 
 - source: sr28:08130
   per100g: { protein: 9.2, fiber: 7.2, kcal: 368 }
@@ -81,8 +94,8 @@
 - source: fineli:11005
   per100g: { protein: 11.1, fiber: 11.5, kcal: 336 }
   rank: 3
-  readyToEat: true
-  portions: { serving: 40, cup: 81, tbsp: 5 }
+  readyToEat: false
+  portions: { serving: 40, cup: 71, tbsp: 4.5 }
   default: 1 serving
   en: Multigrain flakes, dry | four-grain flakes | multigrain hot cereal, dry
   de: Mehrkornflocken | Vierkornflocken | Getreideflocken
@@ -108,7 +121,7 @@
   per100g: { protein: 9.6, fiber: 13.9, kcal: 294 }
   rank: 4
   readyToEat: false
-  portions: { serving: 40, cup: 81, tbsp: 5 }
+  portions: { serving: 40, cup: 71, tbsp: 4.5 }
   default: 1 serving
   en: Rye flakes, dry | rolled rye
   de: Roggenflocken
@@ -123,12 +136,12 @@
   readyToEat: false
   portions: { serving: 40, cup: 81, tbsp: 5 }
   default: 1 serving
-  en: Rolled wheat, dry
-  de: Weizenflocken
-  fr: Flocons de blé
-  es: Copos de trigo
-  it: Fiocchi di frumento | fiocchi di grano
-  pt: Flocos de trigo
+  en: Rolled wheat, dry | spelt flakes
+  de: Weizenflocken | Dinkelflocken
+  fr: Flocons de blé | flocons d'épeautre
+  es: Copos de trigo | copos de espelta
+  it: Fiocchi di frumento | fiocchi di grano | fiocchi di farro
+  pt: Flocos de trigo | flocos de espelta
 
 - source: swiss:938
   per100g: { protein: 10.6, fiber: 3.9, kcal: 360 }
@@ -214,7 +227,7 @@
   per100g: { protein: 15, fiber: 39, kcal: 279 }
   rank: 5
   readyToEat: false
-  portions: { tbsp: 3.6, cup: 58 }
+  portions: { tbsp: 2.5, cup: 40 }
   default: 2 tbsp
   en: Rye bran
   de: Roggenkleie
@@ -270,7 +283,7 @@
   readyToEat: true
   portions: { bowl: 234, cup: 234, tbsp: 14.6 }
   default: 1 bowl
-  en: Oatmeal, cooked with water | oatmeal | cooked oats | porridge with water
+  en: Oatmeal, cooked with water | oatmeal | cooked oats | porridge with water | steel-cut oatmeal
   de: Haferbrei mit Wasser | Porridge mit Wasser | Haferschleim | gekochte Haferflocken
   fr: Porridge à l'eau | gruau | gruau d'avoine | flocons d'avoine cuits
   es: Avena cocida con agua | avena cocida | gachas de avena con agua
@@ -595,7 +608,7 @@
   per100g: { protein: 7.9, fiber: 7.3, kcal: 321 }
   rank: 2
   readyToEat: true
-  portions: { serving: 45, cup: 106, tbsp: 7 }
+  portions: { serving: 45, cup: 95, tbsp: 6 }
   default: 1 serving
   en: Fruit muesli | muesli with dried fruit
   de: Früchtemüsli | Müsli mit Trockenfrüchten
@@ -610,31 +623,18 @@
   readyToEat: true
   portions: { serving: 45, cup: 106, tbsp: 7 }
   default: 1 serving
-  en: Fruit and nut muesli
-  de: Frucht-Nuss-Müsli
-  fr: Muesli aux fruits et aux noix | muesli aux fruits secs
-  es: Muesli con frutas y frutos secos
-  it: Muesli con frutta e frutta secca
-  pt: Muesli com frutas e castanhas | muesli com fruta e frutos secos
-
-- source: fineli:34277
-  per100g: { protein: 15.2, fiber: 16, kcal: 516 }
-  rank: 4
-  readyToEat: true
-  portions: { serving: 45, cup: 106, tbsp: 7 }
-  default: 1 serving
-  en: Nut muesli
-  de: Nussmüsli
-  fr: Muesli aux noix
-  es: Muesli con frutos secos
-  it: Muesli alla frutta secca
-  pt: Muesli com castanhas | muesli com frutos secos
+  en: Fruit and nut muesli | nut muesli
+  de: Frucht-Nuss-Müsli | Nussmüsli
+  fr: Muesli aux fruits et aux noix | muesli aux fruits secs | muesli aux noix
+  es: Muesli con frutas y frutos secos | muesli con frutos secos
+  it: Muesli con frutta e frutta secca | muesli alla frutta secca
+  pt: Muesli com frutas e castanhas | muesli com fruta e frutos secos | muesli com castanhas
 
 - source: fineli:35169
   per100g: { protein: 11.6, fiber: 10.8, kcal: 358 }
   rank: 4
   readyToEat: true
-  portions: { serving: 45, cup: 106, tbsp: 7 }
+  portions: { serving: 45, cup: 95, tbsp: 6 }
   default: 1 serving
   en: Berry muesli
   de: Beerenmüsli
@@ -660,7 +660,7 @@
   per100g: { protein: 9, fiber: 12.2, kcal: 351 }
   rank: 5
   readyToEat: true
-  portions: { serving: 45, cup: 106, tbsp: 7 }
+  portions: { serving: 45, cup: 95, tbsp: 6 }
   default: 1 serving
   en: Muesli, gluten-free
   de: Müsli, glutenfrei
@@ -753,7 +753,7 @@
   per100g: { protein: 10.4, fiber: 18.7, kcal: 426 }
   rank: 4
   readyToEat: true
-  portions: { serving: 45, cup: 106, tbsp: 7 }
+  portions: { serving: 45, cup: 118, tbsp: 7.5 }
   default: 1 serving
   en: Granola, high-fiber, no added sugar | high fibre granola
   de: Ballaststoff-Granola ohne Zuckerzusatz
@@ -766,7 +766,7 @@
   per100g: { protein: 20, fiber: 9.6, kcal: 409 }
   rank: 4
   readyToEat: true
-  portions: { serving: 45, cup: 106, tbsp: 7 }
+  portions: { serving: 45, cup: 118, tbsp: 7.5 }
   default: 1 serving
   en: Protein granola with fava beans | protein granola
   de: Protein-Knuspermüsli mit Ackerbohnen | Protein-Granola
@@ -796,12 +796,12 @@
   readyToEat: true
   portions: { serving: 30, cup: 40 }
   default: 1 serving
-  en: Bran flakes
+  en: Bran flakes | bran cereal | high-fiber cereal | high fibre cereal
   de: Kleieflakes | Bran Flakes
-  fr: Pétales de blé au son | flocons de son | bran flakes
-  es: Copos de salvado | hojuelas de salvado | bran flakes
-  it: Fiocchi di crusca | bran flakes
-  pt: Flocos de farelo de trigo | bran flakes
+  fr: Pétales de blé au son | flocons de son | bran flakes | céréales riches en fibres
+  es: Copos de salvado | hojuelas de salvado | bran flakes | cereales con fibra
+  it: Fiocchi di crusca | bran flakes | cereali ricchi di fibre
+  pt: Flocos de farelo de trigo | bran flakes | cereal de fibras
 
 - source: sr28:08001
   per100g: { protein: 13.14, fiber: 29.3, kcal: 259 }
@@ -809,19 +809,19 @@
   readyToEat: true
   portions: { cup: 62, serving: 40 }
   default: 0.5 cup
-  en: Bran sticks (All-Bran) | All-Bran | bran cereal | high-fiber cereal | high fibre cereal
+  en: Bran sticks (All-Bran) | All-Bran
   de: Kleie-Sticks (All-Bran) | All-Bran
-  fr: Bâtonnets de son (All-Bran) | All-Bran | céréales riches en fibres
-  es: Palitos de salvado (All-Bran) | All-Bran | cereales con fibra
-  it: Bastoncini di crusca (All-Bran) | All-Bran | cereali ricchi di fibre
-  pt: Palitos de farelo (All-Bran) | All-Bran | cereal de fibras
+  fr: Bâtonnets de son (All-Bran) | All-Bran
+  es: Palitos de salvado (All-Bran) | All-Bran
+  it: Bastoncini di crusca (All-Bran) | All-Bran
+  pt: Palitos de farelo (All-Bran) | All-Bran
 
 - source: sr28:08005
   per100g: { protein: 8.9, fiber: 42.5, kcal: 257 }
   rank: 4
   readyToEat: true
-  portions: { cup: 90, tbsp: 5.6 }
-  default: 0.5 cup
+  portions: { serving: 30, cup: 90, tbsp: 5.6 }
+  default: 1 serving
   en: Bran Buds | All-Bran Buds
   de: Bran Buds
   fr: All-Bran Buds
@@ -1249,6 +1249,32 @@
   it: Froot Loops | anellini di cereali colorati
   pt: Froot Loops | anéis de cereal coloridos
 
+- source: sr28:08068
+  per100g: { protein: 4.8, fiber: 8.4, kcal: 387 }
+  rank: 4
+  readyToEat: true
+  portions: { cup: 30, serving: 30 }
+  default: 1 cup
+  en: Corn Pops cereal | Corn Pops
+  de: Corn-Pops-Cerealien
+  fr: Céréales Corn Pops
+  es: Cereales Corn Pops
+  it: Cereali Corn Pops
+  pt: Cereal Corn Pops
+
+- source: sr28:08003
+  per100g: { protein: 5.1, fiber: 9.3, kcal: 375 }
+  rank: 4
+  readyToEat: true
+  portions: { cup: 28, serving: 30 }
+  default: 1 cup
+  en: Apple Jacks
+  de: Apple Jacks
+  fr: Apple Jacks
+  es: Apple Jacks
+  it: Apple Jacks
+  pt: Apple Jacks
+
 - source: sr28:08214
   per100g: { protein: 11.38, fiber: 8.3, kcal: 379 }
   rank: 4
@@ -1374,12 +1400,12 @@
   readyToEat: true
   portions: { serving: 30, cup: 15 }
   default: 1 serving
-  en: Puffed wheat
-  de: Gepuffter Weizen | Puffweizen
-  fr: Blé soufflé
-  es: Trigo inflado
-  it: Grano soffiato | frumento soffiato
-  pt: Trigo tufado
+  en: Puffed wheat | puffed spelt
+  de: Gepuffter Weizen | Puffweizen | gepuffter Dinkel
+  fr: Blé soufflé | épeautre soufflé
+  es: Trigo inflado | espelta hinchada
+  it: Grano soffiato | frumento soffiato | farro soffiato
+  pt: Trigo tufado | espelta tufada
 
 - source: ciqual:32130
   per100g: { protein: 6.68, fiber: 4.4, kcal: 378 }

@@ -6,8 +6,8 @@
   readyToEat: false
   portions: { tbsp: 14.2, tsp: 4.7 }
   default: 1 tbsp
-  en: Butter | salted butter | unsalted butter
-  de: Butter | Süßrahmbutter | Teebutter | Anke
+  en: Butter | salted butter | unsalted butter | herb butter | garlic butter | Lurpak | Kerrygold
+  de: Butter | Süßrahmbutter | Teebutter | Anke | Kräuterbutter
   fr: Beurre | beurre doux | beurre demi-sel
   es: Mantequilla | manteca de vaca
   it: Burro
@@ -235,6 +235,32 @@
   es: Aceite de nuez
   it: Olio di noci
   pt: Óleo de noz
+
+- source: sr28:04517
+  per100g: { protein: 0, fiber: 0, kcal: 884 }
+  rank: 5
+  readyToEat: false
+  portions: { tbsp: 13.6, tsp: 4.5 }
+  default: 1 tbsp
+  en: Grapeseed oil
+  de: Traubenkernöl
+  fr: Huile de pépins de raisin
+  es: Aceite de pepitas de uva
+  it: Olio di vinaccioli
+  pt: Óleo de semente de uva
+
+- source: sr28:04055
+  per100g: { protein: 0, fiber: 0, kcal: 884 }
+  rank: 5
+  readyToEat: false
+  portions: { tbsp: 13.6, tsp: 4.5 }
+  default: 1 tbsp
+  en: Palm oil
+  de: Palmöl
+  fr: Huile de palme
+  es: Aceite de palma
+  it: Olio di palma
+  pt: Azeite de dendê | óleo de palma
 
 - source: swiss:13404
   per100g: { protein: 0, fiber: 0, kcal: 900 }

@@ -6,10 +6,10 @@
   readyToEat: true
   portions: { glass: 210, cup: 248, flOz: 31, ml: 1.05 }
   default: 1 glass
-  en: Orange juice | oj | juice | orange juice from concentrate | Tropicana
-  de: Orangensaft | O-Saft | Saft | Apfelsinensaft | Orangenjus
-  fr: Jus d'orange | jus | pur jus d'orange
-  es: Zumo de naranja | jugo de naranja | zumo | jugo | jugo de china
+  en: Orange juice | oj | juice | orange juice from concentrate | Tropicana | orange juice with pulp
+  de: Orangensaft | O-Saft | Saft | Apfelsinensaft | Orangenjus | Orangensaft mit Fruchtfleisch
+  fr: Jus d'orange | jus | pur jus d'orange | jus d'orange avec pulpe
+  es: Zumo de naranja | jugo de naranja | zumo | jugo | jugo de china | zumo de naranja con pulpa
   it: Succo d'arancia | succo di arancia | succo
   pt: Suco de laranja | sumo de laranja | suco | sumo
 
@@ -86,10 +86,10 @@
   default: 1 tbsp
   en: Lemon juice | fresh lemon juice
   de: Zitronensaft
-  fr: Jus de citron | citron pressé
+  fr: Jus de citron
   es: Zumo de limón | jugo de limón
   it: Succo di limone | spremuta di limone
-  pt: Suco de limão-siciliano, puro | sumo de limão | suco de limão
+  pt: Suco de limão-siciliano, puro | sumo de limão
 
 - source: sr28:09160
   per100g: { protein: 0.42, fiber: 0.4, kcal: 25 }
@@ -102,7 +102,7 @@
   fr: Jus de citron vert | jus de lime
   es: Zumo de lima | jugo de lima | jugo de limón verde
   it: Succo di lime
-  pt: Suco de limão-taiti, puro | sumo de lima
+  pt: Suco de limão-taiti, puro | sumo de lima | suco de limão
 
 # Other fruit juices
 
@@ -156,7 +156,7 @@
   fr: Jus d'ananas
   es: Zumo de piña | jugo de piña | jugo de ananá
   it: Succo d'ananas | succo di ananas
-  pt: Suco de abacaxi | sumo de ananás
+  pt: Suco de abacaxi | sumo de ananás | suco de abacaxi com hortelã
 
 - source: fndds:64100200
   per100g: { protein: 0.12, fiber: 0.2, kcal: 46 }
@@ -301,18 +301,18 @@
   it: Succo di more
   pt: Suco de amora | sumo de amora
 
-- source: fineli:30574
-  per100g: { protein: 0.7, fiber: 2.9, kcal: 35 }
-  rank: 5
+- source: fineli:462
+  per100g: { protein: 0.2, fiber: 0, kcal: 36 }
+  rank: 4
   readyToEat: true
   portions: { glass: 200, cup: 237, flOz: 29.6, ml: 1 }
-  default: 0.25 glass
-  en: Blackcurrant juice, unsweetened | blackcurrant juice
-  de: Schwarzer Johannisbeersaft, ungesüßt | Johannisbeersaft | Ribiselsaft
-  fr: Jus de cassis, non sucré | jus de cassis
-  es: Zumo de grosella negra, sin azúcar | jugo de grosella negra
-  it: Succo di ribes nero, puro
-  pt: Suco de groselha-preta, sem açúcar | sumo de groselha-preta
+  default: 1 glass
+  en: Blackcurrant juice drink | blackcurrant juice
+  de: Johannisbeersaft, verdünnt | Johannisbeersaft | Johannisbeernektar | Ribiselsaft
+  fr: Boisson au jus de cassis | jus de cassis
+  es: Bebida de grosella negra | zumo de grosella negra | jugo de grosella negra
+  it: Bevanda al ribes nero | succo di ribes nero
+  pt: Bebida de groselha-preta | suco de groselha-preta | sumo de groselha-preta
 
 - source: fineli:34835
   per100g: { protein: 0.5, fiber: 0, kcal: 51 }
@@ -343,7 +343,7 @@
 - source: fineli:35601
   per100g: { protein: 0.6, fiber: 0.2, kcal: 47 }
   rank: 5
-  readyToEat: true
+  readyToEat: false
   portions: { glass: 200, cup: 237, flOz: 29.6, ml: 1 }
   default: 0.25 glass
   en: Sea buckthorn juice
@@ -375,10 +375,10 @@
   portions: { glass: 210, cup: 248, flOz: 31, ml: 1.05 }
   default: 1 glass
   en: Multivitamin juice | multifruit juice | tropical juice
-  de: Multivitaminsaft | Multisaft | Mehrfruchtsaft
+  de: Multivitaminsaft | Multisaft | Mehrfruchtsaft | ACE-Saft
   fr: Jus multivitaminé | jus multifruit | jus multivitamines
   es: Zumo multivitaminas | zumo multifrutas | jugo multifruta
-  it: Succo multivitaminico | succo multifrutta | succo tropicale
+  it: Succo multivitaminico | succo multifrutta | succo tropicale | succo ACE
   pt: Suco multivitaminas | sumo multifrutos | sumo multivitaminas
 
 - source: ciqual:2004
@@ -390,7 +390,7 @@
   en: Fruit juice | mixed fruit juice | fruit juice blend
   de: Fruchtsaft | Obstsaft
   fr: Jus de fruits
-  es: Zumo de frutas | jugo de frutas
+  es: Zumo de frutas | jugo de frutas | zumo de piña y uva
   it: Succo di frutta
   pt: Suco de frutas | sumo de fruta
 
@@ -453,7 +453,7 @@
   portions: { glass: 204, cup: 242, flOz: 30.2, ml: 1.02 }
   default: 1 glass
   en: Fruit juice diluted with water | diluted juice
-  de: Fruchtsaft mit Wasser | verdünnter Saft | Saftschorle | Apfelschorle
+  de: Fruchtsaft mit Wasser | verdünnter Saft | Saftschorle | Apfelschorle | Rhabarberschorle | Johannisbeerschorle
   fr: Jus de fruits coupé d'eau | jus dilué
   es: Zumo rebajado con agua | jugo con agua
   it: Succo di frutta diluito
@@ -551,6 +551,32 @@
   es: Zumo de apio | jugo de apio
   it: Succo di sedano
   pt: Suco de aipo | sumo de aipo | suco de salsão
+
+- source: fndds:75200700
+  per100g: { protein: 0, fiber: 0, kcal: 15 }
+  rank: 5
+  readyToEat: true
+  portions: { glass: 210, cup: 248, flOz: 31, ml: 1.05 }
+  default: 1 glass
+  en: Aloe vera drink | aloe vera juice
+  de: Aloe-vera-Getränk | Aloe-vera-Saft
+  fr: Boisson à l'aloe vera | jus d'aloe vera
+  es: Bebida de aloe vera | jugo de sábila
+  it: Bevanda all'aloe vera | succo di aloe
+  pt: Bebida de aloe vera | suco de babosa
+
+- source: fndds:92612010
+  per100g: { protein: 0, fiber: 0, kcal: 74 }
+  rank: 4
+  readyToEat: true
+  portions: { glass: 210, cup: 248, flOz: 31, ml: 1.05 }
+  default: 1 glass
+  en: Sugar cane juice
+  de: Zuckerrohrsaft
+  fr: Jus de canne à sucre
+  es: Jugo de caña | zumo de caña de azúcar | guarapo
+  it: Succo di canna da zucchero
+  pt: Caldo de cana | garapa
 
 # Nectars
 

@@ -45,7 +45,7 @@
   readyToEat: true
   portions: { cup: 244, glass: 258, tbsp: 15, ml: 1.03 }
   default: 1 cup
-  en: Milk 1% | low-fat milk | low-fat milk 1% | light milk | milk 0.9% | milk 0.7%
+  en: Milk 1% | low-fat milk | low-fat milk 1% | light milk | milk 0.9% | milk 0.7% | one percent milk | 1 percent milk
   de: Milch 1 % | Leichtmilch | Milch 0,9 % | Milch 0,7 %
   fr: Lait 1 % | lait partiellement écrémé 1 % | lait 0,9 % | lait 0,7 %
   es: Leche 1 % | leche light | leche baja en grasa | leche 0,9 % | leche 0,7 %
@@ -73,7 +73,7 @@
   default: 1 glass
   en: Semi-skimmed milk 1.5% | milk 1.5% | milk 1.6% | low-fat milk 1.5% | UHT semi-skimmed milk
   de: Fettarme Milch 1,5 % | Milch 1,5 % | fettarme Milch | teilentrahmte Milch | Halbfettmilch | H-Milch 1,5 % | Milch 1,6 %
-  fr: Lait demi-écrémé 1,5 % | lait demi-écrémé | lait 1,5 % | lait 1,6 % | lait demi-écrémé UHT
+  fr: Lait demi-écrémé 1,5 % | lait demi-écrémé | lait 1,5 % | lait 1,6 % | lait demi-écrémé UHT | lait 1/2 écrémé
   es: Leche semidesnatada 1,5 % | leche semidesnatada | leche semidescremada | leche semi | leche 1,5 % | leche 1,6 %
   it: Latte parzialmente scremato 1,5% | latte parzialmente scremato | latte 1,5% | latte 1,6% | latte ps
   pt: Leite semidesnatado 1,5% | leite semidesnatado | leite meio-gordo | leite 1,5% | leite 1,6%
@@ -84,7 +84,7 @@
   readyToEat: true
   portions: { glass: 258, cup: 244, tbsp: 15, ml: 1.03 }
   default: 1 glass
-  en: Milk 1.7% | milk 1.8% | semi-skimmed milk | semi-skimmed | green top milk
+  en: Semi-skimmed milk 1.7% | milk 1.7% | milk 1.8% | semi-skimmed milk | semi-skimmed | green top milk
   de: Milch 1,7 % | Milch 1,8 % | fettarme Milch 1,8 %
   fr: Lait 1,7 % | lait 1,8 %
   es: Leche 1,7 % | leche 1,8 %
@@ -281,7 +281,7 @@
   readyToEat: true
   portions: { glass: 258, cup: 244, tbsp: 15, ml: 1.03 }
   default: 1 glass
-  en: High-protein milk 1.5% | high-protein milk | protein milk
+  en: High-protein milk 1.5% | high-protein milk | protein milk | ultra-filtered milk | Fairlife
   de: Proteinmilch 1,5 % | Proteinmilch | Eiweißmilch
   fr: Lait protéiné 1,5 % | lait protéiné | lait riche en protéines
   es: Leche con extra de proteína 1,5 % | leche proteica | leche con proteínas
@@ -485,9 +485,9 @@
   en: Buttermilk | low-fat buttermilk | cultured buttermilk
   de: Buttermilch | reine Buttermilch
   fr: Babeurre | lait ribot | lait battu | lait de beurre
-  es: Suero de mantequilla | mazada | leche de mantequilla
+  es: Suero de mantequilla | mazada | leche de mantequilla | buttermilk
   it: Latticello
-  pt: Leitelho | soro de manteiga
+  pt: Leitelho | soro de manteiga | buttermilk
 
 - source: sr28:01230
   per100g: { protein: 3.21, fiber: 0, kcal: 62 }
@@ -788,7 +788,7 @@
   fr: Lait de poule
   es: Ponche de huevo sin alcohol
   it: Eggnog analcolico | latte di gallina
-  pt: Gemada com leite | gemada
+  pt: Gemada com leite
 
 # Plant drinks
 
@@ -870,14 +870,14 @@
   it: Bevanda di soia al cacao | latte di soia al cioccolato
   pt: Bebida de soja com chocolate | leite de soja de chocolate
 
-- source: fineli:33596
-  per100g: { protein: 1.2, fiber: 0.9, kcal: 45 }
+- source: fndds:11360200
+  per100g: { protein: 0.66, fiber: 0.5, kcal: 45 }
   rank: 2
   readyToEat: true
   portions: { glass: 258, cup: 244, tbsp: 15, ml: 1.03 }
   default: 1 glass
-  en: Oat milk | oat drink | Oatly
-  de: Haferdrink | Hafermilch | Oatly
+  en: Oat milk | oat drink
+  de: Haferdrink | Hafermilch
   fr: Boisson à l'avoine | lait d'avoine
   es: Bebida de avena | leche de avena
   it: Bevanda di avena | latte di avena | latte d'avena
@@ -889,8 +889,8 @@
   readyToEat: true
   portions: { glass: 258, cup: 244, tbsp: 15, ml: 1.03 }
   default: 1 glass
-  en: Oat milk, barista | full-fat oat milk
-  de: Haferdrink Barista | Hafermilch Barista
+  en: Oat milk, barista | full-fat oat milk | Oatly
+  de: Haferdrink Barista | Hafermilch Barista | Oatly
   fr: Boisson à l'avoine barista | lait d'avoine barista
   es: Bebida de avena barista | leche de avena barista
   it: Bevanda di avena barista | latte di avena barista
@@ -1056,7 +1056,7 @@
   per100g: { protein: 0.48, fiber: 0, kcal: 54 }
   rank: 4
   readyToEat: true
-  portions: { glass: 258, cup: 244, tbsp: 15, ml: 1.03 }
+  portions: { glass: 240, cup: 228, ml: 0.96 }
   default: 1 glass
   en: Rice horchata | horchata
   de: Reis-Horchata | Horchata
@@ -1064,6 +1064,19 @@
   es: Horchata de arroz | agua de horchata | horchata
   it: Horchata di riso | horchata
   pt: Horchata de arroz | horchata
+
+- source: fndds:92613010
+  per100g: { protein: 1.69, fiber: 0.2, kcal: 86 }
+  rank: 4
+  readyToEat: true
+  portions: { cup: 248, glass: 262, ml: 1.05 }
+  default: 1 cup
+  en: Atole | hot corn drink
+  de: Atole
+  fr: Atole
+  es: Atole | atol | atole de maíz
+  it: Atole
+  pt: Atole
 
 - source: ciqual:18041
   per100g: { protein: 1.94, fiber: 0.75, kcal: 199 }
@@ -1090,3 +1103,16 @@
   es: Leche de coco light
   it: Latte di cocco light
   pt: Leite de coco light
+
+- source: sr28:12115
+  per100g: { protein: 3.63, fiber: 2.2, kcal: 330 }
+  rank: 4
+  readyToEat: false
+  portions: { tbsp: 15, cup: 240, ml: 1.01 }
+  default: 2 tbsp
+  en: Coconut cream, unsweetened | coconut cream
+  de: Kokoscreme, ungesüßt | Kokoscreme | Kokossahne
+  fr: Crème de coco
+  es: Crema de coco sin azúcar
+  it: Crema di cocco non zuccherata | panna di cocco
+  pt: Creme de coco sem açúcar

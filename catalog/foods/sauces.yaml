@@ -6,8 +6,8 @@
   readyToEat: false
   portions: { tbsp: 17, tsp: 5.7, sachet: 10 }
   default: 1 tbsp
-  en: Ketchup | tomato ketchup | catsup
-  de: Ketchup | Tomatenketchup | Ketschup
+  en: Ketchup | tomato ketchup | catsup | Heinz ketchup
+  de: Ketchup | Tomatenketchup | Ketschup | Curryketchup | Gewürzketchup
   fr: Ketchup | sauce ketchup
   es: Kétchup | cátsup | salsa cátsup
   it: Ketchup | salsa ketchup
@@ -33,7 +33,7 @@
   portions: { tsp: 5, tbsp: 15, sachet: 5 }
   default: 1 tsp
   en: Mustard | yellow mustard | American mustard | mild mustard
-  de: Senf, mild | amerikanischer Senf | gelber Senf
+  de: Senf, mild | amerikanischer Senf | gelber Senf | süßer Senf
   fr: Moutarde douce | moutarde jaune | moutarde américaine
   es: Mostaza | mostaza amarilla | mostaza americana
   it: Senape delicata | senape gialla | senape americana
@@ -139,9 +139,9 @@
   en: Salad cream
   de: Englische Salatcreme | Salad Cream
   fr: Sauce salade à l'anglaise | salad cream
-  es: Crema inglesa para ensalada | salad cream
+  es: Aderezo cremoso inglés | salad cream
   it: Salsa inglese per insalata | salad cream
-  pt: Creme inglês para salada | salad cream
+  pt: Molho cremoso britânico | salad cream
 
 - source: ciqual:11168
   per100g: { protein: 1.13, fiber: 0.25, kcal: 480 }
@@ -166,7 +166,7 @@
   de: Knoblauchsauce | Knoblauchsoße | Knoblauchdip
   fr: Sauce à l'ail | toum
   es: Salsa de ajo | crema de ajo
-  it: Salsa all'aglio | agliata
+  it: Salsa all'aglio
   pt: Molho de alho | pasta de alho
 
 - source: ciqual:11051
@@ -463,7 +463,7 @@
   readyToEat: false
   portions: { tsp: 4.7, tbsp: 14.1 }
   default: 1 tsp
-  en: Hot sauce | Tabasco | hot pepper sauce | Cholula | piri piri sauce
+  en: Hot sauce | Tabasco | hot pepper sauce | Cholula | piri piri sauce | Frank's RedHot
   de: Scharfe Sauce | Tabasco | scharfe Soße
   fr: Sauce piquante | Tabasco | sauce forte
   es: Salsa picante | Tabasco | salsa Valentina
@@ -489,8 +489,8 @@
   readyToEat: false
   portions: { tbsp: 15, tsp: 5 }
   default: 1 tbsp
-  en: Chili sauce | chilli sauce
-  de: Chilisauce | Chilisoße
+  en: Chili sauce | chilli sauce | sambal oelek
+  de: Chilisauce | Chilisoße | Sambal Oelek
   fr: Sauce au piment | sauce chili | sauce pimentée
   es: Salsa de chile | salsa de ají | salsa de guindilla
   it: Salsa al peperoncino | salsa chili
@@ -507,7 +507,7 @@
   fr: Sauce chili douce | sauce sweet chili | sauce thaï sucrée
   es: Salsa de chile dulce | salsa sweet chili
   it: Salsa chili dolce | salsa sweet chili
-  pt: Molho de pimenta doce | molho sweet chili
+  pt: Molho de pimenta agridoce | molho sweet chili
 
 - source: fndds:74406060
   per100g: { protein: 1.21, fiber: 0.6, kcal: 11 }
@@ -666,6 +666,19 @@
   es: Tamari | salsa tamari
   it: Tamari | salsa tamari
   pt: Tamari | molho tamari
+
+- source: sr28:16125
+  per100g: { protein: 7, fiber: 0.5, kcal: 60 }
+  rank: 4
+  readyToEat: false
+  portions: { tsp: 6, tbsp: 18 }
+  default: 1 tsp
+  en: Liquid seasoning | Maggi seasoning | liquid aminos
+  de: Flüssigwürze | Maggi | Speisewürze
+  fr: Arôme liquide | arôme Maggi
+  es: Sazonador líquido | jugo Maggi | salsa Maggi
+  it: Insaporitore liquido | aroma Maggi
+  pt: Tempero líquido | molho Maggi
 
 - source: sr28:06112
   per100g: { protein: 5.93, fiber: 0.1, kcal: 89 }
@@ -935,12 +948,12 @@
   readyToEat: false
   portions: { cup: 264, tbsp: 16.5, tsp: 5.5 }
   default: 0.5 cup
-  en: Tomato sauce | pasta sauce | marinara | marinara sauce | spaghetti sauce | tomato basil sauce
-  de: Tomatensauce | Tomatensoße | Nudelsoße | Sugo | Paradeissauce | Sauce Napoli
-  fr: Sauce tomate | sauce pour pâtes | sauce napolitaine | sauce tomate basilic
-  es: Salsa de tomate | salsa para pasta | salsa de jitomate | salsa napolitana | tuco
-  it: Sugo di pomodoro | sugo | salsa di pomodoro | sugo al basilico
-  pt: Molho de tomate | molho ao sugo | molho para massa | molho pomodoro
+  en: Tomato sauce | pasta sauce | marinara | marinara sauce | spaghetti sauce | tomato basil sauce | arrabbiata sauce
+  de: Tomatensauce | Tomatensoße | Nudelsoße | Sugo | Paradeissauce | Sauce Napoli | Arrabbiata-Sauce
+  fr: Sauce tomate | sauce pour pâtes | sauce napolitaine | sauce tomate basilic | sauce arrabbiata
+  es: Salsa de tomate | salsa para pasta | salsa de jitomate | salsa napolitana | tuco | salsa arrabbiata
+  it: Sugo di pomodoro | sugo | salsa di pomodoro | sugo al basilico | sugo all'arrabbiata
+  pt: Molho de tomate | molho ao sugo | molho para massa | molho pomodoro | molho de tomate pronto
 
 - source: ciqual:11107
   per100g: { protein: 1.52, fiber: 2.17, kcal: 78.8 }
@@ -951,7 +964,7 @@
   en: Tomato sauce with onions
   de: Tomatensauce mit Zwiebeln
   fr: Sauce tomate aux oignons | sauce tomate cuisinée
-  es: Tomate frito con cebolla | tomate frito | sofrito | salsa de tomate con cebolla
+  es: Tomate frito | tomate frito con cebolla | sofrito | salsa de tomate con cebolla
   it: Sugo di pomodoro e cipolla
   pt: Molho de tomate com cebola | refogado de tomate
 
@@ -965,7 +978,7 @@
   de: Tomatensauce mit Pilzen
   fr: Sauce tomate aux champignons
   es: Salsa de tomate con champiñones
-  it: Sugo ai funghi | sugo alla boscaiola
+  it: Sugo ai funghi
   pt: Molho de tomate com cogumelos
 
 - source: ciqual:11178
@@ -1006,6 +1019,19 @@
   es: Salsa de tomate con queso
   it: Sugo di pomodoro e formaggio | sugo alla ricotta
   pt: Molho de tomate com queijo
+
+- source: fndds:74404090
+  per100g: { protein: 1.15, fiber: 1.3, kcal: 75 }
+  rank: 4
+  readyToEat: false
+  portions: { cup: 260, tbsp: 16.2, tsp: 5.4 }
+  default: 0.5 cup
+  en: Vodka sauce | creamy tomato sauce
+  de: Tomaten-Sahne-Sauce | Tomatenrahmsoße | Wodkasauce
+  fr: Sauce tomate à la crème | sauce rosée | sauce à la vodka
+  es: Salsa de tomate con nata | salsa al vodka
+  it: Sugo pomodoro e panna | sugo alla vodka
+  pt: Molho de tomate cremoso | molho de vodca
 
 - source: ciqual:11170
   per100g: { protein: 1.17, fiber: 2.09, kcal: 63.1 }
@@ -1188,6 +1214,19 @@
   es: Bechamel | salsa bechamel | salsa blanca | besamel
   it: Besciamella | salsa bianca
   pt: Molho branco | bechamel | molho bechamel
+
+- source: uk:17-772
+  per100g: { protein: 4.1, fiber: 0.5, kcal: 108 }
+  rank: 5
+  readyToEat: false
+  portions: { tbsp: 15, tsp: 5 }
+  default: 3 tbsp
+  en: Bread sauce
+  de: Englische Brotsauce
+  fr: Sauce anglaise à la mie de pain
+  es: Salsa de pan
+  it: Salsa di pane
+  pt: Molho de pão
 
 - source: ciqual:11159
   per100g: { protein: 1.08, fiber: 0.17, kcal: 78.2 }
@@ -1379,8 +1418,8 @@
   readyToEat: false
   portions: { tbsp: 15, tsp: 5, cup: 240 }
   default: 4 tbsp
-  en: Gravy | brown gravy | Bisto
-  de: Bratensauce | Bratensoße | braune Soße | Bratensaft | Soße
+  en: Gravy | brown gravy | Bisto | onion gravy
+  de: Bratensauce | Bratensoße | braune Soße | Bratensaft | Soße | Zwiebelsoße
   fr: Sauce brune | jus de viande | sauce de rôti | sauce à poutine
   es: Salsa de carne | gravy | salsa española | jugo de carne
   it: Sugo d'arrosto | salsa gravy | fondo bruno
@@ -1437,19 +1476,6 @@
   es: Salsa blanca con salchicha | gravy de salchicha
   it: Salsa bianca con salsiccia
   pt: Molho branco com linguiça
-
-- source: sr28:06998
-  per100g: { protein: 0, fiber: 0, kcal: 42 }
-  rank: 4
-  readyToEat: false
-  portions: { tbsp: 14.8, tsp: 4.9, cup: 236 }
-  default: 4 tbsp
-  en: Onion gravy
-  de: Zwiebelsauce | Zwiebelsoße
-  fr: Sauce brune aux oignons
-  es: Salsa de carne con cebolla | gravy de cebolla
-  it: Salsa bruna alle cipolle
-  pt: Molho acebolado
 
 - source: ciqual:11129
   per100g: { protein: 1.21, fiber: 0.43, kcal: 38.8 }
@@ -1784,12 +1810,12 @@
   readyToEat: false
   portions: { tbsp: 15, tsp: 5 }
   default: 1 tbsp
-  en: Vinegar | wine vinegar | white vinegar | red wine vinegar | malt vinegar
-  de: Essig | Weinessig | Weißweinessig | Tafelessig
-  fr: Vinaigre | vinaigre de vin | vinaigre blanc
-  es: Vinagre | vinagre de vino | vinagre blanco | vinagre de Jerez
-  it: Aceto | aceto di vino | aceto bianco
-  pt: Vinagre | vinagre de vinho | vinagre branco
+  en: Vinegar | wine vinegar | white vinegar | red wine vinegar | malt vinegar | rice vinegar
+  de: Essig | Weinessig | Weißweinessig | Tafelessig | Reisessig
+  fr: Vinaigre | vinaigre de vin | vinaigre blanc | vinaigre de riz
+  es: Vinagre | vinagre de vino | vinagre blanco | vinagre de Jerez | vinagre de arroz
+  it: Aceto | aceto di vino | aceto bianco | aceto di riso
+  pt: Vinagre | vinagre de vinho | vinagre branco | vinagre de arroz
 
 - source: ciqual:11091
   per100g: { protein: 0.69, fiber: 0.75, kcal: 91.7 }
@@ -1839,7 +1865,7 @@
   portions: { tbsp: 15, tsp: 5, cup: 246 }
   default: 4 tbsp
   en: Hummus, flavored | red pepper hummus | garlic hummus
-  de: Hummus, pikant | Paprikahummus
+  de: Hummus, gewürzt | Hummus pikant | Paprikahummus
   fr: Houmous aromatisé | houmous au poivron
   es: Hummus de sabores | hummus de pimiento
   it: Hummus aromatizzato | hummus ai peperoni
@@ -2113,11 +2139,11 @@
   readyToEat: false
   portions: { piece: 4.4, tbsp: 8.4, cup: 135 }
   default: 5 piece
-  en: Black olives | ripe olives
-  de: Schwarze Oliven
-  fr: Olives noires
+  en: Black olives | ripe olives | Kalamata olives
+  de: Schwarze Oliven | Kalamata-Oliven
+  fr: Olives noires | olives de Kalamata
   es: Aceitunas negras | olivas negras
-  it: Olive nere
+  it: Olive nere | olive taggiasche
   pt: Azeitonas pretas
 
 - source: ciqual:13131
@@ -2388,12 +2414,12 @@
   readyToEat: false
   portions: { tbsp: 20, tsp: 6.7, sachet: 14 }
   default: 1 tbsp
-  en: Jam | preserves | fruit spread
-  de: Marmelade | Konfitüre | Fruchtaufstrich | Konfi
-  fr: Confiture
-  es: Mermelada | confitura
-  it: Marmellata | confettura
-  pt: Geleia de fruta | geleia | doce de fruta | compota
+  en: Jam | preserves | fruit spread | mixed berry jam
+  de: Marmelade | Konfitüre | Fruchtaufstrich | Konfi | Waldfruchtmarmelade
+  fr: Confiture | confiture de fruits rouges
+  es: Mermelada | confitura | mermelada de frutos rojos
+  it: Marmellata | confettura | marmellata ai frutti di bosco
+  pt: Geleia de fruta | geleia | doce de fruta | compota | geleia de frutas vermelhas
 
 - source: ciqual:31024
   per100g: { protein: 0.25, fiber: 0.7, kcal: 248 }
@@ -2459,6 +2485,19 @@
   es: Mermelada de arándanos
   it: Marmellata di mirtilli | confettura di mirtilli
   pt: Geleia de mirtilo | doce de mirtilo
+
+- source: ciqual:30990
+  per100g: { protein: 0.44, fiber: 1.3, kcal: 245 }
+  rank: 4
+  readyToEat: false
+  portions: { tbsp: 20, tsp: 6.7 }
+  default: 1 tbsp
+  en: Blackberry jam | bramble jam
+  de: Brombeermarmelade | Brombeerkonfitüre
+  fr: Confiture de mûres
+  es: Mermelada de mora | mermelada de zarzamora
+  it: Marmellata di more | confettura di more
+  pt: Geleia de amora | doce de amora
 
 - source: ciqual:30994
   per100g: { protein: 0.63, fiber: 1.31, kcal: 243 }
@@ -2587,7 +2626,7 @@
   de: Lemon Curd | Zitronenaufstrich
   fr: Lemon curd | crème de citron
   es: Crema de limón | lemon curd
-  it: Lemon curd | crema al limone
+  it: Lemon curd
   pt: Creme de limão | lemon curd
 
 - source: fndds:91407100
@@ -2746,8 +2785,8 @@
   it: Succo concentrato di pere
   pt: Xarope de pera
 
-- source: fndds:91301080
-  per100g: { protein: 0, fiber: 0, kcal: 269 }
+- source: sr28:14181
+  per100g: { protein: 2.1, fiber: 2.6, kcal: 279 }
   rank: 4
   readyToEat: false
   portions: { tbsp: 20, tsp: 6.7 }
@@ -2771,6 +2810,19 @@
   es: Salsa de chocolate
   it: Salsa al cioccolato | topping al cioccolato
   pt: Calda de chocolate | cobertura de chocolate
+
+- source: ciqual:39700
+  per100g: { protein: 3.44, fiber: 1, kcal: 97.3 }
+  rank: 4
+  readyToEat: false
+  portions: { tbsp: 15, tsp: 5, cup: 240 }
+  default: 4 tbsp
+  en: Vanilla sauce | crème anglaise
+  de: Vanillesauce | Vanillesoße
+  fr: Crème anglaise | sauce vanille
+  es: Crema inglesa | salsa de vainilla
+  it: Crema inglese | salsa alla vaniglia
+  pt: Creme inglês | molho de baunilha
 
 - source: fndds:91304010
   per100g: { protein: 1.21, fiber: 0, kcal: 216 }

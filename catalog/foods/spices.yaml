@@ -52,14 +52,27 @@
   it: Lievito di birra secco | lievito
   pt: Fermento biológico seco | fermento de padeiro
 
+- source: sr28:18370
+  per100g: { protein: 0.1, fiber: 0.2, kcal: 51 }
+  rank: 5
+  readyToEat: false
+  portions: { tsp: 4.6 }
+  default: 1 tsp
+  en: Baking powder
+  de: Backpulver
+  fr: Levure chimique | poudre à pâte
+  es: Levadura química | polvo de hornear
+  it: Lievito per dolci | lievito chimico
+  pt: Fermento químico | fermento em pó
+
 - source: sr28:06080
   per100g: { protein: 16.66, fiber: 0, kcal: 267 }
   rank: 4
   readyToEat: false
   portions: { cube: 4, tsp: 2 }
   default: 1 cube
-  en: Bouillon cube or powder | stock cube | bouillon cube | chicken bouillon | Oxo
-  de: Brühwürfel | Brühpulver | Suppenwürfel | Bouillonwürfel
+  en: Bouillon cube or powder | stock cube | bouillon cube | chicken bouillon | Oxo | vegetable stock cube
+  de: Brühwürfel | Brühpulver | Suppenwürfel | Bouillonwürfel | Gemüsebrühe-Pulver
   fr: Bouillon cube | bouillon en poudre
   es: Pastilla de caldo | cubito de caldo | consomé en polvo | Avecrem
   it: Dado da brodo | dado | brodo granulare
@@ -132,6 +145,19 @@
   it: Chili in polvere
   pt: Chili em pó
 
+- source: sr28:02075
+  per100g: { protein: 4.5, fiber: 13.3, kcal: 322 }
+  rank: 4
+  readyToEat: false
+  portions: { tsp: 2.85, tbsp: 8.55 }
+  default: 2 tsp
+  en: Taco seasoning
+  de: Tacogewürz
+  fr: Épices pour tacos
+  es: Sazonador para tacos
+  it: Spezie per tacos
+  pt: Tempero para tacos
+
 - source: sr28:02031
   per100g: { protein: 12.01, fiber: 27.2, kcal: 318 }
   rank: 4
@@ -140,7 +166,7 @@
   default: 0.5 tsp
   en: Cayenne pepper | chili flakes | red pepper flakes
   de: Cayennepfeffer | Chiliflocken
-  fr: Piment de Cayenne | piment en poudre
+  fr: Piment de Cayenne | piment en poudre | piment d'Espelette
   es: Cayena | guindilla molida | ají molido
   it: Peperoncino in polvere | pepe di Caienna
   pt: Pimenta-caiena | pimenta calabresa
@@ -301,6 +327,32 @@
   it: Cardamomo
   pt: Cardamomo
 
+- source: sr28:02011
+  per100g: { protein: 5.97, fiber: 33.9, kcal: 274 }
+  rank: 5
+  readyToEat: false
+  portions: { tsp: 2.1 }
+  default: 0.25 tsp
+  en: Cloves, ground | cloves
+  de: Gewürznelken | Nelken
+  fr: Clou de girofle
+  es: Clavo de olor | clavo
+  it: Chiodi di garofano
+  pt: Cravo-da-índia | cravo | cravinho
+
+- source: sr28:02037
+  per100g: { protein: 11.43, fiber: 3.9, kcal: 310 }
+  rank: 5
+  readyToEat: false
+  portions: { tsp: 0.7 }
+  default: 0.25 tsp
+  en: Saffron
+  de: Safran
+  fr: Safran
+  es: Azafrán
+  it: Zafferano
+  pt: Açafrão em estigmas | açafrão verdadeiro
+
 - source: sr28:02050
   per100g: { protein: 0.06, fiber: 0, kcal: 288 }
   rank: 4
@@ -432,6 +484,32 @@
   es: Romero
   it: Rosmarino
   pt: Alecrim
+
+- source: sr28:02038
+  per100g: { protein: 10.63, fiber: 40.3, kcal: 315 }
+  rank: 5
+  readyToEat: false
+  portions: { tsp: 0.7, tbsp: 2 }
+  default: 1 tsp
+  en: Sage, dried
+  de: Salbei, getrocknet
+  fr: Sauge séchée
+  es: Salvia seca
+  it: Salvia secca
+  pt: Sálvia seca
+
+- source: sr28:02004
+  per100g: { protein: 7.61, fiber: 26.3, kcal: 313 }
+  rank: 5
+  readyToEat: false
+  portions: { tsp: 0.6 }
+  default: 1 tsp
+  en: Bay leaf
+  de: Lorbeerblatt | Lorbeer
+  fr: Laurier
+  es: Laurel
+  it: Alloro
+  pt: Louro
 
 - source: ciqual:11060
   per100g: { protein: 11.5, fiber: 40.1, kcal: 283 }
