@@ -42,13 +42,13 @@ test("both launch screens have the theme's page colors", () => {
 });
 
 describe.each(LANGUAGES)('in %s both widget previews', language => {
-  const { protein, fiber } = readJson(`src/locales/${language}/nutrients.json`);
+  const { nutrients, widget } = readJson(`src/locales/${language}.json`);
   const androidDirectory = language === FALLBACK_LANGUAGE ? 'values' : `values-${language}`;
 
   test.each([
-    ['widget_title', readJson(`src/locales/${language}/widget.json`).title],
-    ['widget_protein', protein.name],
-    ['widget_fiber', fiber.name],
+    ['widget_title', widget.title],
+    ['widget_protein', nutrients.protein.name],
+    ['widget_fiber', nutrients.fiber.name],
   ])("use the app's word for %s", (key, expected) => {
     expect(readText(`${RESOURCE_DIRECTORY}/${androidDirectory}/strings.xml`)).toContain(
       `"${key}">${expected}<`,

@@ -87,6 +87,24 @@ test('iOS bundles and registers the text and icon fonts', () => {
   expect(readPlist('ios/Lupini/Info.plist').UIAppFonts).toEqual(expectedNames);
 });
 
+test("both platforms bundle the fonts' licenses", () => {
+  const licenses = ['assets/fonts/Apache-2.0.txt', 'assets/fonts/OFL.txt'];
+
+  expect(difference(licenses, iosResources)).toEqual([]);
+  expect(readText('android/app/assets.gradle')).toMatch(
+    /assets\/fonts"\)\) \{\s+into "fonts"\s+\}/,
+  );
+});
+
+test('both platforms stay in portrait', () => {
+  expect(readText('android/app/src/main/AndroidManifest.xml')).toContain(
+    'android:screenOrientation="portrait"',
+  );
+  expect(readPlist('ios/Lupini/Info.plist').UISupportedInterfaceOrientations).toEqual([
+    'UIInterfaceOrientationPortrait',
+  ]);
+});
+
 test('the App Store icon measures 1024 pixels and has no alpha channel', async () => {
   const icon = sharp(resolvePath('ios/Lupini/Assets.xcassets/AppIcon.appiconset/icon.png'));
 

@@ -88,6 +88,14 @@ describe('the app', () => {
     expect(readText(`ios/Lupini/${className}.swift`)).toContain(`class ${className}:`);
   });
 
+  test.each([
+    ['picking a cover', 'NSPhotoLibraryUsageDescription'],
+    ["the share sheet's Save Image action", 'NSPhotoLibraryAddUsageDescription'],
+    ['the camera API that the photo picker links', 'NSCameraUsageDescription'],
+  ])('has a purpose string for %s', (_useCase, key) => {
+    expect(appInfo).toHaveProperty(key);
+  });
+
   test.each(LANGUAGES)('explains each permission in %s', language => {
     const expected = Object.keys(appInfo).filter(key => key.endsWith('UsageDescription'));
 
