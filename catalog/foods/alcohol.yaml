@@ -167,7 +167,7 @@
   en: Sangria
   de: Sangria
   fr: Sangria
-  es: Sangría
+  es: Sangría | tinto de verano
   it: Sangria
   pt: Sangria
 

@@ -308,7 +308,7 @@
   portions: { plate: 300, cup: 141 }
   default: 1 plate
   en: Chicken and rice | arroz con pollo
-  de: Reis mit Hähnchen | Hähnchen-Reispfanne
+  de: Reis mit Hähnchen | Hähnchen-Reispfanne | Hühnchen mit Reis | Huhn mit Reis | Poulet mit Reis
   fr: Riz au poulet
   es: Arroz con pollo
   it: Riso con pollo
@@ -450,9 +450,9 @@
   readyToEat: true
   portions: { piece: 30 }
   default: 8 piece
-  en: Sushi, assorted | sushi | sushi roll | maki | California roll
-  de: Sushi, gemischt | Sushi | Maki | California Roll
-  fr: Sushis assortis | sushi | maki | california roll
+  en: Sushi, assorted | sushi | sushi roll | maki
+  de: Sushi, gemischt | Sushi | Maki
+  fr: Sushis assortis | sushi | maki
   es: Sushi variado | sushi | maki | rollo de sushi
   it: Sushi misto | sushi | maki | uramaki
   pt: Sushi variado | sushi | maki | uramaki | combinado de sushi
@@ -469,6 +469,19 @@
   es: Nigiri de salmón | nigiri | sushi de salmón
   it: Nigiri al salmone | nigiri | sushi al salmone
   pt: Niguiri de salmão | nigiri | sushi de salmão
+
+- source: fndds:58151180
+  per100g: { protein: 2.92, fiber: 1, kcal: 94 }
+  rank: 4
+  readyToEat: true
+  portions: { piece: 30 }
+  default: 8 piece
+  en: California roll
+  de: California Roll
+  fr: California roll | maki californien
+  es: Rollo California | California roll
+  it: California roll
+  pt: Uramaki Califórnia | California roll
 
 - source: uk:15-617
   per100g: { protein: 3.4, fiber: 1.6, kcal: 148 }
@@ -849,7 +862,7 @@
   fr: Ragoût de poisson | marmite de poisson
   es: Guiso de pescado | caldereta de pescado | suquet
   it: Pesce in umido
-  pt: Ensopado de peixe | caldeirada | peixada
+  pt: Ensopado de peixe | caldeirada | peixada | moqueca de peixe
 
 - source: uk:19-471
   per100g: { protein: 13.8, fiber: 0.4, kcal: 140 }
@@ -897,7 +910,7 @@
   portions: { serving: 200, cup: 241 }
   default: 1 serving
   en: Chicken in cream sauce | chicken fricassee | creamy chicken
-  de: Hühnerfrikassee | Frikassee | Hähnchen in Sahnesoße
+  de: Hähnchen in Rahmsoße | Hühnerfrikassee | Geschnetzeltes | Hähnchengeschnetzeltes | Frikassee | Hähnchen in Sahnesoße
   fr: Poulet à la crème | fricassée de poulet | blanquette de poulet
   es: Pollo en salsa blanca | pollo a la crema
   it: Pollo in salsa bianca | pollo alla panna
@@ -990,7 +1003,7 @@
   en: White bean and pork stew | sausage and bean casserole
   de: Weiße-Bohnen-Eintopf mit Schwein
   fr: Cassoulet au porc
-  es: Alubias guisadas con cerdo | judías con chorizo | guiso de porotos
+  es: Alubias guisadas con cerdo | judías con chorizo | guiso de porotos | fabada | alubias con chorizo
   it: Fagioli in umido con maiale | fagioli con le cotiche | fagioli e salsiccia
   pt: Feijoada de feijão-branco | feijoada branca
 
@@ -1000,12 +1013,12 @@
   readyToEat: true
   portions: { cup: 260, plate: 300 }
   default: 1 cup
-  en: Beans stewed with meat
+  en: Beans stewed with meat | feijoada
   de: Bohnen mit Fleisch, geschmort
   fr: Haricots mijotés à la viande
   es: Frijoles con carne | frijoles charros | frijol con puerco
   it: Fagioli stufati con carne
-  pt: Feijão com carne | feijão com linguiça | feijão gordo
+  pt: Feijão com carne | feijão com linguiça | feijão gordo | feijoada
 
 - source: ciqual:25010
   per100g: { protein: 8.24, fiber: 2.83, kcal: 118 }
@@ -1706,8 +1719,8 @@
   it: Samosa
   pt: Chamuça | samosa
 
-- source: fndds:75440400
-  per100g: { protein: 4.92, fiber: 3.2, kcal: 125 }
+- source: uk:15-620
+  per100g: { protein: 8.4, fiber: 3.3, kcal: 293 }
   rank: 5
   readyToEat: true
   portions: { piece: 12 }
@@ -1747,14 +1760,14 @@
 
 - source: fndds:27220080
   per100g: { protein: 17.97, fiber: 0.2, kcal: 273 }
-  rank: 3
+  rank: 4
   readyToEat: true
   portions: { large: 62, small: 35 }
   default: 3 small
   en: Ham croquette
   de: Schinkenkrokette
   fr: Croquette au jambon
-  es: Croqueta de jamón | croqueta
+  es: Croqueta de jamón picado (EE. UU.)
   it: Crocchetta al prosciutto
   pt: Croquete de presunto | croquete
 

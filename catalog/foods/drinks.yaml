@@ -34,8 +34,8 @@
   readyToEat: true
   portions: { can: 343, glass: 260, bottle: 520, ml: 1.04 }
   default: 1 can
-  en: Cola | Coke | Coca-Cola | Pepsi | soda | soft drink | pop
-  de: Cola | Coca-Cola | Pepsi | Softdrink
+  en: Cola | Coke | Coca-Cola | Pepsi | soda | soft drink | pop | Dr Pepper
+  de: Cola | Coca-Cola | Pepsi | Softdrink | Spezi | Mezzo Mix
   fr: Cola | Coca | Coca-Cola | Pepsi | soda
   es: Refresco de cola | refresco | cola | Coca-Cola | Pepsi | gaseosa
   it: Cola | Coca-Cola | Pepsi | bibita gassata
@@ -86,8 +86,8 @@
   readyToEat: true
   portions: { can: 343, glass: 260, bottle: 520, ml: 1.04 }
   default: 1 can
-  en: Flavored soda | fizzy drink
-  de: Limonade mit Aroma | Brause | Kräuterlimonade
+  en: Flavored soda | fizzy drink | root beer | Mountain Dew
+  de: Limonade mit Aroma | Brause | Kräuterlimonade | Almdudler
   fr: Soda aromatisé | boisson gazeuse
   es: Refresco de sabores
   it: Bibita gassata aromatizzata | cedrata | spuma

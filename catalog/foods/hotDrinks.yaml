@@ -6,11 +6,11 @@
   readyToEat: true
   portions: { cup: 240, mug: 360, ml: 1 }
   default: 1 cup
-  en: Coffee, black | coffee | filter coffee | drip coffee | americano
+  en: Coffee, black | coffee | filter coffee | drip coffee | americano | cold brew | iced americano
   de: Kaffee, schwarz | Kaffee | Filterkaffee | Verlängerter | Americano
   fr: Café noir | café | café filtre | café allongé | americano
-  es: Café negro | café | café americano | café de filtro
-  it: Caffè americano | caffè filtro | caffè lungo
+  es: Café negro | café | café americano | café de filtro | café con hielo
+  it: Caffè americano | caffè filtro
   pt: Café preto | café | café coado | cafezinho | abatanado
 
 - source: fndds:92101610
@@ -23,7 +23,7 @@
   de: Espresso | kleiner Schwarzer | Ristretto
   fr: Expresso | espresso | café serré
   es: Café solo | espresso | café expreso
-  it: Caffè espresso | caffè | espresso | ristretto | caffè della moka
+  it: Caffè espresso | caffè | espresso | ristretto | caffè della moka | caffè lungo
   pt: Café expresso | expresso | bica | cimbalino
 
 - source: fndds:92111010
@@ -203,12 +203,12 @@
   readyToEat: true
   portions: { cup: 240, mug: 360, ml: 1 }
   default: 1 cup
-  en: Herbal tea | chamomile tea | peppermint tea | rooibos | fruit tea
-  de: Kräutertee | Früchtetee | Kamillentee | Pfefferminztee | Rooibos
+  en: Herbal tea | chamomile tea | peppermint tea | rooibos | fruit tea | hibiscus tea | ginger tea
+  de: Kräutertee | Früchtetee | Kamillentee | Pfefferminztee | Rooibos | Ingwertee | Fencheltee
   fr: Tisane | infusion | camomille | verveine | rooibos
-  es: Infusión | manzanilla | poleo | té de hierbas | rooibos
-  it: Tisana | camomilla | infuso | rooibos
-  pt: Chá de ervas | infusão | chá de camomila | chá de hortelã | tisana
+  es: Infusión | manzanilla | poleo | té de hierbas | rooibos | té de jamaica | tila
+  it: Tisana | camomilla | infuso | rooibos | karkadè
+  pt: Chá de ervas | infusão | chá de camomila | chá de hortelã | tisana | chá de hibisco
 
 - source: fndds:92306800
   per100g: { protein: 1.58, fiber: 0.1, kcal: 51 }

@@ -149,10 +149,10 @@
   readyToEat: true
   portions: { serving: 120, cup: 135 }
   default: 1 serving
-  en: Beef, braised | stew meat | pot roast | stewing steak | chuck | shredded beef
-  de: Rindfleisch, geschmort | Schmorbraten | Gulaschfleisch | Suppenfleisch
+  en: Beef, braised | stew meat | pot roast | stewing steak | chuck | shredded beef | boiled beef
+  de: Rindfleisch, geschmort | Schmorbraten | Gulaschfleisch | Suppenfleisch | Tafelspitz | Siedfleisch | gekochtes Rindfleisch
   fr: Bœuf braisé | paleron | viande à braiser
-  es: Ternera para guisar, cocinada | carne deshebrada | carne mechada | morcillo
+  es: Ternera para guisar, cocinada | carne deshebrada | carne mechada | morcillo | barbacoa de res
   it: Manzo brasato | brasato | bollito di manzo | lesso
   pt: Carne de panela | acém cozido | carne desfiada | músculo cozido | carne estufada
 
@@ -169,8 +169,8 @@
   it: Punta di petto di manzo, cotta
   pt: Peito bovino, cozido | brisket
 
-- source: fndds:21304200
-  per100g: { protein: 18.2, fiber: 0.3, kcal: 253 }
+- source: sr28:23125
+  per100g: { protein: 25.48, fiber: 0, kcal: 305 }
   rank: 4
   readyToEat: true
   portions: { piece: 70, cup: 135 }
@@ -203,7 +203,7 @@
   readyToEat: true
   portions: { serving: 100, cup: 125 }
   default: 1 serving
-  en: Ground beef, cooked | ground beef | mince | beef mince | minced beef | minced meat | hamburger meat
+  en: Ground beef, cooked | ground beef | mince | beef mince | minced beef | minced meat | hamburger meat | ground beef 80/20 | ground beef 85/15 | 80% lean ground beef | 85% lean ground beef | ground chuck
   de: Rinderhack, gebraten | Hackfleisch | Rinderhack | Rinderhackfleisch | Hack | Faschiertes | Gehacktes
   fr: Bœuf haché, cuit | viande hachée | bœuf haché
   es: Carne picada de vacuno, cocinada | carne picada | carne molida | carne molida de res
@@ -216,7 +216,7 @@
   readyToEat: true
   portions: { serving: 100, cup: 125 }
   default: 1 serving
-  en: Lean ground beef, 5% fat, cooked | lean ground beef | lean mince | 95% lean ground beef
+  en: Lean ground beef, 5% fat, cooked | lean ground beef | lean mince | 95% lean ground beef | 93% lean ground beef | ground beef 93/7 | ground beef 95/5 | 5% mince
   de: Mageres Rinderhack, 5 % Fett, gebraten | mageres Hackfleisch
   fr: Bœuf haché 5 %, cuit | steak haché 5 % | viande hachée maigre
   es: Carne picada magra, 5 %, cocinada | carne molida magra
@@ -242,8 +242,8 @@
   readyToEat: false
   portions: { serving: 125, cup: 225 }
   default: 1 serving
-  en: Lean ground beef, 5% fat, raw | raw lean mince
-  de: Mageres Rinderhack, 5 % Fett, roh | Tatar | Schabefleisch
+  en: Lean ground beef, 5% fat, raw | raw lean mince | raw 93% lean ground beef
+  de: Mageres Rinderhack, 5 % Fett, roh | Schabefleisch
   fr: Bœuf haché 5 %, cru | steak haché cru
   es: Carne picada magra, 5 %, cruda | carne molida magra cruda
   it: Macinato magro di manzo, 5%, crudo
@@ -375,11 +375,11 @@
   portions: { slice: 60, thickSlice: 90, cup: 135 }
   default: 2 slice
   en: Roast pork | pork loin | pork roast
-  de: Schweinebraten | Schweinsbraten | Schweinerücken
+  de: Schweinebraten | Schweinsbraten | Schweinerücken | Krustenbraten | Spanferkel
   fr: Rôti de porc | longe de porc
-  es: Lomo de cerdo, asado | lomo de cerdo | lomo | cinta de lomo | pernil
-  it: Arrosto di maiale | lonza | arista | lonza di maiale
-  pt: Lombo de porco, assado | lombo | lombo de porco | pernil
+  es: Lomo de cerdo, asado | lomo de cerdo | lomo | cinta de lomo | pernil | cochinillo | lechón
+  it: Arrosto di maiale | lonza | arista | lonza di maiale | porchetta
+  pt: Lombo de porco, assado | lombo | lombo de porco | pernil | leitão assado
 
 - source: sr28:10024
   per100g: { protein: 21.43, fiber: 0, kcal: 143 }
@@ -403,12 +403,12 @@
   en: Pork shoulder steak, cooked | pork steak | pork shoulder
   de: Nackensteak, gebraten | Schweinenacken | Schopf | Schweineschulter
   fr: Échine de porc, cuite | épaule de porc | grillade de porc
-  es: Aguja de cerdo, a la plancha | bondiola | filete de cerdo
+  es: Aguja de cerdo, a la plancha | bondiola | filete de cerdo | secreto ibérico | presa ibérica
   it: Coppa di maiale, cotta | spalla di maiale
   pt: Copa-lombo, grelhada | cachaço de porco | paleta suína
 
-- source: fndds:22701000
-  per100g: { protein: 16.22, fiber: 0.3, kcal: 254 }
+- source: sr28:10193
+  per100g: { protein: 23.01, fiber: 0, kcal: 292 }
   rank: 3
   readyToEat: true
   portions: { piece: 35, cup: 135 }
@@ -522,8 +522,8 @@
   en: Lamb, cooked | lamb | roast lamb | leg of lamb | mutton
   de: Lammfleisch, gegart | Lamm | Lammfleisch | Lammkeule | Lammbraten
   fr: Agneau, cuit | agneau | gigot d'agneau | mouton
-  es: Cordero, cocinado | cordero | cordero asado | borrego | lechazo
-  it: Agnello, cotto | agnello | abbacchio | cosciotto di agnello
+  es: Cordero, cocinado | cordero | cordero asado | borrego | lechazo | barbacoa de borrego
+  it: Agnello, cotto | agnello | abbacchio | cosciotto di agnello | arrosticini
   pt: Cordeiro, assado | cordeiro | borrego | carneiro
 
 - source: fndds:23101000
@@ -558,8 +558,8 @@
   readyToEat: true
   portions: { serving: 100 }
   default: 1 serving
-  en: Doner kebab meat | gyro meat
-  de: Dönerfleisch | Kebabfleisch
+  en: Doner kebab meat | gyro meat | doner meat
+  de: Dönerfleisch | Kebabfleisch | Gyrosfleisch
   fr: Viande de kebab
   es: Carne de kebab
   it: Carne di kebab
@@ -645,8 +645,8 @@
   it: Fegato di manzo, cotto | fegato
   pt: Fígado bovino, grelhado | fígado | bife de fígado | iscas
 
-- source: ciqual:40107
-  per100g: { protein: 19, fiber: 0, kcal: 140 }
+- source: uk:18-410
+  per100g: { protein: 22.3, fiber: 0, kcal: 176 }
   rank: 4
   readyToEat: true
   portions: { slice: 85 }
@@ -722,7 +722,7 @@
   de: Bauchspeck, roh | Speckwürfel | durchwachsener Speck
   fr: Poitrine fumée, crue | lard cru
   es: Beicon, crudo | tocino crudo
-  it: Bacon, crudo
+  it: Bacon, crudo | pancetta affumicata
   pt: Bacon, cru
 
 - source: fndds:22501010
@@ -741,7 +741,7 @@
 - source: ciqual:28504
   per100g: { protein: 23.8, fiber: 0, kcal: 324 }
   rank: 3
-  readyToEat: true
+  readyToEat: false
   portions: { serving: 40, tbsp: 8 }
   default: 1 serving
   en: Lardons, cooked | diced bacon
@@ -892,8 +892,8 @@
   en: Pork sausage, cooked | sausage | pork sausage | breakfast sausage | sausage link | sausage patty
   de: Schweinswurst, gebraten | Wurst | Grillwurst
   fr: Saucisse de porc, cuite | saucisse
-  es: Salchicha fresca de cerdo, cocinada | salchicha | longaniza | butifarra
-  it: Salsiccia di maiale, cotta | salsiccia | salamella | luganega
+  es: Salchicha fresca de cerdo, cocinada | longaniza | butifarra | salchicha fresca
+  it: Salsiccia di maiale, cotta | salsiccia | salamella | luganega | salsicce
   pt: Linguiça de porco, grelhada | linguiça | salsicha fresca
 
 - source: uk:19-509
@@ -983,7 +983,7 @@
   en: Frankfurter | wiener | hot dog sausage | frank
   de: Wiener Würstchen | Würstchen | Wiener | Frankfurter | Wienerli | Bockwurst | Würstel
   fr: Saucisse de Francfort | knack | Knacki | saucisse de Strasbourg
-  es: Salchicha de Frankfurt | frankfurt | salchicha de Viena | vienesa
+  es: Salchicha de Frankfurt | frankfurt | salchicha de Viena | vienesa | salchicha
   it: Würstel | würstel di suino
   pt: Salsicha | salsicha Frankfurt | salsicha de cachorro-quente
 
@@ -1246,7 +1246,7 @@
   de: Corned Beef
   fr: Corned-beef
   es: Carne en conserva | corned beef
-  it: Carne in scatola | corned beef
+  it: Corned beef in scatola | corned beef
   pt: Carne bovina em conserva | corned beef
 
 - source: fndds:25230530

@@ -442,7 +442,7 @@
   en: Lebkuchen | gingerbread
   de: Lebkuchen | Pfefferkuchen
   fr: Pain d'épices allemand | lebkuchen
-  es: Pan de especias | lebkuchen
+  es: Pan de especias alemán | lebkuchen
   it: Panpepato tedesco | lebkuchen
   pt: Pão de mel alemão | lebkuchen
 
@@ -547,7 +547,7 @@
   default: 1 slice
   en: Chocolate cake
   de: Schokoladenkuchen | Schokokuchen
-  fr: Gâteau au chocolat | moelleux au chocolat
+  fr: Gâteau au chocolat | moelleux au chocolat | fondant au chocolat
   es: Bizcocho de chocolate
   it: Torta al cioccolato
   pt: Bolo de chocolate
@@ -624,11 +624,24 @@
   portions: { slice: 115, thickSlice: 175 }
   default: 1 slice
   en: Cheesecake
-  de: Käsekuchen | Cheesecake
+  de: Cheesecake | Frischkäsetorte | New York Cheesecake
   fr: Cheesecake | gâteau au fromage
   es: Tarta de queso | cheesecake | pay de queso
   it: Cheesecake
   pt: Cheesecake
+
+- source: fineli:1184
+  per100g: { protein: 7.8, fiber: 1.1, kcal: 295 }
+  rank: 3
+  readyToEat: true
+  portions: { slice: 120, thinSlice: 80, thickSlice: 160 }
+  default: 1 slice
+  en: Quark cheesecake | German cheesecake
+  de: Käsekuchen | Quarkkuchen | Topfenkuchen
+  fr: Tarte au fromage blanc
+  es: Tarta de queso quark
+  it: Crostata al quark
+  pt: Torta de queijo quark
 
 - source: fndds:53204010
   per100g: { protein: 4.8, fiber: 2.1, kcal: 405 }

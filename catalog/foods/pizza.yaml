@@ -70,10 +70,10 @@
   portions: { piece: 320, half: 160, slice: 80 }
   default: 1 piece
   en: Ham and mushroom pizza
-  de: Pizza mit Schinken und Pilzen | Pizza Prosciutto e Funghi
+  de: Pizza mit Schinken und Pilzen | Pizza Prosciutto e Funghi | Pizza Capricciosa
   fr: Pizza reine | pizza jambon-champignons | pizza regina
   es: Pizza de jamón y champiñones
-  it: Pizza prosciutto e funghi
+  it: Pizza prosciutto e funghi | pizza capricciosa
   pt: Pizza de presunto e cogumelos
 
 - source: swiss:1534

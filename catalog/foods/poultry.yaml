@@ -6,11 +6,11 @@
   readyToEat: true
   portions: { fillet: 120, cup: 140, slice: 30 }
   default: 1 fillet
-  en: Chicken breast, cooked | chicken | chicken breast | grilled chicken | chicken fillet | shredded chicken | baked chicken | boneless skinless chicken breast
+  en: Chicken breast, cooked | chicken | chicken breast | grilled chicken | chicken fillet | shredded chicken | baked chicken | boneless skinless chicken breast | chicken tenderloin
   de: Hähnchenbrust, gegart | Hähnchen | Hähnchenbrust | Huhn | Hühnchen | Hühnerbrust | Hähnchenbrustfilet | Poulet | Pouletbrust | Hühnerfleisch | Hendlbrust | Hähnchenfilet | Hühnerbrustfilet
-  fr: Blanc de poulet, cuit | poulet | blanc de poulet | filet de poulet | escalope de poulet | poitrine de poulet | poulet grillé
+  fr: Blanc de poulet, cuit | poulet | blanc de poulet | filet de poulet | escalope de poulet | poitrine de poulet | poulet grillé | aiguillettes de poulet | émincé de poulet
   es: Pechuga de pollo, cocinada | pollo | pechuga de pollo | pechuga | pollo a la plancha | filete de pollo | pollo deshebrado
-  it: Petto di pollo, cotto | pollo | petto di pollo | pollo alla piastra | pollo alla griglia
+  it: Petto di pollo, cotto | pollo | petto di pollo | pollo alla piastra | pollo alla griglia | straccetti di pollo | fettine di pollo
   pt: Peito de frango, cozido | frango | peito de frango | filé de frango | frango grelhado | frango desfiado | bife de frango
 
 - source: sr28:05062
@@ -128,7 +128,7 @@
   fr: Ailes de poulet, cuites | wings | ailerons de poulet
   es: Alitas de pollo, asadas | alitas
   it: Ali di pollo, cotte | alette di pollo
-  pt: Asas de frango, assadas | asinha de frango | coxinha da asa
+  pt: Asas de frango, assadas | asinha de frango | tulipa de frango
 
 - source: fndds:24168010
   per100g: { protein: 17.57, fiber: 0, kcal: 254 }
@@ -295,8 +295,8 @@
   portions: { serving: 120, slice: 60, cup: 135 }
   default: 1 serving
   en: Turkey breast, cooked | turkey | turkey breast | roast turkey | turkey steak
-  de: Putenbrust, gegart | Pute | Putenbrust | Putenschnitzel | Putensteak | Truthahn | Trute | Putenfleisch
-  fr: Escalope de dinde, cuite | dinde | escalope de dinde | filet de dinde | rôti de dinde
+  de: Putenbrust, gegart | Pute | Putenbrust | Putenschnitzel | Putensteak | Truthahn | Trute | Putenfleisch | Putengeschnetzeltes | Putenfilet
+  fr: Escalope de dinde, cuite | dinde | escalope de dinde | filet de dinde | rôti de dinde | émincé de dinde
   es: Pechuga de pavo, cocinada | pavo | pechuga de pavo | filete de pavo | guajolote
   it: Petto di tacchino, cotto | tacchino | petto di tacchino
   pt: Peito de peru, assado | peru | bife de peru

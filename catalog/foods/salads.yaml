@@ -123,12 +123,25 @@
   readyToEat: true
   portions: { cup: 159 }
   default: 1 cup
-  en: Tomato and cucumber salad | tomato salad
-  de: Tomaten-Gurken-Salat | Tomatensalat
-  fr: Salade de tomates et concombre | salade de tomates
-  es: Ensalada de tomate y pepino | ensalada de tomate
-  it: Insalata di pomodori e cetrioli | insalata di pomodori
-  pt: Salada de tomate e pepino | salada de tomate
+  en: Tomato and cucumber salad
+  de: Tomaten-Gurken-Salat
+  fr: Salade de tomates et concombre
+  es: Ensalada de tomate y pepino
+  it: Insalata di pomodori e cetrioli
+  pt: Salada de tomate e pepino
+
+- source: uk:15-876
+  per100g: { protein: 0.6, fiber: 1.3, kcal: 45 }
+  rank: 3
+  readyToEat: true
+  portions: { serving: 125 }
+  default: 1 serving
+  en: Tomato and onion salad | tomato salad
+  de: Tomatensalat mit Zwiebeln | Tomatensalat | Paradeisersalat
+  fr: Salade de tomates aux oignons | salade de tomates
+  es: Ensalada de tomate y cebolla | ensalada de tomate | ensalada chilena
+  it: Insalata di pomodori e cipolla | insalata di pomodori
+  pt: Salada de tomate e cebola | salada de tomate
 
 - source: fndds:75142600
   per100g: { protein: 0.5, fiber: 0.5, kcal: 34 }

@@ -19,12 +19,12 @@
   readyToEat: true
   portions: { piece: 165 }
   default: 1 piece
-  en: Cheeseburger
+  en: Cheeseburger | quarter pounder with cheese
   de: Cheeseburger
   fr: Cheeseburger | burger au fromage
   es: Hamburguesa con queso | cheeseburger
   it: Cheeseburger
-  pt: Cheeseburger | x-burguer | hambúrguer com queijo
+  pt: Cheeseburger | x-burguer | hambúrguer com queijo | x-salada
 
 - source: fndds:27510401
   per100g: { protein: 19.64, fiber: 0.4, kcal: 300 }
@@ -242,7 +242,20 @@
   readyToEat: true
   portions: { piece: 115, large: 175, small: 60 }
   default: 1 piece
-  en: Turkey sandwich on wheat | turkey sandwich | turkey sub
+  en: Turkey sandwich on wheat | turkey sandwich
+  de: Vollkornsandwich mit Pute
+  fr: Sandwich à la dinde, pain complet
+  es: Sándwich integral de pavo
+  it: Panino integrale al tacchino
+  pt: Sanduíche integral de peito de peru
+
+- source: fndds:27540010
+  per100g: { protein: 12.03, fiber: 1.2, kcal: 189 }
+  rank: 3
+  readyToEat: true
+  portions: { piece: 115, large: 175, small: 60 }
+  default: 1 piece
+  en: Turkey sandwich on white | turkey sub
   de: Putensandwich | Sandwich mit Putenbrust
   fr: Sandwich à la dinde
   es: Sándwich de pavo | bocadillo de pavo
@@ -321,11 +334,11 @@
   portions: { piece: 92, half: 46 }
   default: 1 piece
   en: Peanut butter sandwich on wheat | peanut butter sandwich
-  de: Erdnussbutter-Sandwich | Erdnussbutterbrot
-  fr: Sandwich au beurre de cacahuète
-  es: Sándwich de crema de cacahuete | sándwich de mantequilla de maní
-  it: Panino con burro d'arachidi
-  pt: Sanduíche de pasta de amendoim
+  de: Vollkornsandwich mit Erdnussbutter | Erdnussbutter-Sandwich | Erdnussbutterbrot
+  fr: Sandwich complet au beurre de cacahuète
+  es: Sándwich integral de crema de cacahuete | sándwich de mantequilla de maní
+  it: Panino integrale con burro d'arachidi
+  pt: Sanduíche integral de pasta de amendoim
 
 - source: fndds:27520610
   per100g: { protein: 10.89, fiber: 1.7, kcal: 231 }
@@ -494,10 +507,10 @@
   portions: { piece: 100, small: 50, large: 150 }
   default: 2 piece
   en: Meat taco | taco | street taco
-  de: Taco mit Fleisch | Taco
-  fr: Taco mexicain à la viande | taco
+  de: Taco mit Fleisch | Taco | Tacos
+  fr: Taco mexicain à la viande | taco | tacos
   es: Taco de carne | taco | taco de bistec | taco de asada | taco al pastor
-  it: Taco di carne | taco
+  it: Taco di carne | taco | tacos
   pt: Taco de carne | taco
 
 - source: fndds:58102010

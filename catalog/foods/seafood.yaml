@@ -554,7 +554,7 @@
   readyToEat: true
   portions: { fillet: 135 }
   default: 1 fillet
-  en: Fried fish | battered fish | fried cod
+  en: Fried fish | battered fish | fried cod | fish and chip shop fish | battered cod | battered haddock
   de: Backfisch | frittierter Fisch
   fr: Poisson frit | beignet de poisson
   es: Pescado frito | pescado rebozado | merluza rebozada | pescaíto frito
@@ -786,8 +786,8 @@
   it: Gamberi, cotti | gamberi | gamberetti | mazzancolle | gamberoni
   pt: Camarão, cozido | camarão | gambas | camarões
 
-- source: sr28:15149
-  per100g: { protein: 13.61, fiber: 0, kcal: 71 }
+- source: uk:16-387
+  per100g: { protein: 17.6, fiber: 0, kcal: 77 }
   rank: 4
   readyToEat: false
   portions: { serving: 125, medium: 6 }
@@ -831,7 +831,7 @@
   readyToEat: true
   portions: { serving: 100 }
   default: 1 serving
-  en: Langoustines, cooked | scampi
+  en: Langoustines, cooked
   de: Scampi, gekocht | Kaisergranat
   fr: Langoustines, cuites
   es: Cigalas, cocidas
@@ -990,7 +990,7 @@
   en: Octopus, cooked | octopus
   de: Oktopus, gekocht | Krake | Pulpo
   fr: Poulpe, cuit | pieuvre
-  es: Pulpo, cocido | pulpo
+  es: Pulpo, cocido | pulpo | pulpo a la gallega | pulpo a feira
   it: Polpo, cotto | polpo | polipo | moscardini
   pt: Polvo, cozido | polvo
 
@@ -1017,7 +1017,7 @@
   de: Meeresfrüchte, gekocht | Meeresfrüchte | Frutti di Mare
   fr: Fruits de mer, cuits | fruits de mer
   es: Marisco variado, cocido | marisco | mariscos
-  it: Frutti di mare, cotti | frutti di mare | misto mare
+  it: Frutti di mare, cotti | frutti di mare | misto mare | insalata di mare
   pt: Frutos do mar, cozidos | frutos do mar | marisco
 
 - source: ciqual:10020

@@ -6,12 +6,12 @@
   readyToEat: true
   portions: { package: 28, cup: 25 }
   default: 1 package
-  en: Potato chips | chips | crisps | potato crisps
+  en: Potato chips | chips | crisps | potato crisps | Lay's | Walkers
   de: Kartoffelchips | Chips | Pommes Chips | Paprikachips
   fr: Chips de pomme de terre | chips | croustilles
-  es: Patatas fritas de bolsa | chips | papitas | papas de bolsa
+  es: Patatas fritas de bolsa | chips | papitas | papas de bolsa | Sabritas
   it: Patatine in busta | patatine | chips
-  pt: Batata chips | batatas fritas de pacote | chips
+  pt: Batata chips | batatas fritas de pacote | chips | Ruffles
 
 - source: fndds:54401075
   per100g: { protein: 7.1, fiber: 5.4, kcal: 472 }

@@ -112,12 +112,12 @@
   readyToEat: true
   portions: { bowl: 350, cup: 255 }
   default: 1 bowl
-  en: Cream of vegetable soup
-  de: Gemüsecremesuppe
-  fr: Velouté de légumes | velouté | crème de légumes
-  es: Crema de verduras | crema de calabacín
-  it: Vellutata di verdure | vellutata
-  pt: Creme de legumes
+  en: Cream of vegetable soup | cream of broccoli soup | broccoli soup | cauliflower soup
+  de: Gemüsecremesuppe | Brokkolisuppe | Blumenkohlsuppe | Zucchinisuppe
+  fr: Velouté de légumes | velouté | crème de légumes | velouté de courgettes | soupe de brocoli
+  es: Crema de verduras | crema de calabacín | crema de brócoli
+  it: Vellutata di verdure | vellutata | vellutata di zucchine
+  pt: Creme de legumes | sopa de brócolos | creme de brócolis
 
 - source: ciqual:25916
   per100g: { protein: 1.51, fiber: 1.65, kcal: 46.5 }
@@ -230,11 +230,11 @@
   portions: { bowl: 350, cup: 255 }
   default: 1 bowl
   en: Broccoli cheese soup | broccoli cheddar soup | broccoli and Stilton soup
-  de: Brokkoli-Käse-Suppe | Brokkolisuppe
+  de: Brokkoli-Käse-Suppe
   fr: Velouté de brocoli au fromage
   es: Crema de brócoli con queso
   it: Vellutata di broccoli e formaggio
-  pt: Creme de brócolis com queijo | sopa de brócolos
+  pt: Creme de brócolis com queijo | sopa de brócolos com queijo
 
 - source: fndds:75608100
   per100g: { protein: 5.45, fiber: 1.1, kcal: 108 }
@@ -507,11 +507,24 @@
   portions: { bowl: 440, cup: 245 }
   default: 1 bowl
   en: Instant ramen soup | ramen | ramen soup | cup noodles
-  de: Instant-Nudelsuppe | Ramen | Ramensuppe
-  fr: Soupe de nouilles instantanées | ramen
-  es: Sopa instantánea de fideos | ramen | sopa Maruchan
-  it: Ramen istantaneo in brodo | ramen
-  pt: Lámen instantâneo com caldo | lámen | ramen
+  de: Instant-Nudelsuppe | Instant-Ramen
+  fr: Soupe de nouilles instantanées | ramen instantané
+  es: Sopa instantánea de fideos | sopa Maruchan | ramen instantáneo
+  it: Ramen istantaneo in brodo
+  pt: Lámen instantâneo com caldo | ramen instantâneo
+
+- source: fndds:58407056
+  per100g: { protein: 7.13, fiber: 0.9, kcal: 127 }
+  rank: 3
+  readyToEat: true
+  portions: { bowl: 490, cup: 245 }
+  default: 1 bowl
+  en: Ramen bowl with meat and egg | ramen bowl | tonkotsu ramen
+  de: Ramen mit Fleisch und Ei | Ramen | Ramensuppe
+  fr: Ramen à la viande et à l'œuf | ramen
+  es: Ramen con carne y huevo | ramen
+  it: Ramen con carne e uovo | ramen
+  pt: Lámen com carne e ovo | lámen | ramen
 
 - source: fndds:58408010
   per100g: { protein: 2.39, fiber: 0.3, kcal: 33 }

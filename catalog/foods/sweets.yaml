@@ -251,8 +251,8 @@
   it: Marshmallow
   pt: Marshmallow
 
-- source: ciqual:31112
-  per100g: { protein: 3.62, fiber: 8.18, kcal: 347 }
+- source: fineli:8
+  per100g: { protein: 3.5, fiber: 1.4, kcal: 329 }
   rank: 4
   readyToEat: true
   portions: { piece: 5, handful: 30 }
