@@ -145,6 +145,19 @@
   it: Spumante | prosecco | champagne
   pt: Espumante | champanhe | prosecco
 
+- source: swiss:10478
+  per100g: { protein: 0.1, fiber: 0, kcal: 36 }
+  rank: 4
+  readyToEat: false
+  portions: { glass: 250, ml: 1 }
+  default: 1 glass
+  en: White wine spritzer
+  de: Weinschorle | Weißweinschorle | Spritzer | Gespritzter
+  fr: Vin blanc à l'eau gazeuse
+  es: Vino blanco con soda
+  it: Spritz bianco
+  pt: Vinho branco com água com gás
+
 - source: uk:17-234
   per100ml: { protein: 0.1, fiber: 0, kcal: 157 }
   rank: 5
@@ -157,6 +170,19 @@
   es: Vino de Oporto | oporto
   it: Porto
   pt: Vinho do Porto
+
+- source: swiss:514
+  per100g: { protein: 0.1, fiber: 0, kcal: 139 }
+  rank: 5
+  readyToEat: false
+  portions: { glass: 50, ml: 1 }
+  default: 1 glass
+  en: Vermouth
+  de: Wermut
+  fr: Vermouth
+  es: Vermut
+  it: Vermut
+  pt: Vermute
 
 - source: ciqual:1017
   per100g: { protein: 0, fiber: 0, kcal: 88.7 }
@@ -198,6 +224,19 @@
   es: Vodka | aguardiente
   it: Vodka | superalcolico
   pt: Vodca | vodka | aguardente
+
+- source: fndds:93503000
+  per100g: { protein: 0, fiber: 0, kcal: 231 }
+  rank: 4
+  readyToEat: false
+  portions: { shot: 42, ml: 0.94 }
+  default: 1 shot
+  en: Gin
+  de: Gin
+  fr: Gin
+  es: Ginebra | gin
+  it: Gin
+  pt: Gim | gin
 
 - source: fndds:93502000
   per100g: { protein: 0, fiber: 0, kcal: 231 }
@@ -263,6 +302,19 @@
   es: Licor
   it: Liquore | limoncello | amaro
   pt: Licor | ginjinha
+
+- source: ciqual:1000
+  per100g: { protein: 0, fiber: 0, kcal: 274 }
+  rank: 5
+  readyToEat: false
+  portions: { shot: 19, ml: 0.95 }
+  default: 1 shot
+  en: Pastis | anise spirit
+  de: Pastis | Anisschnaps | Ouzo
+  fr: Pastis | Ricard
+  es: Pastis
+  it: Pastis
+  pt: Pastis
 
 - source: fndds:93301060
   per100g: { protein: 0, fiber: 0, kcal: 84 }

@@ -208,6 +208,19 @@
   it: Ravioli di ricotta al pomodoro
   pt: Ravióli de queijo ao molho de tomate
 
+- source: fndds:58134660
+  per100g: { protein: 5.82, fiber: 0.5, kcal: 153 }
+  rank: 4
+  readyToEat: true
+  portions: { plate: 300, cup: 250 }
+  default: 1 plate
+  en: Cheese tortellini with cream sauce
+  de: Käsetortellini in Sahnesoße | Tortellini mit Sahnesoße
+  fr: Tortellinis au fromage à la crème
+  es: Tortellini de queso con nata
+  it: Tortellini al formaggio con panna
+  pt: Tortellini de queijo ao molho branco
+
 - source: swiss:1611
   per100g: { protein: 10.2, fiber: 1, kcal: 163 }
   rank: 3
@@ -771,6 +784,19 @@
   it: Pollo all'arancia
   pt: Frango com laranja
 
+- source: fndds:27445150
+  per100g: { protein: 12.9, fiber: 0.9, kcal: 295 }
+  rank: 4
+  readyToEat: true
+  portions: { cup: 146 }
+  default: 1 cup
+  en: General Tso's chicken | General Tso
+  de: Hähnchen General Tso
+  fr: Poulet général Tao
+  es: Pollo General Tso
+  it: Pollo del generale Tso
+  pt: Frango General Tso
+
 - source: sr28:36619
   per100g: { protein: 9.76, fiber: 1.5, kcal: 129 }
   rank: 4
@@ -798,6 +824,19 @@
   es: Chili con carne | chile con carne
   it: Chili con carne | chili
   pt: Chili com carne | chili
+
+- source: fndds:27141500
+  per100g: { protein: 10.2, fiber: 3, kcal: 99 }
+  rank: 4
+  readyToEat: true
+  portions: { bowl: 350, cup: 255 }
+  default: 1 bowl
+  en: Chicken chili with beans | turkey chili
+  de: Chili mit Hähnchen und Bohnen
+  fr: Chili au poulet et aux haricots
+  es: Chili de pollo con frijoles
+  it: Chili di pollo con fagioli
+  pt: Chili de frango com feijão
 
 - source: fndds:41221020
   per100g: { protein: 6.28, fiber: 6, kcal: 119 }
@@ -903,6 +942,19 @@
   it: Manzo alla Stroganoff | stroganoff
   pt: Estrogonofe de carne | estrogonofe | strogonoff
 
+- source: fineli:32154
+  per100g: { protein: 8.8, fiber: 0.7, kcal: 79 }
+  rank: 3
+  readyToEat: true
+  portions: { serving: 200 }
+  default: 1 serving
+  en: Chicken stroganoff
+  de: Hähnchen Stroganoff
+  fr: Poulet Stroganoff
+  es: Pollo Stroganoff | strogonoff de pollo
+  it: Pollo alla Stroganoff
+  pt: Estrogonofe de frango | strogonoff de frango
+
 - source: uk:19-564
   per100g: { protein: 17, fiber: 0.1, kcal: 168 }
   rank: 3
@@ -941,6 +993,32 @@
   es: Pollo al vino tinto | coq au vin
   it: Pollo al vino rosso | coq au vin
   pt: Frango ao vinho tinto | coq au vin
+
+- source: fndds:27141000
+  per100g: { protein: 13.19, fiber: 1.1, kcal: 174 }
+  rank: 4
+  readyToEat: true
+  portions: { cup: 244, plate: 300 }
+  default: 1 cup
+  en: Chicken cacciatore
+  de: Hähnchen Cacciatore
+  fr: Poulet cacciatore
+  es: Pollo a la cazadora
+  it: Pollo alla cacciatora
+  pt: Frango à caçadora
+
+- source: ciqual:25190
+  per100g: { protein: 9.3, fiber: 1.3, kcal: 107 }
+  rank: 4
+  readyToEat: true
+  portions: { plate: 300, serving: 200 }
+  default: 1 plate
+  en: Basque chicken
+  de: Hähnchen auf baskische Art
+  fr: Poulet basquaise
+  es: Pollo a la vasca
+  it: Pollo alla basca
+  pt: Frango à basca
 
 - source: ciqual:25013
   per100g: { protein: 10.9, fiber: 1.5, kcal: 77.5 }
@@ -1028,7 +1106,7 @@
   default: 1 plate
   en: Lentils with salt pork | lentil and pork stew
   de: Linsen mit Speck
-  fr: Petit salé aux lentilles | petit salé
+  fr: Petit salé aux lentilles | petit salé | saucisses lentilles
   es: Lentejas con panceta | lentejas con tocino
   it: Lenticchie con pancetta
   pt: Lentilhas com carne de porco
@@ -1111,6 +1189,19 @@
   it: Pollo al mole
   pt: Frango com mole
 
+- source: fndds:27211550
+  per100g: { protein: 10.42, fiber: 0.8, kcal: 137 }
+  rank: 4
+  readyToEat: true
+  portions: { cup: 222 }
+  default: 1 cup
+  en: Picadillo with potatoes | picadillo
+  de: Hackfleisch-Kartoffel-Pfanne | Picadillo
+  fr: Picadillo aux pommes de terre
+  es: Picadillo con papas | picadillo | picadillo de res
+  it: Picadillo con patate
+  pt: Carne moída com batata
+
 # Meat and fish dishes
 
 - source: uk:19-613
@@ -1165,6 +1256,32 @@
   it: Pollo alla parmigiana
   pt: Frango à parmegiana | parmegiana
 
+- source: fndds:27440130
+  per100g: { protein: 13.04, fiber: 0.8, kcal: 104 }
+  rank: 4
+  readyToEat: true
+  portions: { piece: 202, cup: 154 }
+  default: 1 piece
+  en: Chicken and vegetable skewer | chicken kebab | chicken kabob | chicken shish
+  de: Hähnchenspieß mit Gemüse | Hähnchenspieß
+  fr: Brochette de poulet aux légumes
+  es: Brocheta de pollo con verduras | pincho de pollo
+  it: Spiedino di pollo e verdure
+  pt: Espetinho de frango com legumes | espetada de frango
+
+- source: fndds:27410250
+  per100g: { protein: 14.8, fiber: 0.8, kcal: 122 }
+  rank: 4
+  readyToEat: true
+  portions: { piece: 202, cup: 154 }
+  default: 1 piece
+  en: Beef and vegetable skewer | shish kebab | beef kabob
+  de: Rindfleischspieß mit Gemüse | Fleischspieß | Schaschlik
+  fr: Brochette de bœuf aux légumes | brochette
+  es: Brocheta de ternera con verduras | brocheta
+  it: Spiedino di manzo e verdure | spiedino
+  pt: Espetinho de carne com legumes | espetada de vaca
+
 - source: swiss:1650
   per100g: { protein: 23.2, fiber: 0.6, kcal: 241 }
   rank: 3
@@ -1204,6 +1321,32 @@
   it: Vitello tonnato
   pt: Vitello tonnato
 
+- source: swiss:14280
+  per100g: { protein: 16.1, fiber: 0.6, kcal: 125 }
+  rank: 4
+  readyToEat: false
+  portions: { serving: 150 }
+  default: 1 serving
+  en: Steak tartare | beef tartare
+  de: Rindertatar | Tatar | Beef Tatar
+  fr: Steak tartare | tartare de bœuf | filet américain
+  es: Steak tartar | tartar de ternera
+  it: Tartare di manzo | tartare | battuta di manzo
+  pt: Steak tartare | bife tártaro
+
+- source: ciqual:25538
+  per100g: { protein: 15.2, fiber: 0.36, kcal: 271 }
+  rank: 4
+  readyToEat: false
+  portions: { serving: 100 }
+  default: 1 serving
+  en: Beef carpaccio | carpaccio
+  de: Rindercarpaccio | Carpaccio
+  fr: Carpaccio de bœuf | carpaccio
+  es: Carpaccio de ternera | carpaccio
+  it: Carpaccio di manzo | carpaccio
+  pt: Carpaccio de carne | carpaccio
+
 - source: swiss:1687
   per100g: { protein: 28.8, fiber: 0, kcal: 216 }
   rank: 5
@@ -1216,6 +1359,32 @@
   es: Saltimbocca
   it: Saltimbocca alla romana | saltimbocca
   pt: Saltimbocca
+
+- source: fndds:27135020
+  per100g: { protein: 18.71, fiber: 0.4, kcal: 241 }
+  rank: 4
+  readyToEat: true
+  portions: { slice: 96 }
+  default: 1 slice
+  en: Veal scallopini
+  de: Kalbsschnitzelchen in Soße | Scaloppine
+  fr: Escalopines de veau en sauce
+  es: Escalopines de ternera en salsa
+  it: Scaloppine di vitello | scaloppine | scaloppine al limone
+  pt: Escalopes de vitela ao molho
+
+- source: ciqual:25213
+  per100g: { protein: 22, fiber: 0.9, kcal: 276 }
+  rank: 4
+  readyToEat: true
+  portions: { serving: 120 }
+  default: 1 serving
+  en: Veal paupiette, roasted | veal olive
+  de: Kalbsroulade, gebraten | Kalbsvogel
+  fr: Paupiette de veau, rôtie | paupiette
+  es: Rollito de ternera relleno, asado
+  it: Involtino di vitello, arrosto
+  pt: Rolinho de vitela recheado, assado
 
 - source: ciqual:25009
   per100g: { protein: 5.99, fiber: 1.43, kcal: 138 }
@@ -1255,6 +1424,19 @@
   es: Pastel de pescado y patata
   it: Pasticcio di pesce e patate
   pt: Escondidinho de peixe | empadão de peixe
+
+- source: ciqual:25086
+  per100g: { protein: 14.8, fiber: 1, kcal: 176 }
+  rank: 4
+  readyToEat: true
+  portions: { serving: 200 }
+  default: 1 serving
+  en: Fish bordelaise
+  de: Schlemmerfilet à la Bordelaise | Schlemmerfilet
+  fr: Poisson à la bordelaise
+  es: Pescado a la bordelesa
+  it: Pesce gratinato alla bordolese
+  pt: Peixe à bordalesa
 
 - source: ciqual:25154
   per100g: { protein: 6.39, fiber: 1.1, kcal: 117 }
@@ -1414,6 +1596,19 @@
   it: Verdure gratinate
   pt: Legumes gratinados
 
+- source: ciqual:25073
+  per100g: { protein: 7.44, fiber: 1.5, kcal: 109 }
+  rank: 4
+  readyToEat: true
+  portions: { plate: 300 }
+  default: 1 plate
+  en: Endive and ham gratin
+  de: Chicorée-Schinken-Auflauf
+  fr: Endives au jambon | chicons au gratin
+  es: Endibias con jamón gratinadas
+  it: Indivia gratinata al prosciutto
+  pt: Endívias gratinadas com presunto
+
 - source: ciqual:25137
   per100g: { protein: 6, fiber: 0.8, kcal: 161 }
   rank: 4
@@ -1481,6 +1676,19 @@
   it: Torta salata di verdure | torta salata | torta rustica
   pt: Torta de legumes | quiche de legumes | torta salgada
 
+- source: ciqual:25553
+  per100g: { protein: 5.29, fiber: 2.12, kcal: 229 }
+  rank: 4
+  readyToEat: true
+  portions: { slice: 192, small: 113 }
+  default: 1 slice
+  en: Leek tart | leek quiche
+  de: Lauchquiche | Lauchkuchen
+  fr: Tarte aux poireaux | quiche aux poireaux
+  es: Quiche de puerros | tarta de puerros
+  it: Torta salata ai porri
+  pt: Quiche de alho-poró | quiche de alho-francês
+
 - source: swiss:1615
   per100g: { protein: 4.8, fiber: 1.6, kcal: 186 }
   rank: 4
@@ -1527,11 +1735,24 @@
   portions: { piece: 85, small: 20 }
   default: 1 piece
   en: Sausage roll
-  de: Wurstbrät im Blätterteig | Wurstweggen
+  de: Würstchen im Blätterteig | Würstchen im Schlafrock | Wurstweggen
   fr: Friand à la saucisse | friand
   es: Hojaldre de salchicha
   it: Rustico alla salsiccia
   pt: Folhado de salsicha
+
+- source: uk:19-635
+  per100g: { protein: 12, fiber: 2.4, kcal: 285 }
+  rank: 5
+  readyToEat: true
+  portions: { serving: 200 }
+  default: 1 serving
+  en: Toad in the hole
+  de: Toad in the Hole
+  fr: Toad in the hole
+  es: Toad in the hole
+  it: Toad in the hole
+  pt: Toad in the hole
 
 - source: uk:19-466
   per100g: { protein: 7, fiber: 2.9, kcal: 278 }
@@ -1558,6 +1779,19 @@
   es: Crepe de jamón y queso | crepa salada
   it: Crespella prosciutto e formaggio | crespelle
   pt: Crepe de presunto e queijo | crepe misto
+
+- source: ciqual:25562
+  per100g: { protein: 15.3, fiber: 4.5, kcal: 219 }
+  rank: 4
+  readyToEat: true
+  portions: { piece: 155 }
+  default: 1 piece
+  en: Buckwheat crepe with egg, ham and cheese
+  de: Galette mit Ei, Schinken und Käse
+  fr: Galette complète | galette œuf-jambon-fromage
+  es: Galette de huevo, jamón y queso
+  it: Galette con uovo, prosciutto e formaggio
+  pt: Galette de ovo, presunto e queijo
 
 # Latin American dishes
 
@@ -1665,6 +1899,19 @@
   it: Empanada di carne | empanada
   pt: Pastel de carne | pastel | empanada de carne
 
+- source: fndds:58116125
+  per100g: { protein: 12.57, fiber: 1.6, kcal: 309 }
+  rank: 4
+  readyToEat: true
+  portions: { piece: 89, small: 35, large: 130 }
+  default: 2 piece
+  en: Chicken empanada
+  de: Empanada mit Hähnchen
+  fr: Empanada au poulet
+  es: Empanada de pollo
+  it: Empanada di pollo
+  pt: Pastel de frango | empanada de frango
+
 # Dumplings, batters and fritters
 
 - source: fndds:58112510
@@ -1705,6 +1952,19 @@
   es: Rollito de primavera | arrollado primavera
   it: Involtino primavera
   pt: Rolinho primavera | crepe chinês
+
+- source: ciqual:25583
+  per100g: { protein: 6.88, fiber: 2.4, kcal: 237 }
+  rank: 4
+  readyToEat: true
+  portions: { serving: 100 }
+  default: 1 serving
+  en: Vietnamese pork spring roll | nem
+  de: Vietnamesische Frühlingsrolle | Nem
+  fr: Nem au porc | nems
+  es: Rollito vietnamita de cerdo | nem
+  it: Involtino vietnamita di maiale | nem
+  pt: Rolinho vietnamita de porco
 
 - source: fndds:58124500
   per100g: { protein: 5.14, fiber: 1.8, kcal: 310 }
@@ -1767,7 +2027,7 @@
   en: Ham croquette
   de: Schinkenkrokette
   fr: Croquette au jambon
-  es: Croqueta de jamón picado (EE. UU.)
+  es: Croqueta de jamón picado (EE. UU.) | croqueta
   it: Crocchetta al prosciutto
   pt: Croquete de presunto | croquete
 

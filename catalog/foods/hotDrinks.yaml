@@ -74,7 +74,7 @@
   en: Café au lait | café con leche
   de: Milchkaffee | Café au Lait | Melange | Schale
   fr: Café au lait | café crème | renversé
-  es: Café con leche
+  es: Café con leche | café con leche desnatada
   it: Caffellatte | latte e caffè
   pt: Café com leite | meia de leite | média
 
@@ -97,12 +97,25 @@
   readyToEat: true
   portions: { mug: 360, cup: 240, large: 480, ml: 1 }
   default: 1 mug
-  en: Latte with plant milk | oat latte | almond latte | dairy-free latte
-  de: Latte macchiato mit Pflanzendrink | Haferlatte
+  en: Latte with plant milk | oat latte | almond latte | dairy-free latte | oat milk latte | almond milk latte
+  de: Latte macchiato mit Pflanzendrink | Haferlatte | Kaffee mit Hafermilch | Cappuccino mit Hafermilch
   fr: Café latte au lait végétal | latte à l'avoine
   es: Café latte con bebida vegetal | café con leche de avena
   it: Caffellatte con bevanda vegetale
   pt: Café latte com bebida vegetal
+
+- source: fndds:92101904
+  per100g: { protein: 2.72, fiber: 0, kcal: 55 }
+  rank: 4
+  readyToEat: true
+  portions: { mug: 372, cup: 248, large: 496, ml: 1.03 }
+  default: 1 mug
+  en: Flavored latte | caramel latte | vanilla latte
+  de: Latte macchiato mit Sirup | Karamell-Latte
+  fr: Café latte aromatisé | latte caramel
+  es: Café latte con sirope | latte de vainilla
+  it: Latte macchiato aromatizzato
+  pt: Café latte aromatizado
 
 - source: fndds:92161000
   per100g: { protein: 1.71, fiber: 0, kcal: 27 }
@@ -155,6 +168,19 @@
   es: Café con leche helado | café helado | café frío
   it: Caffellatte freddo
   pt: Café gelado com leite | café gelado
+
+- source: fndds:92101920
+  per100g: { protein: 1.56, fiber: 0, kcal: 68 }
+  rank: 4
+  readyToEat: true
+  portions: { small: 372, medium: 496, cup: 248, ml: 1.03 }
+  default: 1 small
+  en: Coffee frappé | Frappuccino | frozen coffee drink
+  de: Kaffee-Frappé | Frappuccino
+  fr: Café frappé | Frappuccino
+  es: Frapé de café | Frappuccino
+  it: Frappè al caffè | Frappuccino
+  pt: Frapê de café | Frappuccino
 
 # Tea
 
@@ -276,3 +302,16 @@
   es: Café de achicoria
   it: Caffè di cicoria
   pt: Café de chicória
+
+- source: sr28:14237
+  per100g: { protein: 0.1, fiber: 0.4, kcal: 6 }
+  rank: 4
+  readyToEat: true
+  portions: { cup: 240, small: 60, ml: 1 }
+  default: 1 cup
+  en: Grain coffee | barley coffee
+  de: Getreidekaffee | Malzkaffee | Caro-Kaffee
+  fr: Café de céréales | café d'orge
+  es: Café de cereales | café de cebada
+  it: Caffè d'orzo
+  pt: Café de cevada

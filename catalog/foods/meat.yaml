@@ -37,7 +37,7 @@
   fr: Steak de bœuf, cuit | steak | bifteck | pavé de bœuf
   es: Filete de ternera, a la plancha | filete de ternera | bistec | filete | bife | bistec de res
   it: Bistecca di manzo, cotta | bistecca | tagliata | fettina di manzo
-  pt: Bife, grelhado | bife | bife de vaca | carne grelhada
+  pt: Bife, grelhado | bife | bife de vaca | carne grelhada | bife acebolado
 
 - source: fndds:21102150
   per100g: { protein: 27.14, fiber: 0, kcal: 239 }
@@ -195,6 +195,19 @@
   it: Coda di bue, cotta
   pt: Rabo bovino, cozido | rabada | rabo de boi
 
+- source: ciqual:6141
+  per100g: { protein: 39.2, fiber: 0, kcal: 236 }
+  rank: 5
+  readyToEat: true
+  portions: { serving: 120 }
+  default: 1 serving
+  en: Beef cheek, braised | ox cheek
+  de: Rinderbäckchen, geschmort | Ochsenbacke
+  fr: Joue de bœuf, braisée
+  es: Carrillada de ternera, guisada | carrillera | cachete de res
+  it: Guancia di manzo, brasata
+  pt: Bochecha bovina, cozida
+
 # Ground meat
 
 - source: fndds:21500100
@@ -223,6 +236,19 @@
   it: Macinato magro di manzo, 5%, cotto
   pt: Carne moída magra, 5%, cozida | patinho moído
 
+- source: sr28:23565
+  per100g: { protein: 28.45, fiber: 0, kcal: 230 }
+  rank: 3
+  readyToEat: true
+  portions: { serving: 100, cup: 125 }
+  default: 1 serving
+  en: Ground beef, 10% fat, cooked | 90% lean ground beef | ground beef 90/10
+  de: Rinderhack, 10 % Fett, gebraten
+  fr: Bœuf haché 10 %, cuit
+  es: Carne picada de vacuno, 10 %, cocinada
+  it: Macinato di manzo, 10%, cotto
+  pt: Carne moída, 10%, cozida
+
 - source: sr28:23567
   per100g: { protein: 18.59, fiber: 0, kcal: 215 }
   rank: 3
@@ -235,6 +261,19 @@
   es: Carne picada de vacuno, 15 %, cruda | carne molida cruda
   it: Macinato di manzo, 15%, crudo | carne macinata cruda
   pt: Carne moída, 15%, crua | carne picada crua
+
+- source: sr28:23572
+  per100g: { protein: 17.17, fiber: 0, kcal: 254 }
+  rank: 4
+  readyToEat: false
+  portions: { serving: 125, cup: 225 }
+  default: 1 serving
+  en: Ground beef, 20% fat, raw | raw ground beef 80/20
+  de: Rinderhack, 20 % Fett, roh
+  fr: Bœuf haché 20 %, cru
+  es: Carne picada de vacuno, 20 %, cruda
+  it: Macinato di manzo, 20%, crudo
+  pt: Carne moída, 20%, crua
 
 - source: sr28:23557
   per100g: { protein: 21.41, fiber: 0, kcal: 137 }
@@ -261,6 +300,19 @@
   es: Carne picada mixta, cocinada | carne molida mixta
   it: Macinato misto, cotto
   pt: Carne moída mista, cozida | carne picada mista
+
+- source: swiss:1105
+  per100g: { protein: 20.1, fiber: 0, kcal: 183 }
+  rank: 5
+  readyToEat: false
+  portions: { serving: 125, cup: 225 }
+  default: 1 serving
+  en: Mixed ground meat, raw
+  de: Gemischtes Hackfleisch, roh | gemischtes Hack roh
+  fr: Viande hachée mixte, crue
+  es: Carne picada mixta, cruda
+  it: Macinato misto, crudo
+  pt: Carne moída mista, crua
 
 - source: sr28:10220
   per100g: { protein: 25.69, fiber: 0, kcal: 297 }
@@ -300,6 +352,19 @@
   es: Hamburguesa de vacuno, sin pan | carne de hamburguesa | medallón de carne
   it: Hamburger di manzo, senza pane | svizzera
   pt: Hambúrguer bovino, sem pão | carne de hambúrguer
+
+- source: ciqual:6255
+  per100g: { protein: 23.6, fiber: 0, kcal: 239 }
+  rank: 3
+  readyToEat: true
+  portions: { patty: 85, small: 65, large: 120 }
+  default: 1 patty
+  en: Beef patty, 15% fat, cooked
+  de: Rinder-Patty, 15 % Fett, gebraten
+  fr: Steak haché 15 %, cuit | steak haché 15 %
+  es: Hamburguesa de vacuno, 15 %, sin pan
+  it: Hamburger di manzo, 15%, senza pane
+  pt: Hambúrguer bovino, 15%, sem pão
 
 - source: ciqual:25163
   per100g: { protein: 18.5, fiber: 0.63, kcal: 217 }
@@ -377,7 +442,7 @@
   en: Roast pork | pork loin | pork roast
   de: Schweinebraten | Schweinsbraten | Schweinerücken | Krustenbraten | Spanferkel
   fr: Rôti de porc | longe de porc
-  es: Lomo de cerdo, asado | lomo de cerdo | lomo | cinta de lomo | pernil | cochinillo | lechón
+  es: Lomo de cerdo, asado | lomo de cerdo | lomo | cinta de lomo | pernil | cochinillo | lechón | lomo adobado
   it: Arrosto di maiale | lonza | arista | lonza di maiale | porchetta
   pt: Lombo de porco, assado | lombo | lombo de porco | pernil | leitão assado
 
@@ -445,6 +510,19 @@
   es: Carnitas | carnitas de cerdo
   it: Carnitas | maiale sfilacciato
   pt: Carnitas | porco desfiado
+
+- source: fndds:27120030
+  per100g: { protein: 17.57, fiber: 0.3, kcal: 226 }
+  rank: 3
+  readyToEat: true
+  portions: { cup: 240 }
+  default: 0.5 cup
+  en: Pulled pork with barbecue sauce | pulled pork | BBQ pork
+  de: Pulled Pork mit Barbecuesauce | Pulled Pork
+  fr: Porc effiloché, sauce barbecue | pulled pork
+  es: Cerdo desmechado con salsa barbacoa | pulled pork
+  it: Pulled pork con salsa barbecue | pulled pork
+  pt: Porco desfiado ao molho barbecue | pulled pork
 
 - source: ciqual:28960
   per100g: { protein: 20, fiber: 0.4, kcal: 157 }
@@ -960,6 +1038,19 @@
   es: Salchicha de Toulouse, cocinada
   it: Salsiccia di Tolosa, cotta
   pt: Linguiça de Toulouse, grelhada
+
+- source: ciqual:30108
+  per100g: { protein: 15.2, fiber: 0, kcal: 323 }
+  rank: 4
+  readyToEat: true
+  portions: { serving: 100, slice: 15 }
+  default: 1 serving
+  en: Morteau sausage, cooked
+  de: Morteau-Wurst, gekocht
+  fr: Saucisse de Morteau, cuite
+  es: Salchicha de Morteau, cocida
+  it: Salsiccia di Morteau, cotta
+  pt: Linguiça de Morteau, cozida
 
 - source: ciqual:30155
   per100g: { protein: 19.8, fiber: 0, kcal: 283 }

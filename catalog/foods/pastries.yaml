@@ -26,6 +26,32 @@
   it: Cornetto al cioccolato | saccottino al cioccolato
   pt: Croissant de chocolate | napolitana de chocolate
 
+- source: fndds:51166500
+  per100g: { protein: 7.75, fiber: 3, kcal: 396 }
+  rank: 4
+  readyToEat: true
+  portions: { piece: 57 }
+  default: 1 piece
+  en: Fruit-filled croissant | jam croissant
+  de: Croissant mit Fruchtfüllung
+  fr: Croissant fourré aux fruits
+  es: Cruasán relleno de fruta
+  it: Cornetto alla marmellata | brioche alla marmellata
+  pt: Croissant com recheio de fruta
+
+- source: ciqual:7650
+  per100g: { protein: 7.62, fiber: 3.7, kcal: 449 }
+  rank: 4
+  readyToEat: true
+  portions: { piece: 70 }
+  default: 1 piece
+  en: Almond croissant
+  de: Mandelcroissant | Mandelgipfel
+  fr: Croissant aux amandes
+  es: Cruasán de almendras
+  it: Cornetto alle mandorle
+  pt: Croissant de amêndoas
+
 - source: ciqual:7720
   per100g: { protein: 5.81, fiber: 1.4, kcal: 345 }
   rank: 4
@@ -90,6 +116,19 @@
   es: Hojaldre de manzana | empanada de manzana
   it: Fagottino alle mele
   pt: Folhado de maçã
+
+- source: ciqual:24660
+  per100g: { protein: 5.93, fiber: 5.3, kcal: 499 }
+  rank: 4
+  readyToEat: true
+  portions: { serving: 30 }
+  default: 1 serving
+  en: Palmier | elephant ear pastry
+  de: Schweinsohr (Gebäck) | Prussien
+  fr: Palmier (biscuit) | palmier
+  es: Palmera de hojaldre | palmera | palmerita
+  it: Ventaglio di sfoglia | ventaglini
+  pt: Palmier
 
 - source: fndds:53521110
   per100g: { protein: 6.14, fiber: 2.1, kcal: 421 }
@@ -336,7 +375,7 @@
   portions: { piece: 8.3, small: 5 }
   default: 3 piece
   en: Butter biscuit | petit beurre
-  de: Butterkeks | Keks | Guetzli
+  de: Butterkeks | Keks | Guetzli | Kekse
   fr: Petit-beurre | biscuit | biscuit sec
   es: Galleta petit beurre | galleta de mantequilla
   it: Biscotto petit beurre
@@ -380,6 +419,19 @@
   es: Galleta digestive con chocolate | galleta de chocolate
   it: Biscotto digestive al cioccolato
   pt: Biscoito digestivo com chocolate
+
+- source: fineli:29749
+  per100g: { protein: 3.8, fiber: 1.1, kcal: 380 }
+  rank: 4
+  readyToEat: true
+  portions: { piece: 13 }
+  default: 2 piece
+  en: Jaffa cake
+  de: Soft Cake mit Orange | Jaffa Cake
+  fr: Biscuit génoise à l'orange | Pim's
+  es: Galleta Jaffa
+  it: Biscotto Jaffa
+  pt: Biscoito Jaffa
 
 - source: fndds:54102010
   per100g: { protein: 6.69, fiber: 3.4, kcal: 430 }
@@ -446,6 +498,19 @@
   it: Panpepato tedesco | lebkuchen
   pt: Pão de mel alemão | lebkuchen
 
+- source: ciqual:23200
+  per100g: { protein: 3.14, fiber: 3.78, kcal: 318 }
+  rank: 4
+  readyToEat: true
+  portions: { serving: 30 }
+  default: 1 serving
+  en: French spice bread
+  de: Honigkuchen
+  fr: Pain d'épices
+  es: Pan de especias francés
+  it: Pan di spezie
+  pt: Pão de especiarias
+
 - source: ciqual:23024
   per100g: { protein: 11, fiber: 2.9, kcal: 448 }
   rank: 4
@@ -499,6 +564,19 @@
   es: Bizcocho de mantequilla | panqué
   it: Torta quattro quarti | torta paradiso
   pt: Bolo inglês | bolo de manteiga
+
+- source: fndds:53610170
+  per100g: { protein: 4.2, fiber: 1.2, kcal: 322 }
+  rank: 4
+  readyToEat: true
+  portions: { piece: 75, slice: 65 }
+  default: 1 piece
+  en: Crumb cake with fruit | crumb cake
+  de: Streuselkuchen mit Obst | Streuselkuchen
+  fr: Gâteau streusel aux fruits
+  es: Bizcocho de fruta con streusel | kuchen de migas
+  it: Torta sbriciolata alla frutta
+  pt: Cuca de frutas | cuca
 
 - source: fndds:53118100
   per100g: { protein: 5.4, fiber: 0.5, kcal: 290 }
@@ -723,6 +801,45 @@
   it: Crostata di mele | torta di mele
   pt: Torta de maçã | tarte de maçã
 
+- source: ciqual:23491
+  per100g: { protein: 3.19, fiber: 1.5, kcal: 318 }
+  rank: 4
+  readyToEat: true
+  portions: { slice: 150, thinSlice: 75 }
+  default: 1 slice
+  en: Strawberry tart
+  de: Erdbeerkuchen | Erdbeertarte
+  fr: Tarte aux fraises
+  es: Tarta de fresas
+  it: Crostata di fragole
+  pt: Torta de morango | tarte de morango
+
+- source: ciqual:23485
+  per100g: { protein: 5.56, fiber: 0.97, kcal: 319 }
+  rank: 4
+  readyToEat: true
+  portions: { slice: 150, thinSlice: 75 }
+  default: 1 thinSlice
+  en: Lemon tart
+  de: Zitronentarte
+  fr: Tarte au citron
+  es: Tarta de limón | pay de limón
+  it: Crostata al limone
+  pt: Torta de limão | tarte de limão
+
+- source: uk:11-846
+  per100g: { protein: 3.2, fiber: 1.4, kcal: 353 }
+  rank: 4
+  readyToEat: true
+  portions: { slice: 75 }
+  default: 1 slice
+  en: Jam tart
+  de: Marmeladentarte
+  fr: Tarte à la confiture
+  es: Tarta de mermelada | pastafrola
+  it: Crostata alla marmellata | crostata | crostatina
+  pt: Torta de geleia | tarte de compota
+
 - source: sr28:18354
   per100g: { protein: 3.3, fiber: 2.2, kcal: 274 }
   rank: 4
@@ -761,6 +878,19 @@
   es: Tarta de calabaza | pay de calabaza
   it: Crostata di zucca
   pt: Torta de abóbora | tarte de abóbora
+
+- source: sr28:18324
+  per100g: { protein: 4.5, fiber: 2.1, kcal: 407 }
+  rank: 5
+  readyToEat: true
+  portions: { slice: 133 }
+  default: 1 slice
+  en: Pecan pie
+  de: Pekannusskuchen
+  fr: Tarte aux noix de pécan | tarte aux pacanes
+  es: Tarta de nueces pecanas | pay de nuez
+  it: Torta di noci pecan
+  pt: Torta de noz-pecã
 
 - source: uk:12-461
   per100g: { protein: 6.7, fiber: 1.1, kcal: 263 }
@@ -813,6 +943,32 @@
   es: Éclair | petisú | profiterol
   it: Éclair | bignè alla crema
   pt: Bomba de creme | éclair | carolina
+
+- source: uk:11-848
+  per100g: { protein: 3.8, fiber: 2.6, kcal: 377 }
+  rank: 5
+  readyToEat: true
+  portions: { serving: 60 }
+  default: 1 serving
+  en: Mince pie, sweet | mince pie
+  de: Mince Pie
+  fr: Mince pie
+  es: Mince pie
+  it: Mince pie
+  pt: Mince pie
+
+- source: fineli:34306
+  per100g: { protein: 3.6, fiber: 0.8, kcal: 388 }
+  rank: 4
+  readyToEat: true
+  portions: { piece: 125, small: 80 }
+  default: 1 piece
+  en: Mille-feuille | Napoleon pastry | vanilla slice
+  de: Cremeschnitte | Millefeuille
+  fr: Mille-feuille
+  es: Milhojas
+  it: Millefoglie
+  pt: Mil-folhas
 
 - source: uk:11-842
   per100g: { protein: 6.7, fiber: 2, kcal: 456 }

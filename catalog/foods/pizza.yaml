@@ -115,6 +115,19 @@
   it: Pizza al tonno | pizza tonno e cipolla
   pt: Pizza de atum
 
+- source: ciqual:25463
+  per100g: { protein: 9.67, fiber: 1.8, kcal: 215 }
+  rank: 4
+  readyToEat: true
+  portions: { piece: 320, half: 160, slice: 80 }
+  default: 1 piece
+  en: Seafood pizza
+  de: Pizza Frutti di Mare | Meeresfrüchtepizza
+  fr: Pizza aux fruits de mer
+  es: Pizza de marisco
+  it: Pizza ai frutti di mare
+  pt: Pizza de frutos do mar
+
 - source: fndds:58106325
   per100g: { protein: 10.31, fiber: 2.2, kcal: 242 }
   rank: 3
@@ -127,6 +140,19 @@
   es: Pizza de verduras | pizza vegetariana
   it: Pizza alle verdure | pizza ortolana | pizza ai funghi
   pt: Pizza de legumes | pizza vegetariana
+
+- source: fndds:58107050
+  per100g: { protein: 7.46, fiber: 1.8, kcal: 276 }
+  rank: 4
+  readyToEat: true
+  portions: { piece: 306, half: 153, slice: 75 }
+  default: 1 piece
+  en: Pizza without cheese
+  de: Pizza ohne Käse | Pizza Marinara
+  fr: Pizza sans fromage
+  es: Pizza sin queso
+  it: Pizza senza formaggio | pizza marinara | pizza rossa
+  pt: Pizza sem queijo
 
 - source: ciqual:26272
   per100g: { protein: 9.88, fiber: 2.07, kcal: 211 }

@@ -6,11 +6,11 @@
   readyToEat: true
   portions: { fillet: 120, cup: 140, slice: 30 }
   default: 1 fillet
-  en: Chicken breast, cooked | chicken | chicken breast | grilled chicken | chicken fillet | shredded chicken | baked chicken | boneless skinless chicken breast | chicken tenderloin
-  de: Hähnchenbrust, gegart | Hähnchen | Hähnchenbrust | Huhn | Hühnchen | Hühnerbrust | Hähnchenbrustfilet | Poulet | Pouletbrust | Hühnerfleisch | Hendlbrust | Hähnchenfilet | Hühnerbrustfilet
-  fr: Blanc de poulet, cuit | poulet | blanc de poulet | filet de poulet | escalope de poulet | poitrine de poulet | poulet grillé | aiguillettes de poulet | émincé de poulet
-  es: Pechuga de pollo, cocinada | pollo | pechuga de pollo | pechuga | pollo a la plancha | filete de pollo | pollo deshebrado
-  it: Petto di pollo, cotto | pollo | petto di pollo | pollo alla piastra | pollo alla griglia | straccetti di pollo | fettine di pollo
+  en: Chicken breast, cooked | chicken | chicken breast | grilled chicken | chicken fillet | shredded chicken | baked chicken | boneless skinless chicken breast | chicken tenderloin | boiled chicken | poached chicken
+  de: Hähnchenbrust, gegart | Hähnchen | Hähnchenbrust | Huhn | Hühnchen | Hühnerbrust | Hähnchenbrustfilet | Poulet | Pouletbrust | Hühnerfleisch | Hendlbrust | Hähnchenfilet | Hühnerbrustfilet | Hähnchen gebraten | Hähnchenbrust gebraten | Hähnchen gekocht
+  fr: Blanc de poulet, cuit | poulet | blanc de poulet | filet de poulet | escalope de poulet | poitrine de poulet | poulet grillé | aiguillettes de poulet | émincé de poulet | poulet poêlé
+  es: Pechuga de pollo, cocinada | pollo | pechuga de pollo | pechuga | pollo a la plancha | filete de pollo | pollo deshebrado | pollo cocido | pollo hervido | bistec de pollo
+  it: Petto di pollo, cotto | pollo | petto di pollo | pollo alla piastra | pollo alla griglia | straccetti di pollo | fettine di pollo | pollo lesso | pollo bollito | pollo in padella
   pt: Peito de frango, cozido | frango | peito de frango | filé de frango | frango grelhado | frango desfiado | bife de frango
 
 - source: sr28:05062
@@ -128,7 +128,7 @@
   fr: Ailes de poulet, cuites | wings | ailerons de poulet
   es: Alitas de pollo, asadas | alitas
   it: Ali di pollo, cotte | alette di pollo
-  pt: Asas de frango, assadas | asinha de frango | tulipa de frango
+  pt: Asas de frango, assadas | asinha de frango | tulipa de frango | drumete
 
 - source: fndds:24168010
   per100g: { protein: 17.57, fiber: 0, kcal: 254 }
@@ -218,8 +218,21 @@
   de: Hähnchenhack, gebraten | Geflügelhack
   fr: Poulet haché, cuit
   es: Carne picada de pollo, cocinada | pollo molido
-  it: Macinato di pollo, cotto
+  it: Macinato di pollo, cotto | hamburger di pollo
   pt: Frango moído, cozido | frango picado
+
+- source: fineli:7506
+  per100g: { protein: 16.4, fiber: 0.5, kcal: 185 }
+  rank: 4
+  readyToEat: true
+  portions: { serving: 120, ball: 30 }
+  default: 1 serving
+  en: Chicken meatballs, cooked | turkey meatballs
+  de: Geflügelhackbällchen, gebraten | Geflügelfrikadelle
+  fr: Boulettes de poulet, cuites | boulettes de dinde
+  es: Albóndigas de pollo, sin salsa | albóndigas de pavo
+  it: Polpette di pollo, cotte | polpette di tacchino
+  pt: Almôndegas de frango, sem molho | almôndegas de peru
 
 - source: fndds:24198570
   per100g: { protein: 25.3, fiber: 0, kcal: 185 }
@@ -337,7 +350,7 @@
   de: Putenhack, gebraten | Putenhackfleisch
   fr: Dinde hachée, cuite
   es: Carne picada de pavo, cocinada | pavo molido
-  it: Macinato di tacchino, cotto
+  it: Macinato di tacchino, cotto | hamburger di tacchino
   pt: Peru moído, cozido | peru picado
 
 - source: sr28:05305

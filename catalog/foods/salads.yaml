@@ -39,6 +39,19 @@
   it: Insalata Caesar con pollo
   pt: Salada Caesar com frango
 
+- source: fndds:27446300
+  per100g: { protein: 10.1, fiber: 1, kcal: 64 }
+  rank: 3
+  readyToEat: true
+  portions: { bowl: 250, cup: 90 }
+  default: 1 bowl
+  en: Garden salad with chicken, no dressing | grilled chicken salad
+  de: Salat mit Hähnchen, ohne Dressing | Salat mit Hähnchen | Salat mit Putenstreifen
+  fr: Salade au poulet et crudités, sans sauce
+  es: Ensalada con pollo, sin aliño
+  it: Insalata mista con pollo, scondita
+  pt: Salada com frango, sem molho
+
 - source: ciqual:25669
   per100g: { protein: 7.13, fiber: 1.57, kcal: 150 }
   rank: 3

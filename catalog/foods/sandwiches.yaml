@@ -78,6 +78,19 @@
   it: Panino con pollo grigliato e formaggio
   pt: Sanduíche de frango grelhado com queijo
 
+- source: fndds:27545100
+  per100g: { protein: 20.03, fiber: 0.7, kcal: 234 }
+  rank: 4
+  readyToEat: true
+  portions: { piece: 145 }
+  default: 1 piece
+  en: Turkey burger on a bun | turkey burger
+  de: Putenburger
+  fr: Burger de dinde
+  es: Hamburguesa de pavo con pan
+  it: Panino con hamburger di tacchino
+  pt: Hambúrguer de peru no pão
+
 - source: ciqual:25416
   per100g: { protein: 12.2, fiber: 1.5, kcal: 263 }
   rank: 4
@@ -178,11 +191,24 @@
   portions: { piece: 175 }
   default: 1 piece
   en: Salami sandwich | salami baguette
-  de: Salamibaguette | Salamibrötchen | Salamibrot
+  de: Salamibaguette | Salamibrötchen | Salamibrot | Wurstbrot | Wurstbrötchen | Wurstsemmel
   fr: Sandwich au salami | sandwich au saucisson
   es: Bocadillo de salami | bocadillo de salchichón
   it: Panino al salame
   pt: Sanduíche de salame | sandes de salame
+
+- source: ciqual:25488
+  per100g: { protein: 11.5, fiber: 2.4, kcal: 268 }
+  rank: 4
+  readyToEat: true
+  portions: { piece: 175 }
+  default: 1 piece
+  en: Smoked salmon sandwich
+  de: Lachsbaguette | Lachsbrötchen
+  fr: Sandwich au saumon fumé
+  es: Bocadillo de salmón ahumado
+  it: Panino al salmone affumicato
+  pt: Sanduíche de salmão defumado
 
 - source: fndds:14640008
   per100g: { protein: 15.14, fiber: 1.4, kcal: 325 }
@@ -301,6 +327,19 @@
   it: Panino al tonno | tramezzino al tonno
   pt: Sanduíche de atum | sandes de atum
 
+- source: fndds:27550730
+  per100g: { protein: 10.96, fiber: 0.9, kcal: 233 }
+  rank: 4
+  readyToEat: true
+  portions: { piece: 200, large: 300, small: 100 }
+  default: 1 piece
+  en: Tuna and cheese sandwich | tuna melt
+  de: Thunfisch-Käse-Sandwich
+  fr: Sandwich thon-fromage
+  es: Sándwich de atún y queso
+  it: Panino tonno e formaggio
+  pt: Sanduíche de atum com queijo
+
 - source: uk:11-966
   per100g: { protein: 8.8, fiber: 1.5, kcal: 243 }
   rank: 3
@@ -405,6 +444,45 @@
   it: Panino con pulled pork
   pt: Sanduíche de porco desfiado
 
+- source: fndds:27520520
+  per100g: { protein: 17.73, fiber: 1.2, kcal: 226 }
+  rank: 4
+  readyToEat: true
+  portions: { piece: 115 }
+  default: 1 piece
+  en: Pork sandwich
+  de: Brötchen mit Schweinebraten
+  fr: Sandwich au rôti de porc
+  es: Bocadillo de lomo | torta de pierna
+  it: Panino con arrosto di maiale | panino con porchetta
+  pt: Sanduíche de pernil | bifana
+
+- source: fndds:27510700
+  per100g: { protein: 11.3, fiber: 1.2, kcal: 207 }
+  rank: 4
+  readyToEat: true
+  portions: { piece: 180, large: 270, small: 90 }
+  default: 1 large
+  en: Meatball sandwich | meatball sub
+  de: Sandwich mit Hackbällchen
+  fr: Sandwich aux boulettes
+  es: Bocadillo de albóndigas
+  it: Panino con polpette
+  pt: Sanduíche de almôndegas
+
+- source: fndds:27510100
+  per100g: { protein: 11.32, fiber: 1.1, kcal: 185 }
+  rank: 4
+  readyToEat: true
+  portions: { piece: 185 }
+  default: 1 piece
+  en: Sloppy joe
+  de: Sloppy Joe
+  fr: Sloppy joe
+  es: Sloppy joe
+  it: Sloppy joe
+  pt: Sloppy joe
+
 - source: fndds:34001310
   per100g: { protein: 12.89, fiber: 1.2, kcal: 264 }
   rank: 3
@@ -417,6 +495,19 @@
   es: Muffin de huevo y salchicha
   it: Muffin con uovo e salsiccia
   pt: Muffin de ovo e linguiça
+
+- source: fndds:34001320
+  per100g: { protein: 14.08, fiber: 1.4, kcal: 255 }
+  rank: 3
+  readyToEat: true
+  portions: { piece: 150, large: 225 }
+  default: 1 piece
+  en: Bacon and egg muffin | bacon and egg sandwich | bacon egg and cheese
+  de: Frühstücksmuffin mit Ei und Bacon
+  fr: Muffin œuf-bacon
+  es: Muffin de huevo y beicon
+  it: Muffin con uovo e bacon
+  pt: Muffin de ovo e bacon
 
 - source: fndds:51136000
   per100g: { protein: 4.29, fiber: 1.5, kcal: 171 }

@@ -9,8 +9,8 @@
   en: Salmon, cooked | salmon | salmon fillet | baked salmon | grilled salmon
   de: Lachs, gegart | Lachs | Lachsfilet | Lachs gebraten
   fr: Saumon, cuit | saumon | pavé de saumon | filet de saumon
-  es: Salmón, cocinado | salmón | salmón a la plancha | salmón al horno
-  it: Salmone, cotto | salmone | trancio di salmone | salmone al forno
+  es: Salmón, cocinado | salmón | salmón a la plancha | salmón al horno | filete de salmón | lomo de salmón
+  it: Salmone, cotto | salmone | trancio di salmone | salmone al forno | filetto di salmone
   pt: Salmão, grelhado | salmão | filé de salmão | salmão assado
 
 - source: sr28:15236
@@ -71,11 +71,11 @@
   readyToEat: true
   portions: { fillet: 135 }
   default: 1 fillet
-  en: Trout, cooked | trout | rainbow trout
+  en: Trout, cooked | trout | rainbow trout | trout fillet
   de: Forelle, gegart | Forelle | Regenbogenforelle | Lachsforelle | Forellenfilet
-  fr: Truite, cuite | truite
+  fr: Truite, cuite | truite | filet de truite
   es: Trucha, cocinada | trucha
-  it: Trota, cotta | trota | trota salmonata
+  it: Trota, cotta | trota | trota salmonata | filetto di trota
   pt: Truta, grelhada | truta
 
 - source: ciqual:27029
@@ -100,7 +100,7 @@
   en: Tuna, canned in water, drained | tuna | canned tuna | tinned tuna | tuna fish | tuna in brine | albacore
   de: Thunfisch im eigenen Saft, Dose | Thunfisch | Dosenthunfisch | Thon | Thunfisch in Wasser
   fr: Thon au naturel, égoutté | thon | thon en boîte | thon en conserve
-  es: Atún al natural, en lata | atún | atún en lata | atún en agua
+  es: Atún al natural, en lata | atún | atún en lata | atún en agua | atún claro
   it: Tonno al naturale, sgocciolato | tonno | tonno in scatola
   pt: Atum ao natural, em lata | atum | atum em lata | atum em água
 
@@ -165,10 +165,10 @@
   portions: { fillet: 140, cup: 135 }
   default: 1 fillet
   en: Cod, cooked | cod | cod fillet
-  de: Kabeljau, gegart | Kabeljau | Dorsch | Skrei
-  fr: Cabillaud, cuit | cabillaud | dos de cabillaud | morue fraîche
-  es: Bacalao fresco, cocinado | bacalao
-  it: Merluzzo, cotto | merluzzo
+  de: Kabeljau, gegart | Kabeljau | Dorsch | Skrei | Kabeljaufilet
+  fr: Cabillaud, cuit | cabillaud | dos de cabillaud | morue fraîche | filet de cabillaud
+  es: Bacalao fresco, cocinado | bacalao | lomo de bacalao
+  it: Merluzzo, cotto | merluzzo | filetto di merluzzo
   pt: Bacalhau fresco, cozido | bacalhau fresco
 
 - source: sr28:15015
@@ -203,12 +203,12 @@
   readyToEat: true
   portions: { fillet: 140 }
   default: 1 fillet
-  en: Hake, cooked | hake
-  de: Seehecht, gegart | Seehecht
-  fr: Merlu, cuit | merlu
-  es: Merluza, cocinada | merluza | pescadilla
-  it: Nasello, cotto | nasello
-  pt: Pescada, cozida | pescada | merluza
+  en: Hake, cooked | hake | hake fillet
+  de: Seehecht, gegart | Seehecht | Seehechtfilet
+  fr: Merlu, cuit | merlu | filet de merlu
+  es: Merluza, cocinada | merluza | pescadilla | filete de merluza | merluza al horno | merluza a la plancha
+  it: Nasello, cotto | nasello | filetto di nasello
+  pt: Pescada, cozida | pescada | merluza | filé de merluza | filé de pescada
 
 - source: sr28:15034
   per100g: { protein: 19.99, fiber: 0, kcal: 90 }
@@ -216,7 +216,7 @@
   readyToEat: true
   portions: { fillet: 150 }
   default: 1 fillet
-  en: Haddock, cooked | haddock
+  en: Haddock, cooked | haddock | haddock fillet
   de: Schellfisch, gegart
   fr: Églefin, cuit | aiglefin
   es: Eglefino, cocinado
@@ -242,12 +242,12 @@
   readyToEat: true
   portions: { fillet: 100 }
   default: 1 fillet
-  en: Alaska pollock, cooked | pollock
+  en: Alaska pollock, cooked | pollock | pollock fillet
   de: Alaska-Seelachs, gegart
-  fr: Colin d'Alaska, cuit | colin
-  es: Abadejo de Alaska, cocinado | abadejo
+  fr: Colin d'Alaska, cuit | colin | filet de colin
+  es: Abadejo de Alaska, cocinado | abadejo | filete de abadejo
   it: Merluzzo d'Alaska, cotto
-  pt: Polaca-do-alasca, cozida | paloco
+  pt: Polaca-do-alasca, cozida | paloco | filé de polaca
 
 - source: ciqual:26015
   per100g: { protein: 23.1, fiber: 0, kcal: 99.7 }
@@ -257,7 +257,7 @@
   default: 1 fillet
   en: Saithe, cooked | coley
   de: Seelachs, gegart | Seelachs | Seelachsfilet | Köhler
-  fr: Lieu noir, cuit | lieu | goberge
+  fr: Lieu noir, cuit | lieu | goberge | filet de lieu
   es: Carbonero, cocinado | fogonero
   it: Merluzzo carbonaro, cotto
   pt: Escamudo, cozido
@@ -268,12 +268,12 @@
   readyToEat: true
   portions: { fillet: 87 }
   default: 1 fillet
-  en: Tilapia, cooked | tilapia
-  de: Tilapia, gegart
-  fr: Tilapia, cuit
-  es: Tilapia, cocinada | mojarra
-  it: Tilapia, cotta
-  pt: Tilápia, grelhada | tilápia | saint peter
+  en: Tilapia, cooked | tilapia | tilapia fillet
+  de: Tilapia, gegart | Tilapiafilet
+  fr: Tilapia, cuit | filet de tilapia
+  es: Tilapia, cocinada | mojarra | filete de tilapia
+  it: Tilapia, cotta | filetto di tilapia
+  pt: Tilápia, grelhada | tilápia | saint peter | filé de tilápia
 
 - source: ciqual:27030
   per100g: { protein: 22.2, fiber: 0, kcal: 151 }
@@ -281,11 +281,11 @@
   readyToEat: true
   portions: { fillet: 101 }
   default: 1 fillet
-  en: Sea bass, cooked | sea bass | branzino
+  en: Sea bass, cooked | sea bass | branzino | sea bass fillet
   de: Wolfsbarsch, gegart | Loup de mer | Branzino
-  fr: Bar, cuit | loup de mer
+  fr: Bar, cuit | loup de mer | filet de bar
   es: Lubina, al horno | lubina | róbalo
-  it: Branzino, cotto | branzino | spigola
+  it: Branzino, cotto | branzino | spigola | filetto di branzino
   pt: Robalo, assado | robalo
 
 - source: ciqual:27031
@@ -296,9 +296,9 @@
   default: 1 fillet
   en: Sea bream, cooked | sea bream | gilthead
   de: Dorade, gegart | Goldbrasse
-  fr: Daurade, cuite | dorade
+  fr: Daurade, cuite | dorade | filet de dorade
   es: Dorada, al horno | dorada | besugo
-  it: Orata, cotta | orata
+  it: Orata, cotta | orata | filetto di orata
   pt: Dourada, assada | dourada
 
 - source: ciqual:26059
@@ -321,10 +321,10 @@
   portions: { fillet: 127 }
   default: 1 fillet
   en: Plaice, cooked | flounder
-  de: Scholle, gegart | Flunder
+  de: Scholle, gegart | Flunder | Schollenfilet
   fr: Carrelet, cuit | plie | limande
   es: Platija, cocinada | solla
-  it: Platessa, cotta
+  it: Platessa, cotta | filetto di platessa
   pt: Solha, cozida
 
 - source: sr28:15037
@@ -412,11 +412,11 @@
   portions: { fillet: 120 }
   default: 1 fillet
   en: Pangasius, cooked | basa | swai
-  de: Pangasius, gegart
+  de: Pangasius, gegart | Pangasiusfilet
   fr: Pangasius, cuit | panga
-  es: Panga, cocinada | basa
+  es: Panga, cocinada | basa | filete de panga
   it: Pangasio, cotto
-  pt: Panga, cozido
+  pt: Panga, cozido | filé de panga
 
 - source: sr28:15009
   per100g: { protein: 22.86, fiber: 0, kcal: 162 }
@@ -541,10 +541,10 @@
   readyToEat: true
   portions: { fillet: 100 }
   default: 1 fillet
-  en: Breaded fish fillet | breaded fish
-  de: Fischfilet, paniert | panierter Fisch
+  en: Breaded fish fillet | breaded fish | breaded cod
+  de: Fischfilet, paniert | panierter Fisch | Seelachs paniert
   fr: Poisson pané | colin pané
-  es: Pescado empanado | pescado empanizado | milanesa de pescado
+  es: Pescado empanado | pescado empanizado | milanesa de pescado | merluza empanada
   it: Filetto di pesce impanato
   pt: Filé de peixe empanado | filetes de pescada panados
 
@@ -679,6 +679,19 @@
   es: Arenque en vinagre | arenque marinado
   it: Aringa marinata
   pt: Arenque em conserva | rollmops
+
+- source: fineli:8041
+  per100g: { protein: 12.7, fiber: 0, kcal: 123 }
+  rank: 4
+  readyToEat: true
+  portions: { serving: 100 }
+  default: 1 serving
+  en: Herring in tomato sauce
+  de: Hering in Tomatensauce | Heringsfilet in Tomatensoße
+  fr: Hareng à la sauce tomate
+  es: Arenque en salsa de tomate
+  it: Aringa al pomodoro
+  pt: Arenque ao molho de tomate
 
 - source: fineli:803
   per100g: { protein: 13.2, fiber: 0, kcal: 160 }
@@ -838,6 +851,19 @@
   it: Scampi, cotti
   pt: Lagostim, cozido
 
+- source: uk:16-409
+  per100g: { protein: 11.6, fiber: 1.5, kcal: 232 }
+  rank: 4
+  readyToEat: true
+  portions: { serving: 120 }
+  default: 1 serving
+  en: Scampi, breaded | scampi
+  de: Scampi, paniert
+  fr: Langoustines panées
+  es: Cigalas empanadas
+  it: Scampi impanati
+  pt: Lagostim empanado
+
 - source: sr28:15140
   per100g: { protein: 17.88, fiber: 0, kcal: 83 }
   rank: 3
@@ -850,6 +876,19 @@
   es: Cangrejo, cocido | cangrejo | jaiba | buey de mar
   it: Granchio, cotto | granchio | polpa di granchio
   pt: Caranguejo, cozido | caranguejo | siri | sapateira
+
+- source: fndds:27250040
+  per100g: { protein: 14.4, fiber: 0.3, kcal: 214 }
+  rank: 4
+  readyToEat: true
+  portions: { piece: 85 }
+  default: 1 piece
+  en: Crab cake
+  de: Krebsfleisch-Frikadelle | Crab Cake
+  fr: Croquette de crabe
+  es: Tortita de cangrejo
+  it: Polpetta di granchio
+  pt: Bolinho de caranguejo | bolinho de siri
 
 - source: sr28:15138
   per100g: { protein: 7.62, fiber: 0.5, kcal: 95 }

@@ -13,6 +13,19 @@
   it: Patatine in busta | patatine | chips
   pt: Batata chips | batatas fritas de pacote | chips | Ruffles
 
+- source: fndds:71200300
+  per100g: { protein: 4.61, fiber: 2.9, kcal: 543 }
+  rank: 4
+  readyToEat: true
+  portions: { serving: 28, can: 185, piece: 2 }
+  default: 1 serving
+  en: Stacked potato chips | Pringles
+  de: Stapelchips | Pringles
+  fr: Tuiles de pomme de terre | Pringles
+  es: Patatas chips de tubo | Pringles
+  it: Patatine in tubo | Pringles
+  pt: Batata chips de tubo | Pringles
+
 - source: fndds:54401075
   per100g: { protein: 7.1, fiber: 5.4, kcal: 472 }
   rank: 2
@@ -369,6 +382,19 @@
   es: Barrita proteica, 30 % de proteína | barrita proteica | barrita de proteínas | barra de proteína
   it: Barretta proteica, 30% di proteine | barretta proteica
   pt: Barra proteica, 30% de proteína | barra proteica | barra de proteína
+
+- source: fineli:35012
+  per100g: { protein: 40.7, fiber: 8.2, kcal: 375 }
+  rank: 4
+  readyToEat: true
+  portions: { bar: 60, small: 30, large: 80 }
+  default: 1 bar
+  en: Protein bar, 40% protein
+  de: Proteinriegel, 40 % Eiweiß
+  fr: Barre protéinée, 40 % de protéines
+  es: Barrita proteica, 40 % de proteína
+  it: Barretta proteica, 40% di proteine
+  pt: Barra proteica, 40% de proteína
 
 - source: fineli:34992
   per100g: { protein: 22.2, fiber: 2.9, kcal: 378 }

@@ -329,6 +329,19 @@
   it: Meringa
   pt: Suspiro | merengue
 
+- source: fndds:91501010
+  per100g: { protein: 1.22, fiber: 0, kcal: 60 }
+  rank: 3
+  readyToEat: true
+  portions: { pot: 95, cup: 240 }
+  default: 1 pot
+  en: Gelatin dessert | Jell-O | jello | jelly pot
+  de: Götterspeise | Wackelpudding
+  fr: Dessert en gelée | Jell-O
+  es: Gelatina de sabores, preparada | postre de gelatina | gelatina
+  it: Dessert di gelatina
+  pt: Gelatina de sobremesa, pronta | gelatina
+
 # Ice cream
 
 - source: sr28:19095
