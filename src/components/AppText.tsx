@@ -42,7 +42,11 @@ export function AppText({
   return (
     <Text
       maxFontSizeMultiplier={appearance.maxFontSizeMultiplier}
-      style={[appearance.textStyle, { lineHeight: appearance.lineHeight, flexShrink: 1 }, style]}
+      style={[
+        appearance.textStyle,
+        { lineHeight: appearance.lineHeight, flexShrink: 1, minWidth: 0 },
+        style,
+      ]}
       {...props}
     />
   );

@@ -1,5 +1,6 @@
 import { ActivityIndicator } from 'react-native';
 import { RADII, SPACING } from '../constants/layout.constant';
+import { useIsVeryLargeText } from '../hooks/useIsVeryLargeText';
 import { useTheme } from '../hooks/useTheme';
 import type { IconName } from '../types/icon.type';
 import type { ColorToken } from '../types/theme.type';
@@ -62,18 +63,20 @@ export function Button({
   ...props
 }: ButtonProps) {
   const { colors } = useTheme();
+  const isVeryLargeText = useIsVeryLargeText();
+  const paddingHorizontal = isVeryLargeText ? SPACING.sm : SPACING.md;
   const { contentColor, frameStyle } = useButtonAppearance(variant, isRound);
   return (
     <Touchable
       aria-busy={isBusy}
       aria-label={label}
       onPress={() => !isBusy && onPress()}
-      style={[frameStyle, { paddingHorizontal: SPACING.md, maxWidth: '100%' }, style]}
+      style={[frameStyle, { paddingHorizontal, maxWidth: '100%' }, style]}
       {...props}
     >
       <Box row gap="xs" justify="center" paddingY="sm">
         {isBusy && <ActivityIndicator aria-hidden color={colors[contentColor]} />}
-        {icon && !isBusy && <Icon color={contentColor} name={icon} size={20} />}
+        {icon && !isBusy && !isVeryLargeText && <Icon color={contentColor} name={icon} size={20} />}
         <AppText align="center" color={contentColor} weight="bold">
           {label}
         </AppText>

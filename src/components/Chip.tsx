@@ -1,6 +1,6 @@
 import type { PropsWithChildren } from 'react';
 import { ScrollView } from 'react-native';
-import { RADII, SPACING } from '../constants/layout.constant';
+import { MIN_TOUCH_SIZE, SPACING } from '../constants/layout.constant';
 import { useTheme } from '../hooks/useTheme';
 import type { IconName } from '../types/icon.type';
 import { AppText } from './AppText';
@@ -25,7 +25,8 @@ export function Chip({ label, detail, icon, isSelected, ...props }: ChipProps) {
       role={isSelected === undefined ? 'button' : 'checkbox'}
       style={{
         paddingHorizontal: SPACING.md,
-        borderRadius: RADII.pill,
+        // A full radius would cut into the corners of a label with several lines.
+        borderRadius: MIN_TOUCH_SIZE / 2,
         borderWidth: 1,
         borderColor: isSelected ? colors.primary : colors.outline,
         backgroundColor: isSelected ? colors.primary : colors.tint,

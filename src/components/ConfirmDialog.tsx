@@ -1,6 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { ScrollView } from 'react-native';
 import { useDeferredAction } from '../hooks/useDeferredAction';
+import { useIsVeryLargeText } from '../hooks/useIsVeryLargeText';
 import { AppText } from './AppText';
 import { Box } from './Box';
 import { Button } from './Button';
@@ -24,10 +25,17 @@ export function ConfirmDialog({
   ...controls
 }: ConfirmDialogProps) {
   const { t } = useTranslation();
+  const isVeryLargeText = useIsVeryLargeText();
   const { deferAction, runDeferredAction } = useDeferredAction();
   return (
     <Overlay label={title} presentation="dialog" {...controls} onHidden={runDeferredAction}>
-      <Box background="card" gap="md" padding="lg" radius="chart" style={{ flexShrink: 1 }}>
+      <Box
+        background="card"
+        gap="md"
+        padding={isVeryLargeText ? 'md' : 'lg'}
+        radius="chart"
+        style={{ flexShrink: 1 }}
+      >
         <ScrollView>
           <Box gap="xs">
             <AppText role="heading" size="heading">

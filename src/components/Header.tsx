@@ -2,7 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import type { PropsWithChildren, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { MIN_TOUCH_SIZE } from '../constants/layout.constant';
-import { AppText } from './AppText';
+import { BarTitle } from './BarTitle';
 import { Box } from './Box';
 import { IconButton } from './Button';
 import { Divider } from './Divider';
@@ -39,16 +39,7 @@ export function Header({ title, subtitle, isTab, actions }: HeaderProps) {
   return (
     <HeaderBar>
       {!isTab && <BackButton />}
-      <Box fill>
-        <AppText numberOfLines={2} role="heading" size={isTab ? 'title' : 'heading'}>
-          {title}
-        </AppText>
-        {subtitle !== undefined && (
-          <AppText color="muted" size="caption">
-            {subtitle}
-          </AppText>
-        )}
-      </Box>
+      <BarTitle size={isTab ? 'title' : 'heading'} subtitle={subtitle} title={title} />
       {actions}
     </HeaderBar>
   );

@@ -1,5 +1,6 @@
 import type { ReactNode } from 'react';
 import { useIsLargeText } from '../hooks/useIsLargeText';
+import { useIsVeryLargeText } from '../hooks/useIsVeryLargeText';
 import type { IconName } from '../types/icon.type';
 import { AppText } from './AppText';
 import { Box } from './Box';
@@ -16,19 +17,19 @@ export interface ListRowProps {
   onPress?: () => void;
 }
 
-export function ListRow({
-  icon,
-  title,
-  caption,
-  isDestructive,
-  onPress,
-  trailing = onPress && <Icon color="muted" name="chevron-right" />,
-}: ListRowProps) {
+export function ListRow({ icon, title, caption, isDestructive, onPress, trailing }: ListRowProps) {
   const isLargeText = useIsLargeText();
+  const isVeryLargeText = useIsVeryLargeText();
+  const chevron = onPress && !isVeryLargeText && <Icon color="muted" name="chevron-right" />;
   const content = (
-    <Box row gap="sm" paddingY="sm">
+    <Box
+      align={isVeryLargeText ? 'flex-start' : 'center'}
+      gap="sm"
+      paddingY="sm"
+      row={!isVeryLargeText}
+    >
       {!isLargeText && <IconDisc hue={isDestructive ? 'rose' : undefined} icon={icon} size={40} />}
-      <Box fill>
+      <Box fill={!isVeryLargeText} style={{ maxWidth: '100%' }}>
         <AppText color={isDestructive ? 'danger' : 'text'} weight="semibold">
           {title}
         </AppText>
@@ -38,7 +39,7 @@ export function ListRow({
           </AppText>
         )}
       </Box>
-      {trailing}
+      {trailing === undefined ? chevron : trailing}
     </Box>
   );
   return onPress ? <Touchable onPress={onPress}>{content}</Touchable> : content;

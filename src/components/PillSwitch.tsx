@@ -1,8 +1,13 @@
+import { sumBy } from 'es-toolkit';
+import { useWindowDimensions } from 'react-native';
 import { RADII, SPACING } from '../constants/layout.constant';
 import { useTheme } from '../hooks/useTheme';
 import { AppText } from './AppText';
 import { Box } from './Box';
 import { Touchable } from './Touchable';
+
+/** An average for semibold body text. If the estimate is too low, the options wrap. */
+const BODY_CHARACTER_WIDTH = 9;
 
 interface PillSwitchProps<Value> {
   /** The group's name for screen readers. */
@@ -20,6 +25,12 @@ export function PillSwitch<Value extends string | number>({
   onChange,
 }: PillSwitchProps<Value>) {
   const { colors } = useTheme();
+  const { width, fontScale } = useWindowDimensions();
+  const bodySizeWidth = sumBy(
+    options,
+    option => option.label.length * BODY_CHARACTER_WIDTH * fontScale + 2 * SPACING.sm,
+  );
+  const fitsAtBodySize = bodySizeWidth <= width - 2 * SPACING.lg;
   return (
     <Box
       row
@@ -50,7 +61,7 @@ export function PillSwitch<Value extends string | number>({
             <AppText
               align="center"
               color={isSelected ? 'onPrimary' : 'onTint'}
-              size={options.length > 2 ? 'caption' : 'body'}
+              size={fitsAtBodySize ? 'body' : 'caption'}
               weight="semibold"
             >
               {option.label}

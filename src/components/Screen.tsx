@@ -44,6 +44,8 @@ export function ScrollScreen({ footer, children, ...props }: ScrollScreenProps) 
         bottomOffset={footerHeight + FIELD_ERROR_CLEARANCE}
         contentContainerStyle={[screenStyles.content, { paddingBottom: SPACING.xl + bottom }]}
         keyboardShouldPersistTaps="handled"
+        // A hardware keyboard can then scroll a page that has no control.
+        tabIndex={0}
       >
         {children}
       </KeyboardAwareScrollView>

@@ -1,4 +1,5 @@
 import { useTranslation } from 'react-i18next';
+import { useIsLargeText } from '../hooks/useIsLargeText';
 import { IconButton } from './Button';
 import { TextField, type TextFieldProps } from './TextField';
 
@@ -9,6 +10,7 @@ interface SearchFieldProps extends TextFieldProps {
 
 export function SearchField(props: SearchFieldProps) {
   const { t } = useTranslation();
+  const isLargeText = useIsLargeText();
   const clearButton = (
     <IconButton
       icon="close-circle"
@@ -24,8 +26,8 @@ export function SearchField(props: SearchFieldProps) {
       autoCapitalize="none"
       autoCorrect={false}
       enterKeyHint="search"
-      icon="magnify"
-      placeholder={props.label}
+      icon={isLargeText ? undefined : 'magnify'}
+      placeholder={isLargeText ? t('search.shortField') : props.label}
       {...props}
     />
   );

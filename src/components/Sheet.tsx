@@ -4,7 +4,7 @@ import { ScrollView, StyleSheet } from 'react-native';
 import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { RADII, SPACING } from '../constants/layout.constant';
-import { AppText } from './AppText';
+import { BarTitle } from './BarTitle';
 import { Box } from './Box';
 import { IconButton } from './Button';
 import { Overlay, type OverlayControls } from './Overlay';
@@ -29,16 +29,7 @@ export function Sheet({ title, subtitle, leading, children, ...controls }: Sheet
         <Box background="card" style={[styles.sheet, { paddingBottom: bottom }]}>
           <Box row gap="sm" padding="md" style={styles.header}>
             {leading}
-            <Box fill>
-              <AppText numberOfLines={3} role="heading" size="heading">
-                {title}
-              </AppText>
-              {subtitle !== undefined && (
-                <AppText color="muted" size="caption">
-                  {subtitle}
-                </AppText>
-              )}
-            </Box>
+            <BarTitle subtitle={subtitle} title={title} />
             <IconButton icon="close" label={t('common.close')} onPress={controls.onClose} />
           </Box>
           {children}

@@ -1,5 +1,6 @@
 import { useState, type ReactNode } from 'react';
 import { useAnnouncement } from '../hooks/useAnnouncement';
+import { useIsVeryLargeText } from '../hooks/useIsVeryLargeText';
 import type { IconName } from '../types/icon.type';
 import { AppText } from './AppText';
 import { AppTextInput, type AppTextInputProps } from './AppTextInput';
@@ -27,10 +28,12 @@ export function TextField({
   accessory,
   hint,
   error,
+  placeholder,
   onBlur,
   ...props
 }: TextFieldProps) {
   const [isFocused, setIsFocused] = useState(false);
+  const isVeryLargeText = useIsVeryLargeText();
   const validBorder = isFocused ? 'accent' : 'fieldBorder';
   return (
     <Box gap="xs">
@@ -46,6 +49,8 @@ export function TextField({
           {icon && <Icon name={icon} />}
           <AppTextInput
             aria-label={label}
+            // A placeholder cannot wrap, and under a visible label it is only an example.
+            placeholder={isVeryLargeText && !isLabelHidden ? undefined : placeholder}
             size="subheading"
             weight="regular"
             onFocus={() => setIsFocused(true)}

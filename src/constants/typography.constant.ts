@@ -11,6 +11,7 @@ export const TEXT_SIZES = {
   figure: { fontSize: 34, lineHeight: 42, maxFontSizeMultiplier: 1.2 },
   title: { fontSize: 28, lineHeight: 36, maxFontSizeMultiplier: 1.3 },
   heading: { fontSize: 22, lineHeight: 29, maxFontSizeMultiplier: 1.6 },
+  bar: { fontSize: 20, lineHeight: 26, maxFontSizeMultiplier: 1.2 },
   subheading: { fontSize: 18, lineHeight: 25, maxFontSizeMultiplier: 1.8 },
   body: { fontSize: 16, lineHeight: 22, maxFontSizeMultiplier: 2 },
   caption: { fontSize: 14, lineHeight: 20, maxFontSizeMultiplier: 2 },

@@ -10,6 +10,7 @@ const DATE_STYLES = {
   short: { day: 'numeric', month: 'short' },
   shortWithYear: { day: 'numeric', month: 'short', year: 'numeric' },
   month: { month: 'short' },
+  year: { year: 'numeric' },
   monthWithYear: { month: 'long', year: 'numeric' },
   weekday: { weekday: 'short' },
   weekdayInitial: { weekday: 'narrow' },

@@ -6,6 +6,7 @@ import { IconButton } from '../components/Button';
 import { Divider } from '../components/Divider';
 import { Icon } from '../components/Icon';
 import { Touchable } from '../components/Touchable';
+import { useIsVeryLargeText } from '../hooks/useIsVeryLargeText';
 import { useOpenDraft } from '../hooks/useOpenDraft';
 import { useAppSelector } from '../hooks/useStore';
 import { useTheme } from '../hooks/useTheme';
@@ -24,6 +25,7 @@ const ADD_BUTTON_SIZE = 62;
 export function TabBar({ state, navigation, insets }: BottomTabBarProps) {
   const { t } = useTranslation();
   const { colors } = useTheme();
+  const isVeryLargeText = useIsVeryLargeText();
   const { openNewMeal } = useOpenDraft();
   const today = useAppSelector(selectToday);
   const activeRoute = state.routes[state.index];
@@ -37,7 +39,8 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps) {
 
   function renderTabs(names: (keyof TabParams)[]) {
     return (
-      <Box fill row role="tablist">
+      // Equal halves center the add button, but the largest labels need halves of their own width.
+      <Box row role="tablist" style={isVeryLargeText ? { flexGrow: 1 } : { flex: 1 }}>
         {names.map(name => (
           <TabButton
             key={name}

@@ -3,6 +3,7 @@ import { Card } from '../components/Card';
 import { DraftItemList } from '../components/Draft/DraftItemList';
 import { DraftSaveButton } from '../components/Draft/DraftSaveButton';
 import { MealBuilderHeader } from '../components/Meal/MealBuilderHeader';
+import { MealDateRow } from '../components/Meal/MealDateRow';
 import { NutrientTiles } from '../components/NutrientTiles';
 import { ScrollScreen } from '../components/Screen';
 import { SectionTitle } from '../components/SectionTitle';
@@ -23,6 +24,7 @@ export function MealBuilderScreen({ navigation }: DraftScreenProps<'MealBuilder'
       header={<MealBuilderHeader draft={draft} />}
       testID="meal-builder-screen"
     >
+      <MealDateRow date={draft.record.date} />
       <DraftItemList
         onAddFood={() => navigation.navigate('FoodSearch', undefined, { pop: true })}
       />

@@ -51,7 +51,7 @@ test('a recent food takes 1 tap', async ({ page }) => {
   await logFood(page, 'Lentils, cooked');
   const getTapCount = await startTapCounter(page);
 
-  await getButton(page, 'Log 1 cup: Lentils, cooked').click();
+  await getButton(page, 'Log Lentils, cooked, 1 cup').click();
 
   await expect(getRing(page, 'protein')).toContainText('35.7');
   expect(await getTapCount()).toBe(1);
@@ -59,7 +59,7 @@ test('a recent food takes 1 tap', async ({ page }) => {
 
 test('a food logged with 1 tap can be undone', async ({ page }) => {
   await logFood(page, 'Lentils, cooked');
-  await getButton(page, 'Log 1 cup: Lentils, cooked').click();
+  await getButton(page, 'Log Lentils, cooked, 1 cup').click();
   await expect(getRing(page, 'protein')).toContainText('35.7');
 
   await getButton(page, 'Undo').click();

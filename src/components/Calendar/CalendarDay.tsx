@@ -3,24 +3,32 @@ import { MIN_TOUCH_SIZE, RADII } from '../../constants/layout.constant';
 import { useFormatter } from '../../hooks/useFormatter';
 import { useTheme } from '../../hooks/useTheme';
 import type { DateKey } from '../../types/date.type';
+import type { ColorToken } from '../../types/theme.type';
 import { AppText } from '../AppText';
+import { Box } from '../Box';
 import { Touchable } from '../Touchable';
 
 interface CalendarDayProps {
   day: DateData;
   isSelected: boolean;
   isToday: boolean;
+  hasMeals: boolean;
   onSelect: (date: DateKey) => void;
 }
 
-export function CalendarDay({ day, isSelected, isToday, onSelect }: CalendarDayProps) {
-  const { formatDate } = useFormatter();
+export function MealDot({ color }: { color: ColorToken }) {
+  return <Box background={color} radius="pill" style={{ width: 6, height: 6 }} />;
+}
+
+export function CalendarDay({ day, isSelected, isToday, hasMeals, onSelect }: CalendarDayProps) {
+  const { t, formatDate } = useFormatter();
   const { colors } = useTheme();
+  const dateText = formatDate(day.dateString, 'full');
   const unselectedBackground = isToday ? colors.tint : colors.card;
   return (
     <Touchable
       aria-checked={isSelected}
-      aria-label={formatDate(day.dateString, 'full')}
+      aria-label={hasMeals ? `${dateText}, ${t('common.calendar.hasMeals')}` : dateText}
       role="radio"
       onPress={() => onSelect(day.dateString)}
       style={{
@@ -39,6 +47,11 @@ export function CalendarDay({ day, isSelected, isToday, onSelect }: CalendarDayP
       >
         {day.day}
       </AppText>
+      {hasMeals && (
+        <Box style={{ position: 'absolute', bottom: 3, alignSelf: 'center' }}>
+          <MealDot color={isSelected ? 'onPrimary' : 'primary'} />
+        </Box>
+      )}
     </Touchable>
   );
 }

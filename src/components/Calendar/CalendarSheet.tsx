@@ -5,12 +5,15 @@ import { SPACING } from '../../constants/layout.constant';
 import { getWeekRange, parseDateKey } from '../../helpers/date.helper';
 import { useAppSelector } from '../../hooks/useStore';
 import { useTheme } from '../../hooks/useTheme';
+import { useListLoggedDatesQuery } from '../../store/calendar.api';
 import { selectDeviceLocale, selectToday } from '../../store/environment.slice';
 import type { DateKey } from '../../types/date.type';
+import { AppText } from '../AppText';
+import { Box } from '../Box';
 import { Button } from '../Button';
 import type { OverlayControls } from '../Overlay';
 import { Sheet, SheetBody } from '../Sheet';
-import { CalendarDay } from './CalendarDay';
+import { CalendarDay, MealDot } from './CalendarDay';
 import { MonthSwitcher, WeekdayRow } from './CalendarHeader';
 
 interface MonthPickerProps {
@@ -40,12 +43,14 @@ function MonthPicker({ date, onSelect }: MonthPickerProps) {
   const today = useAppSelector(selectToday);
   const { regionCode } = useAppSelector(selectDeviceLocale);
   const [visibleMonth, setVisibleMonth] = useState(date);
+  const { data: loggedDates = [] } = useListLoggedDatesQuery();
   const week = getWeekRange(today, regionCode);
 
   function renderDay({ date: day }: { date?: DateData }) {
     return day ? (
       <CalendarDay
         day={day}
+        hasMeals={loggedDates.includes(day.dateString)}
         isSelected={day.dateString === date}
         isToday={day.dateString === today}
         onSelect={onSelect}
@@ -58,16 +63,26 @@ function MonthPicker({ date, onSelect }: MonthPickerProps) {
       footer={<Button label={t('common.today')} variant="tinted" onPress={() => onSelect(today)} />}
     >
       <MonthSwitcher month={visibleMonth} onChange={setVisibleMonth} />
-      <Calendar
-        hideExtraDays
-        customHeader={() => <WeekdayRow week={week} />}
-        dayComponent={renderDay}
-        firstDay={parseDateKey(week.start).getDay()}
-        initialDate={visibleMonth}
-        // A fixed height for six weeks keeps the arrows still from one month to the next.
-        style={{ minHeight: 340, marginHorizontal: -SPACING.md, paddingLeft: 0, paddingRight: 0 }}
-        theme={{ calendarBackground: colors.card, weekVerticalMargin: SPACING.xxs }}
-      />
+      <Box style={{ marginHorizontal: -SPACING.md }}>
+        <Calendar
+          // A mounted calendar announces each change of month in English.
+          key={visibleMonth}
+          hideExtraDays
+          current={visibleMonth}
+          customHeader={() => <WeekdayRow week={week} />}
+          dayComponent={renderDay}
+          firstDay={parseDateKey(week.start).getDay()}
+          // A fixed height for six weeks keeps the arrows still from one month to the next.
+          style={{ minHeight: 340, paddingLeft: 0, paddingRight: 0 }}
+          theme={{ calendarBackground: colors.card, weekVerticalMargin: SPACING.xxs }}
+        />
+      </Box>
+      <Box aria-hidden row gap="xs" justify="center">
+        <MealDot color="primary" />
+        <AppText color="muted" size="caption">
+          {t('common.calendar.hasMeals')}
+        </AppText>
+      </Box>
     </SheetBody>
   );
 }

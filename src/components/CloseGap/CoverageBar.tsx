@@ -1,5 +1,4 @@
 import { useFormatter } from '../../hooks/useFormatter';
-import { useIsLargeText } from '../../hooks/useIsLargeText';
 import { getGoalProgress } from '../../rules/goal.rule';
 import type { GapSuggestion } from '../../types/gap.type';
 import type { GoalNutrient } from '../../types/nutrient.type';
@@ -18,7 +17,6 @@ interface CoverageBarProps {
 export function CoverageBar({ suggestion, nutrient, remainingGrams }: CoverageBarProps) {
   const { nutrients, reachesGoal } = suggestion;
   const { t, formatFigure, formatGramCount } = useFormatter();
-  const isRow = !useIsLargeText();
   const progress = reachesGoal ? 1 : getGoalProgress(nutrients[nutrient], remainingGrams);
   const coverageText = t('gap.coverage', {
     figure: formatFigure(nutrients, nutrient, { goal: remainingGrams }),
@@ -26,8 +24,8 @@ export function CoverageBar({ suggestion, nutrient, remainingGrams }: CoverageBa
   });
 
   return (
-    <Box gap="xs" row={isRow}>
-      <Box background={`${nutrient}Soft`} fill={isRow} radius="pill">
+    <Box gap="xs">
+      <Box background={`${nutrient}Soft`} radius="pill">
         <Box
           background={nutrient}
           radius="pill"
@@ -35,9 +33,8 @@ export function CoverageBar({ suggestion, nutrient, remainingGrams }: CoverageBa
         />
       </Box>
       <AppText
-        align={isRow ? 'right' : 'left'}
         size="caption"
-        style={{ minWidth: '48%' }}
+
         weight="semibold"
       >
         {reachesGoal ? t('gap.reachesGoal') : coverageText}

@@ -39,10 +39,10 @@ export function SuggestionCard({
     grams !== null && formatWeight(grams, weightUnit),
     origin !== 'everyday' && t(`gap.origins.${origin}`),
   ]);
-  const logLabel = t('today.logAgainChip', { amount: amountText, name });
+  const logLabel = t('today.logAgainChip', { portion: `${name}, ${amountText}` });
 
   return (
-    <Card gap="xs" padding="sm" testID="gap-suggestion">
+    <Card gap="sm" padding="sm" testID="gap-suggestion">
       <Box row gap="sm">
         <FoodIcon group={food.group} />
         <Box accessible fill>

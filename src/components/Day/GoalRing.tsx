@@ -1,5 +1,4 @@
 import { useWindowDimensions } from 'react-native';
-import { SPACING } from '../../constants/layout.constant';
 import { describeGoalRing } from '../../helpers/goalRing.helper';
 import { useFormatter } from '../../hooks/useFormatter';
 import { useIsLargeText } from '../../hooks/useIsLargeText';
@@ -54,14 +53,13 @@ export function GoalRing({ nutrient, totals, goal }: GoalRingProps) {
         </AppText>
       </ProgressRing>
       <Box
-        row
-        wrap
+        align="center"
         background="panelTile"
         border="panelLine"
-        justify="space-evenly"
+        justify="center"
         padding="xs"
         radius="control"
-        style={{ alignSelf: 'stretch', alignContent: 'center', flexGrow: 1, columnGap: SPACING.xs }}
+        style={{ alignSelf: 'stretch', flexGrow: 1 }}
       >
         <AppText color={`${nutrient}OnPanel`} size="caption" weight="bold">
           {label}

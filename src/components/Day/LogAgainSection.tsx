@@ -31,7 +31,7 @@ export function LogAgainSection({ date }: { date: DateKey }) {
           return (
             <Chip
               key={suggestion.key}
-              aria-label={t('today.logAgainChip', { name, amount })}
+              aria-label={t('today.logAgainChip', { portion: `${name}, ${amount}` })}
               detail={amount}
               icon="plus"
               label={name}

@@ -38,7 +38,7 @@ export const MealCard = memo(function MealCard({ meal, onOpen, onOpenMenu }: Mea
                   </AppText>
                 )}
               </Box>
-              <AppText color="muted" numberOfLines={2} size="caption">
+              <AppText color="muted" numberOfLines={2} size="caption" testID="food-preview">
                 {meal.servings !== 1 && `${servingsText} · `}
                 {formatFoodNames(meal.items)}
               </AppText>

@@ -14,12 +14,14 @@ import { PanelDivider } from '../Divider';
 import { UnknownMarker } from '../UnknownMarker';
 import { GoalRing } from './GoalRing';
 
-export function SummaryCard({ day: { date, totals, goals } }: { day: Day }) {
+export function SummaryCard({ day: { date, meals, totals, goals } }: { day: Day }) {
   const { t, formatKcal, formatRelativeDate } = useFormatter();
   const navigation = useNavigation();
   const requirePlus = usePlusGate();
   const today = useAppSelector(selectToday);
   const isLargeText = useIsLargeText();
+  const hasMeals = meals.length > 0;
+  const isToday = date === today;
 
   return (
     <Panel gap="sm" paddingY="sm" testID="day-summary">
@@ -41,12 +43,20 @@ export function SummaryCard({ day: { date, totals, goals } }: { day: Day }) {
         ))}
       </Box>
       <UnknownMarker isOnPanel nutrients={totals} />
-      <PanelDivider />
-      <Box row wrap gap="xs" justify="space-between" paddingY="xxs">
-        <AppText color="kcalOnPanel" weight="semibold">
-          {formatKcal(totals)}
-        </AppText>
-        {date === today && (
+      {(hasMeals || isToday) && <PanelDivider />}
+      <Box
+        row
+        wrap
+        gap="xs"
+        justify={hasMeals ? 'space-between' : 'center'}
+        paddingY={hasMeals && !isToday ? 'xs' : 'xxs'}
+      >
+        {hasMeals && (
+          <AppText color="kcalOnPanel" weight="semibold">
+            {formatKcal(totals)}
+          </AppText>
+        )}
+        {isToday && (
           <Button
             isRound
             icon="auto-fix"

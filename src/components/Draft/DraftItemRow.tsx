@@ -1,3 +1,4 @@
+import { useWindowDimensions } from 'react-native';
 import { MIN_TOUCH_SIZE } from '../../constants/layout.constant';
 import { useFormatter } from '../../hooks/useFormatter';
 import { useIsLargeText } from '../../hooks/useIsLargeText';
@@ -9,13 +10,17 @@ import { FoodIcon } from '../FoodIcon';
 import { NutrientLine } from '../NutrientLine';
 import { Touchable } from '../Touchable';
 
+/** On a narrower screen, the name and the amount need the whole row. */
+const MIN_WIDTH_FOR_ICON = 360;
+
 export function DraftItemRow({ item, onPress }: { item: MealItem; onPress: () => void }) {
   const { formatAmount, formatFoodName } = useFormatter();
   const isLargeText = useIsLargeText();
+  const { width } = useWindowDimensions();
   return (
     <Touchable testID="draft-item" onPress={onPress}>
       <Box gap="sm" paddingY="sm" row={!isLargeText}>
-        <FoodIcon group={item.food.group} size={40} />
+        {width >= MIN_WIDTH_FOR_ICON && <FoodIcon group={item.food.group} size={40} />}
         <Box fill={!isLargeText}>
           <AppText weight="semibold">{formatFoodName(item.food)}</AppText>
           <NutrientLine nutrients={getItemNutrients(item)} />

@@ -31,7 +31,7 @@ export function RankingRow({ name, detail, group, nutrient, tally }: RankingRowP
       <Box fill={!isLargeText}>
         <AppText weight="semibold">{name}</AppText>
         {detail !== undefined && (
-          <AppText numberOfLines={isLargeText ? 4 : 2} size="caption">
+          <AppText numberOfLines={isLargeText ? 4 : 2} size="caption" testID="food-preview">
             {detail}
           </AppText>
         )}

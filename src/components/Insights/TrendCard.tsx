@@ -1,5 +1,6 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { useIsLargeText } from '../../hooks/useIsLargeText';
 import { findPointIndex } from '../../rules/trend.rule';
 import type { DateKey } from '../../types/date.type';
 import type { Trend } from '../../types/insights.type';
@@ -13,12 +14,22 @@ import { TrendReadout } from './TrendReadout';
 /** A nutrient's trend. Touching the chart or pressing the arrows selects the value to read. */
 export function TrendCard({ trend, nutrient }: { trend: Trend; nutrient: GoalNutrient }) {
   const { t } = useTranslation();
+  const isLargeText = useIsLargeText();
   const [selectedDate, setSelectedDate] = useState<DateKey>();
   const { interval, points, summary } = trend;
   const selectedIndex = findPointIndex(points, selectedDate);
   const selectedPoint = points[selectedIndex];
   const dailyGoals = trend.dailyGoals.map(goals => goals?.[nutrient]);
   const selectPoint = (index: number) => setSelectedDate(points[index]?.range.start);
+
+  const readout = selectedPoint && (
+    <TrendReadout
+      interval={interval}
+      isAnnounced={selectedDate !== undefined}
+      nutrient={nutrient}
+      point={selectedPoint}
+    />
+  );
 
   return (
     <ChartCard
@@ -34,27 +45,23 @@ export function TrendCard({ trend, nutrient }: { trend: Trend; nutrient: GoalNut
         trend={trend}
         onSelect={selectPoint}
       />
-      <Box row background={`${nutrient}Tint`} gap="xs" padding="xs" radius="card">
-        <IconButton
-          disabled={selectedIndex === 0}
-          icon="chevron-left"
-          label={t(`week.previous.${interval}`)}
-          onPress={() => selectPoint(selectedIndex - 1)}
-        />
-        {selectedPoint && (
-          <TrendReadout
-            interval={interval}
-            isAnnounced={selectedDate !== undefined}
-            nutrient={nutrient}
-            point={selectedPoint}
+      <Box background={`${nutrient}Tint`} gap="xs" padding="xs" radius="card">
+        {isLargeText && readout}
+        <Box row gap="xs" justify="space-between">
+          <IconButton
+            disabled={selectedIndex === 0}
+            icon="chevron-left"
+            label={t(`week.previous.${interval}`)}
+            onPress={() => selectPoint(selectedIndex - 1)}
           />
-        )}
-        <IconButton
-          disabled={selectedIndex === points.length - 1}
-          icon="chevron-right"
-          label={t(`week.next.${interval}`)}
-          onPress={() => selectPoint(selectedIndex + 1)}
-        />
+          {!isLargeText && <Box fill>{readout}</Box>}
+          <IconButton
+            disabled={selectedIndex === points.length - 1}
+            icon="chevron-right"
+            label={t(`week.next.${interval}`)}
+            onPress={() => selectPoint(selectedIndex + 1)}
+          />
+        </Box>
       </Box>
     </ChartCard>
   );

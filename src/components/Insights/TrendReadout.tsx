@@ -40,7 +40,7 @@ export function TrendReadout({ point, interval, nutrient, isAnnounced }: TrendRe
   useAnnouncement(isAnnounced ? compact([dateText, valueText, loggedText]).join(', ') : undefined);
 
   return (
-    <Box accessible fill testID="trend-readout">
+    <Box accessible testID="trend-readout">
       <AppText align="center" color="muted" size="caption">
         {dateText}
       </AppText>

@@ -1,8 +1,8 @@
 import { useFormatter } from '../../hooks/useFormatter';
+import { useIsVeryLargeText } from '../../hooks/useIsVeryLargeText';
 import { useSheet } from '../../hooks/useSheet';
-import { useAppDispatch, useAppSelector } from '../../hooks/useStore';
+import { useAppDispatch } from '../../hooks/useStore';
 import { closeDraft, updateDraft } from '../../store/draft.slice';
-import { selectToday } from '../../store/environment.slice';
 import type { MealDraft } from '../../types/draft.type';
 import type { Meal } from '../../types/meal.type';
 import { AppText } from '../AppText';
@@ -15,13 +15,12 @@ import { MealMenu } from './MealMenu';
 import { MealNameSheet } from './MealNameSheet';
 
 export function MealBuilderHeader({ draft: { record: meal, isNew } }: { draft: MealDraft }) {
-  const { t, formatMealName, formatRelativeDate } = useFormatter();
+  const { t, formatMealName } = useFormatter();
   const dispatch = useAppDispatch();
-  const today = useAppSelector(selectToday);
   const menu = useSheet();
+  const isVeryLargeText = useIsVeryLargeText();
   const nameSheet = useSheet();
   const name = formatMealName(meal);
-  const dateText = formatRelativeDate(meal.date, today);
 
   async function changeMeal(changedMeal: Meal): Promise<void> {
     dispatch(updateDraft(changedMeal));
@@ -31,19 +30,16 @@ export function MealBuilderHeader({ draft: { record: meal, isNew } }: { draft: M
     <HeaderBar>
       <BackButton />
       <Touchable
-        aria-label={`${name}, ${dateText}. ${t('meal.rename')}`}
+        aria-label={`${name}. ${t('meal.rename')}`}
         style={{ flex: 1 }}
         onPress={nameSheet.open}
       >
         <Box row gap="xs">
-          <AppText numberOfLines={2} size="heading">
+          <AppText numberOfLines={2} size={isVeryLargeText ? 'bar' : 'heading'}>
             {name}
           </AppText>
           <Icon color="muted" name="pencil-outline" size={20} />
         </Box>
-        <AppText color="muted" size="caption">
-          {dateText}
-        </AppText>
       </Touchable>
       <IconButton
         icon="dots-horizontal"

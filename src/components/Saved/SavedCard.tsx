@@ -24,7 +24,7 @@ export function SavedCard(props: SavedCardProps) {
   const { name, caption, group, cover, onEdit, onOpenMenu, children } = props;
   const { t } = useTranslation();
   return (
-    <Card gap="xs" padding="sm" testID="saved-card">
+    <Card gap="sm" padding="sm" testID="saved-card">
       {cover}
       <Box row>
         <Touchable accessibilityHint={t('common.edit')} style={styles.heading} onPress={onEdit}>
@@ -34,7 +34,7 @@ export function SavedCard(props: SavedCardProps) {
               <AppText size="subheading" weight="semibold">
                 {name}
               </AppText>
-              <AppText color="muted" numberOfLines={2} size="caption">
+              <AppText color="muted" numberOfLines={2} size="caption" testID="food-preview">
                 {caption}
               </AppText>
             </Box>

@@ -3,7 +3,6 @@ import { useTranslation } from 'react-i18next';
 import { FlatList, Keyboard, StyleSheet } from 'react-native';
 import { SPACING } from '../../constants/layout.constant';
 import { EMPTY_SAVED_FILTER } from '../../constants/savedMeal.constant';
-import { useIsLargeText } from '../../hooks/useIsLargeText';
 import type { IconName } from '../../types/icon.type';
 import type { SavedFilter, SavedSection } from '../../types/savedMeal.type';
 import { Box } from '../Box';
@@ -44,7 +43,6 @@ interface SavedListProps<Item> extends SavedListControls {
 export function SavedList<Item extends { id: string }>(props: SavedListProps<Item>) {
   const { section, queries, totalCount, matches, filter, renderCard, onFilterChange } = props;
   const { t } = useTranslation();
-  const isLargeText = useIsLargeText();
   const blockingQuery =
     queries.find(query => query.isError) ?? queries.find(query => query.data === undefined);
 
@@ -81,7 +79,7 @@ export function SavedList<Item extends { id: string }>(props: SavedListProps<Ite
         <Box fill>
           <SearchField
             label={t('saved.filter.field')}
-            placeholder={isLargeText ? t('common.name') : t('saved.filter.field')}
+
             value={filter.query}
             onChangeText={query => onFilterChange({ ...filter, query })}
           />

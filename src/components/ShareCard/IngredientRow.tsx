@@ -27,7 +27,7 @@ export function IngredientRow({ food, items }: IngredientRowProps) {
       testID="card-ingredient"
     >
       <Box row wrap fill={!isLargeText} style={{ columnGap: SPACING.xs, maxWidth: '100%' }}>
-        <AppText color="onPanel" size="caption" weight="semibold">
+        <AppText color="onPanel" size="caption" style={{ maxWidth: '100%' }} weight="semibold">
           {formatFoodName(food)}
         </AppText>
         <AppText color="onPanelMuted" size="caption">

@@ -1,5 +1,6 @@
 import { StyleSheet } from 'react-native';
 import { GOAL_NUTRIENTS, NUTRIENTS } from '../../constants/food.constant';
+import { SPACING } from '../../constants/layout.constant';
 import { useFormatter } from '../../hooks/useFormatter';
 import { isDayAtGoal, isDayLogged } from '../../rules/summary.rule';
 import type { Day } from '../../types/meal.type';
@@ -12,15 +13,14 @@ export function WeekTable({ days }: { days: Day[] }) {
   const { t, formatDateTitle } = useFormatter();
   return (
     <Box gap="xs">
-      <Box row>
-        <Box style={styles.weekday} />
+      <Box row justify="flex-end">
         {NUTRIENTS.map(nutrient => (
           <AppText
             key={nutrient}
             align="right"
             color={`${nutrient}OnPanel`}
             size="tab"
-            style={styles[nutrient]}
+            style={[styles[nutrient], styles.columnTitle]}
             weight="bold"
           >
             {t(`nutrients.${nutrient}.name`)}
@@ -65,8 +65,9 @@ function DayCells({ day }: { day: Day }) {
 }
 
 const styles = StyleSheet.create({
-  weekday: { width: '14%' },
-  protein: { width: '28%' },
-  fiber: { width: '36%' },
-  kcal: { width: '22%' },
+  weekday: { flex: 1 },
+  protein: { minWidth: '28%' },
+  fiber: { minWidth: '34%' },
+  kcal: { minWidth: '22%' },
+  columnTitle: { paddingLeft: SPACING.xs },
 });

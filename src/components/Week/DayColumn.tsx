@@ -1,6 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
 import { compact } from 'es-toolkit';
-import { SPACING } from '../../constants/layout.constant';
 import type { Formatter } from '../../helpers/format.helper';
 import { useFormatter } from '../../hooks/useFormatter';
 import { useAppSelector } from '../../hooks/useStore';
@@ -36,7 +35,7 @@ function describeTotal(formatter: Formatter, day: Day, nutrient: GoalNutrient): 
   ]).join(', ');
 }
 
-/** A day's bar over its weekday. It opens the day. */
+/** A day's bar over its weekday. It opens the day, and takes its name from the picture in it. */
 export function DayColumn({ day, nutrient, plot }: DayColumnProps) {
   const formatter = useFormatter();
   const { t, formatDateTitle } = formatter;
@@ -47,22 +46,23 @@ export function DayColumn({ day, nutrient, plot }: DayColumnProps) {
 
   return (
     <Touchable
-      aria-label={`${formatDateTitle(day.date, 'long')}, ${description}`}
       // Seven columns share the card's width. The day list has full-width targets for each day.
-      style={{ flex: 1, minWidth: 0, gap: SPACING.xs }}
+      style={{ flex: 1, minWidth: 0 }}
       onPress={() => navigation.navigate('Day', { date: day.date })}
     >
-      <Box align="center" justify="flex-end" style={{ height: MARKER_HEIGHT + plot.height }}>
-        {isLogged ? <DayBar day={day} nutrient={nutrient} plot={plot} /> : <DayGap />}
+      <Box aria-label={`${formatDateTitle(day.date, 'long')}, ${description}`} gap="xs" role="img">
+        <Box align="center" justify="flex-end" style={{ height: MARKER_HEIGHT + plot.height }}>
+          {isLogged ? <DayBar day={day} nutrient={nutrient} plot={plot} /> : <DayGap />}
+        </Box>
+        <AppText
+          align="center"
+          color={isToday ? 'text' : 'muted'}
+          size="tab"
+          weight={isToday ? 'bold' : 'regular'}
+        >
+          {formatDateTitle(day.date, 'weekday').slice(0, 3).replace('.', '')}
+        </AppText>
       </Box>
-      <AppText
-        align="center"
-        color={isToday ? 'text' : 'muted'}
-        size="tab"
-        weight={isToday ? 'bold' : 'regular'}
-      >
-        {formatDateTitle(day.date, 'weekday').slice(0, 3).replace('.', '')}
-      </AppText>
     </Touchable>
   );
 }

@@ -50,7 +50,7 @@ export function ReviewCard({ week }: { week: DateRange }) {
             {getCaption(t, access, summary)}
           </AppText>
         </Box>
-        <Icon color="onPanel" name="chevron-right" />
+        {!isLargeText && <Icon color="onPanel" name="chevron-right" />}
       </Panel>
     </Touchable>
   );

@@ -1,5 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
+import { SPACING } from '../../constants/layout.constant';
 import { AppText } from '../AppText';
 import { Button } from '../Button';
 
@@ -13,6 +14,7 @@ export function SetGoalsPrompt() {
       <Button
         icon="target"
         label={t('today.setGoals')}
+        style={{ marginTop: SPACING.xs }}
         variant="panelAction"
         onPress={() => navigation.navigate('Goals')}
       />

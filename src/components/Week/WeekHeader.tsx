@@ -2,6 +2,7 @@ import { compact } from 'es-toolkit';
 import { useTranslation } from 'react-i18next';
 import { shiftDate } from '../../helpers/date.helper';
 import { useIsLargeText } from '../../hooks/useIsLargeText';
+import { useIsVeryLargeText } from '../../hooks/useIsVeryLargeText';
 import { useSheet } from '../../hooks/useSheet';
 import { useSummaryFormatter } from '../../hooks/useSummaryFormatter';
 import type { DateKey, DateRange } from '../../types/date.type';
@@ -21,6 +22,7 @@ export function WeekHeader({ week, currentWeek, onSelectDate }: WeekHeaderProps)
   const { t } = useTranslation();
   const { formatWeekRange } = useSummaryFormatter();
   const isLargeText = useIsLargeText();
+  const isVeryLargeText = useIsVeryLargeText();
   const calendar = useSheet();
   const relativeNames = {
     [shiftDate(currentWeek.start, -7)]: t('week.lastWeek'),
@@ -47,7 +49,7 @@ export function WeekHeader({ week, currentWeek, onSelectDate }: WeekHeaderProps)
             {relativeName}
           </AppText>
         )}
-        <AppText align="center" size="subheading">
+        <AppText align="center" size={isVeryLargeText ? 'bar' : 'subheading'}>
           {title}
         </AppText>
       </Touchable>

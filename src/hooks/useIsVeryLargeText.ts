@@ -1,0 +1,10 @@
+import { useWindowDimensions } from 'react-native';
+
+/** Below this width, measured in text-relative units, one long word takes a whole line. */
+const MIN_DECORATED_WIDTH = 190;
+
+/** Whether the text is so large for this screen that icons and padding must give way to it. */
+export function useIsVeryLargeText(): boolean {
+  const { width, fontScale } = useWindowDimensions();
+  return width / fontScale < MIN_DECORATED_WIDTH;
+}
