@@ -1,0 +1,46 @@
+import type { Page } from '@playwright/test';
+import { mkdir } from 'node:fs/promises';
+import path from 'node:path';
+import { AppDriver } from '../../test/e2e/support/app.driver';
+import { composePhones, SCREEN_SIZE } from './phoneFrame.helper';
+import { LENTIL_QUERIES, PROJECT_DIRECTORY } from './tour.data';
+import { TourDriver } from './tour.driver';
+
+const OUTPUT_PATH = path.join(PROJECT_DIRECTORY, 'docs/images/screens.png');
+
+async function tourMainScreens(tour: TourDriver): Promise<void> {
+  const results = tour.page.getByTestId('search-result').filter({ hasText: /lentil/i });
+  await tour.openApp({ sampleDayCount: 30, entitlement: 'lifetime' });
+  await tour.visitStop('today', 'today.logAgain');
+
+  await tour.pressButton('meal.add');
+  await tour.fillField('search.field', LENTIL_QUERIES.en);
+  await results.nth(2).waitFor();
+  await tour.pressControl(results.first().getByRole('button').last());
+  await tour.visitStop('search', 'common.save');
+  await tour.pressControl(results.first().getByRole('button').first());
+  await tour.visitStop('amount-picker', 'amount.unit');
+  await tour.closeSheet();
+  await tour.pressButton('common.back');
+  await tour.closeSheet('common.discard.confirm');
+
+  await tour.openTab('week');
+  await tour.pressButton('week.previous.week');
+  await tour.visitStop('week', 'week.card.title');
+}
+
+/** Writes the README's picture of four screens. Returns its path. */
+export async function captureReadmeImage(page: Page): Promise<string> {
+  const screenshots: Buffer[] = [];
+  async function onStop(): Promise<void> {
+    screenshots.push(await page.screenshot({ style: '::selection { background: none; }' }));
+  }
+  await page.setViewportSize(SCREEN_SIZE);
+  await tourMainScreens(
+    new TourDriver(new AppDriver(page), { language: 'en', theme: 'light', fontScale: 1, onStop }),
+  );
+
+  await mkdir(path.dirname(OUTPUT_PATH), { recursive: true });
+  await composePhones(screenshots).png({ compressionLevel: 9 }).toFile(OUTPUT_PATH);
+  return OUTPUT_PATH;
+}

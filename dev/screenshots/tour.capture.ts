@@ -1,0 +1,42 @@
+import type { Page } from '@playwright/test';
+import { rm } from 'node:fs/promises';
+import path from 'node:path';
+import { AppDriver } from '../../test/e2e/support/app.driver';
+import { getPhoneViewport, scrollToPage, waitUntilStable } from './page.helper';
+import type { ScreenshotOptions } from './screenshots.options';
+import { PROJECT_DIRECTORY } from './tour.data';
+import { TourDriver } from './tour.driver';
+import { TOURS } from './tour.list';
+
+/** Ends lists that load more rows as they scroll. */
+const MAX_PAGE_COUNT = 6;
+
+async function capturePages(page: Page, pathPrefix: string): Promise<void> {
+  for (let index = 0; index < MAX_PAGE_COUNT && (await scrollToPage(page, index)); index++) {
+    await waitUntilStable(page);
+    await page.screenshot({ path: `${pathPrefix}-${index + 1}.png` });
+  }
+  await scrollToPage(page, 0);
+}
+
+/** Writes a picture of each page of each stop. Returns the output directory. */
+export async function captureTours(page: Page, options: ScreenshotOptions): Promise<string> {
+  const { language, theme, width, 'text-size': textSize, area: areas } = options;
+  const variantName = [language, theme, width, textSize].join('-');
+  const outputDirectory = path.join(PROJECT_DIRECTORY, '.cache/screenshots', variantName);
+  await page.setViewportSize(getPhoneViewport(width));
+
+  for (const [area, runTour] of Object.entries(TOURS).filter(([name]) => areas.includes(name))) {
+    const areaDirectory = path.join(outputDirectory, area);
+    await rm(areaDirectory, { recursive: true, force: true });
+    let stopCount = 0;
+    const onStop = (stopName: string) => {
+      const stopNumber = String(++stopCount).padStart(2, '0');
+      return capturePages(page, path.join(areaDirectory, `${stopNumber}-${stopName}`));
+    };
+    const fontScale = textSize / 100;
+    await runTour(new TourDriver(new AppDriver(page), { language, theme, fontScale, onStop }));
+    console.log(`${area}: ${stopCount} stops`);
+  }
+  return outputDirectory;
+}
