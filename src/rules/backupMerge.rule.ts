@@ -15,27 +15,40 @@ const getRecentVersion = (recent: Recent): Version => [getFoodKey(recent.foodRef
 
 /** Returns the records of `incoming` that `existing` lacks, or has with an earlier edit time. */
 export function findNewerRecords(incoming: DiaryRecords, existing: DiaryRecords): DiaryRecords {
-  return {
-    goalHistory: filterNewer(incoming.goalHistory, existing.goalHistory, getGoalVersion),
-    meals: filterNewer(incoming.meals, existing.meals, getRecordVersion),
-    savedMeals: filterNewer(incoming.savedMeals, existing.savedMeals, getRecordVersion),
-    labelFoods: filterNewer(incoming.labelFoods, existing.labelFoods, getRecordVersion),
-    folders: filterNewer(incoming.folders, existing.folders, getRecordVersion),
-    recents: filterNewer(incoming.recents, existing.recents, getRecentVersion),
-  };
+  return filterRecords(
+    incoming,
+    existing,
+    (editedAt, existingEditedAt) => editedAt > existingEditedAt,
+  );
 }
 
-function filterNewer<Entry>(
-  incoming: Entry[],
-  existing: Entry[],
-  getVersion: (entry: NoInfer<Entry>) => Version,
-): Entry[] {
-  const existingEditTimes = new Map(existing.map(getVersion));
-  return incoming.filter(entry => {
-    const [key, editedAt] = getVersion(entry);
-    const existingEditedAt = existingEditTimes.get(key);
-    return existingEditedAt === undefined || editedAt > existingEditedAt;
-  });
+/** Keeps the records of `incoming` that `existing` lacks, or whose edit times satisfy `predicate`. */
+function filterRecords(
+  incoming: DiaryRecords,
+  existing: DiaryRecords,
+  predicate: (editedAt: string, existingEditedAt: string) => boolean,
+): DiaryRecords {
+  function filterEntries<Entry>(
+    entries: Entry[],
+    existingEntries: Entry[],
+    getVersion: (entry: NoInfer<Entry>) => Version,
+  ): Entry[] {
+    const existingEditTimes = new Map(existingEntries.map(getVersion));
+    return entries.filter(entry => {
+      const [key, editedAt] = getVersion(entry);
+      const existingEditedAt = existingEditTimes.get(key);
+      return existingEditedAt === undefined || predicate(editedAt, existingEditedAt);
+    });
+  }
+
+  return {
+    goalHistory: filterEntries(incoming.goalHistory, existing.goalHistory, getGoalVersion),
+    meals: filterEntries(incoming.meals, existing.meals, getRecordVersion),
+    savedMeals: filterEntries(incoming.savedMeals, existing.savedMeals, getRecordVersion),
+    labelFoods: filterEntries(incoming.labelFoods, existing.labelFoods, getRecordVersion),
+    folders: filterEntries(incoming.folders, existing.folders, getRecordVersion),
+    recents: filterEntries(incoming.recents, existing.recents, getRecentVersion),
+  };
 }
 
 /** Returns what the user added or edited after a replace, with the folders that it needs. */
@@ -43,7 +56,12 @@ export function findEditsSinceReplace(
   current: DiaryRecords,
   receipt: ReplaceReceipt,
 ): DiaryRecords {
-  const edits = findNewerRecords(current, receipt.restoredRecords);
+  // The exporting phone's clock may be ahead, so a later edit can have an earlier time.
+  const edits = filterRecords(
+    current,
+    receipt.restoredRecords,
+    (editedAt, restoredEditedAt) => editedAt !== restoredEditedAt,
+  );
   const usedFolderIds = new Set(edits.savedMeals.map(savedMeal => savedMeal.folderId));
   const previousFolderIds = new Set(receipt.previousRecords.folders.map(folder => folder.id));
   const neededFolders = current.folders.filter(
