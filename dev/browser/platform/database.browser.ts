@@ -17,7 +17,7 @@ function assertDiskSpace(sql: string): void {
 
 function assertDiaryIntact(): void {
   if (previewSettings.read().isDiaryDamaged) {
-    throw new Error('SQLITE_NOTADB: file is not a database');
+    throw new Error('SQLITE_CORRUPT: database disk image is malformed');
   }
 }
 
@@ -31,6 +31,7 @@ export async function openBrowserDatabases(options: StorageOptions): Promise<Dat
       const diary = await storage.openDiary(`/diary-${diaryGeneration.read()}.sqlite`);
       return {
         async execute<Row>(sql: string, parameters?: SqlValue[]) {
+          assertDiaryIntact();
           assertDiskSpace(sql);
           return (await diary.execute(sql, parameters)) as Row[];
         },

@@ -24,7 +24,7 @@ export interface PreviewSettings {
   photoPermission: 'granted' | 'denied';
   shareOutcome: ShareOutcome;
   isDiskFull: boolean;
-  /** Makes opening the diary fail. Archiving the diary resets it. */
+  /** Makes every access to the diary fail. Archiving the diary resets it. */
   isDiaryDamaged: boolean;
 }
 
