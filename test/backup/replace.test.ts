@@ -1,5 +1,6 @@
 import { parseBackup } from '../../src/rules/backupReader.rule';
 import { restoreBackup, undoReplace } from '../../src/services/backupRestore.service';
+import { saveMeal } from '../../src/services/meal.service';
 import { updateSavedMeal } from '../../src/services/savedMeal.service';
 import { EXPECTED_RECORDS } from '../fixtures/v1/expected';
 import {
@@ -53,6 +54,17 @@ describe('undoing a replace', () => {
 
     const { meals } = await readRecords(context);
     expect(meals.map(meal => meal.name)).toEqual(['Before', 'After']);
+  });
+
+  test('keeps an edit made on a clock that is behind the backup', async () => {
+    const context = createTestContext();
+    context.platform.clock.setNow('2020-01-01T12:00');
+    const { receipt } = await restoreBackupText(context, FIXTURE_BACKUP_TEXT, 'replace');
+    await saveMeal(context, { ...receipt.restoredRecords.meals[0], name: 'Edited' });
+
+    await undoReplace(context, receipt);
+
+    expect(await readRecords(context)).toMatchObject({ meals: [{ name: 'Edited' }] });
   });
 
   test('keeps the folder of a saved meal that was edited after the replace', async () => {

@@ -1,19 +1,11 @@
 import { getWeekRange, listDates, shiftDate, toDateKey } from '../../src/helpers/date.helper';
-import { undoReplace } from '../../src/services/backupRestore.service';
 import { getDay } from '../../src/services/day.service';
 import { saveGoals } from '../../src/services/goal.service';
 import { getInsights } from '../../src/services/insights.service';
-import { saveMeal } from '../../src/services/meal.service';
 import { quickLog } from '../../src/services/quickLog.service';
 import { getStreaks } from '../../src/services/streak.service';
 import { getFirstEligibleWeek, getWeek } from '../../src/services/week.service';
-import {
-  createRestoredContext,
-  exportBackupText,
-  FIXTURE_BACKUP_TEXT,
-  readRecords,
-  restoreBackupText,
-} from '../support/backup.support';
+import { createRestoredContext, exportBackupText } from '../support/backup.support';
 import { buildGoals, buildItem, createTestContext, logMeal } from '../support/diary.support';
 import { createTestFormatter } from '../support/formatter.support';
 
@@ -177,14 +169,4 @@ test('goals changed after travelling to an earlier date still apply the next day
   await saveGoals(context, buildGoals(120, 30));
 
   expect(await getDay(context, '2027-01-08')).toMatchObject({ goals: { protein: 120, fiber: 30 } });
-});
-
-test('undoing a replace keeps an edit made on a clock that is behind the backup', async () => {
-  context.platform.clock.setNow('2020-01-01T12:00');
-  const { receipt } = await restoreBackupText(context, FIXTURE_BACKUP_TEXT, 'replace');
-  await saveMeal(context, { ...receipt.restoredRecords.meals[0], name: 'Edited' });
-
-  await undoReplace(context, receipt);
-
-  expect(await readRecords(context)).toMatchObject({ meals: [{ name: 'Edited' }] });
 });

@@ -100,7 +100,7 @@ describe('searchCatalog', () => {
       fc.asyncProperty(fc.constantFrom(...LANGUAGES), textArbitrary, async (language, query) => {
         expect((await searchFoods(language, query)).length).toBeLessThanOrEqual(10);
       }),
-      { numRuns: 500 },
+      { seed: 1, numRuns: 500 },
     );
   });
 
