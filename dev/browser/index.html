@@ -7,7 +7,11 @@
     <title>Lupini</title>
   </head>
   <body>
+    <header id="page-header" style="position: absolute; clip-path: inset(50%)">
+      <h1>App preview</h1>
+    </header>
     <div id="root"></div>
+    <script type="module" src="./page/accessibility.entry.ts"></script>
     <script type="module" src="./index.entry.ts"></script>
   </body>
 </html>

@@ -10,7 +10,12 @@ const OUTPUT_PATH = path.join(PROJECT_DIRECTORY, 'docs/images/screens.png');
 
 async function tourMainScreens(tour: TourDriver): Promise<void> {
   const results = tour.page.getByTestId('search-result').filter({ hasText: /lentil/i });
-  await tour.openApp({ sampleDayCount: 30, entitlement: 'lifetime' });
+  // Just before the sample lunch, which would fill the fiber ring.
+  await tour.openApp({ sampleDayCount: 30, entitlement: 'lifetime', dateTime: '2027-01-07T12:05' });
+  await tour.openTab('saved');
+  await tour.pressControl(tour.page.getByRole('button', { name: 'Log 1 serving: Chickpea salad' }));
+  await tour.pressButton('common.dismiss');
+  await tour.openTab('today');
   await tour.visitStop('today', 'today.logAgain');
 
   await tour.pressButton('meal.add');

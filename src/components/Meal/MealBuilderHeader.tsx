@@ -1,4 +1,5 @@
 import { useFormatter } from '../../hooks/useFormatter';
+import { useIsLargeText } from '../../hooks/useIsLargeText';
 import { useIsVeryLargeText } from '../../hooks/useIsVeryLargeText';
 import { useSheet } from '../../hooks/useSheet';
 import { useAppDispatch } from '../../hooks/useStore';
@@ -18,6 +19,7 @@ export function MealBuilderHeader({ draft: { record: meal, isNew } }: { draft: M
   const { t, formatMealName } = useFormatter();
   const dispatch = useAppDispatch();
   const menu = useSheet();
+  const isLargeText = useIsLargeText();
   const isVeryLargeText = useIsVeryLargeText();
   const nameSheet = useSheet();
   const name = formatMealName(meal);
@@ -38,7 +40,7 @@ export function MealBuilderHeader({ draft: { record: meal, isNew } }: { draft: M
           <AppText numberOfLines={2} size={isVeryLargeText ? 'bar' : 'heading'}>
             {name}
           </AppText>
-          <Icon color="muted" name="pencil-outline" size={20} />
+          {!isLargeText && <Icon color="muted" name="pencil-outline" size={20} />}
         </Box>
       </Touchable>
       <IconButton

@@ -1,0 +1,60 @@
+import { getPhoneViewport, waitUntilStable } from '../../dev/screenshots/page.helper';
+import { PHONE_LOCALES, TourDriver } from '../../dev/screenshots/tour.driver';
+import { TOURS } from '../../dev/screenshots/tour.list';
+import { LANGUAGES } from '../../src/constants/language.constant';
+import { PLUS_THEMES } from '../../src/constants/theme.constant';
+import { expect, test } from './support/app.fixture';
+import { COLOR_RULES, findAxeViolations } from './support/axe.check';
+import { findControlFaults } from './support/control.check';
+import { findLayoutFaults } from './support/layout.check';
+import { applyTheme, connectStore, readIsPlusActive } from './support/theme.support';
+
+const DEFAULT_LAYOUT = { language: 'en', width: 390, fontScale: 1 };
+
+const TIGHT_LAYOUTS = [
+  { language: 'de', width: 320, fontScale: 1 },
+  { language: 'de', width: 320, fontScale: 2 },
+  { language: 'fr', width: 390, fontScale: 2 },
+];
+
+/** `ALL_LANGUAGES=1` checks each size in all six languages, which takes twice as long. */
+const layouts = process.env.ALL_LANGUAGES
+  ? TIGHT_LAYOUTS.flatMap(layout => LANGUAGES.map(language => ({ ...layout, language })))
+  : TIGHT_LAYOUTS;
+
+async function checkThemes(page, stopName) {
+  const plusThemes = (await readIsPlusActive(page)) ? PLUS_THEMES : [];
+  for (const theme of ['dark', ...plusThemes]) {
+    await applyTheme(page, theme);
+    expect.soft(await findAxeViolations(page, COLOR_RULES), `${stopName}, ${theme}`).toEqual([]);
+  }
+  await applyTheme(page, 'light');
+  expect.soft(await findAxeViolations(page), `${stopName}, light`).toEqual([]);
+}
+
+async function checkLayouts(app, stopName) {
+  const { page } = app;
+  for (const { language, width, fontScale } of [...layouts, DEFAULT_LAYOUT]) {
+    await page.setViewportSize(getPhoneViewport(width));
+    await app.changeSettings({ fontScale, locale: PHONE_LOCALES[language] });
+    await waitUntilStable(page);
+    const faults = [
+      ...(await page.evaluate(findLayoutFaults)),
+      ...(await page.evaluate(findControlFaults)),
+    ];
+    expect.soft(faults, `${stopName}, ${language}, ${width} dp, ${fontScale}x`).toEqual([]);
+  }
+}
+
+for (const [area, runTour] of Object.entries(TOURS)) {
+  test(`each stop of the ${area} tour is accessible and fits the screen`, async ({ app, page }) => {
+    test.slow();
+    async function onStop(stopName) {
+      await checkThemes(page, stopName);
+      await checkLayouts(app, stopName);
+    }
+    await connectStore(page);
+
+    await runTour(new TourDriver(app, { ...DEFAULT_LAYOUT, theme: 'light', onStop }));
+  });
+}
