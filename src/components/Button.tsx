@@ -1,6 +1,6 @@
 import { ActivityIndicator } from 'react-native';
 import { RADII, SPACING } from '../constants/layout.constant';
-import { useIsVeryLargeText } from '../hooks/useIsVeryLargeText';
+import { useIsLargeText } from '../hooks/useIsLargeText';
 import { useTheme } from '../hooks/useTheme';
 import type { IconName } from '../types/icon.type';
 import type { ColorToken } from '../types/theme.type';
@@ -63,8 +63,8 @@ export function Button({
   ...props
 }: ButtonProps) {
   const { colors } = useTheme();
-  const isVeryLargeText = useIsVeryLargeText();
-  const paddingHorizontal = isVeryLargeText ? SPACING.sm : SPACING.md;
+  const isLargeText = useIsLargeText();
+  const paddingHorizontal = isLargeText ? SPACING.sm : SPACING.md;
   const { contentColor, frameStyle } = useButtonAppearance(variant, isRound);
   return (
     <Touchable
@@ -76,7 +76,7 @@ export function Button({
     >
       <Box row gap="xs" justify="center" paddingY="sm">
         {isBusy && <ActivityIndicator aria-hidden color={colors[contentColor]} />}
-        {icon && !isBusy && !isVeryLargeText && <Icon color={contentColor} name={icon} size={20} />}
+        {icon && !isBusy && !isLargeText && <Icon color={contentColor} name={icon} size={20} />}
         <AppText align="center" color={contentColor} weight="bold">
           {label}
         </AppText>

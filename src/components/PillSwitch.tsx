@@ -53,7 +53,7 @@ export function PillSwitch<Value extends string | number>({
             style={{
               flexGrow: 1,
               maxWidth: '100%',
-              paddingHorizontal: SPACING.sm,
+              paddingHorizontal: fitsAtBodySize || fontScale > 1 ? SPACING.sm : SPACING.xs,
               borderRadius: RADII.sheet - SPACING.xxs,
               backgroundColor: isSelected ? colors.primary : colors.tint,
             }}

@@ -47,8 +47,10 @@ export function ToastBar({ toast, onUndo, onDismiss }: ToastBarProps) {
         style={{ boxShadow: `0 6px 16px ${colors.strongShadow}` }}
         testID="toast"
       >
-        <Box fill={!isLargeText} paddingX="sm">
-          <AppText weight="semibold">{toast.message}</AppText>
+        <Box fill={!isLargeText} paddingX="sm" paddingY="xs">
+          <AppText size={isLargeText ? 'caption' : 'body'} weight="semibold">
+            {toast.message}
+          </AppText>
         </Box>
         <Box row justify="flex-end">
           {toast.onUndo && (

@@ -1,5 +1,5 @@
 import type { DateData } from 'react-native-calendars';
-import { MIN_TOUCH_SIZE, RADII } from '../../constants/layout.constant';
+import { MIN_TOUCH_SIZE, RADII, SPACING } from '../../constants/layout.constant';
 import { useFormatter } from '../../hooks/useFormatter';
 import { useTheme } from '../../hooks/useTheme';
 import type { DateKey } from '../../types/date.type';
@@ -36,6 +36,7 @@ export function CalendarDay({ day, isSelected, isToday, hasMeals, onSelect }: Ca
         minWidth: 0,
         width: '100%',
         maxWidth: MIN_TOUCH_SIZE,
+        paddingVertical: SPACING.xs,
         borderRadius: RADII.pill,
         backgroundColor: isSelected ? colors.primary : unselectedBackground,
       }}

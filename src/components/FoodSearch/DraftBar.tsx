@@ -31,49 +31,51 @@ export const DraftBar = memo(function DraftBar({ onOpenItems }: { onOpenItems: (
   return (
     <ScreenFooter>
       {failureMessage !== undefined && <Banner message={failureMessage} tone="danger" />}
-      <Panel row gap="xs" padding="sm">
-        <Touchable
-          accessibilityHint={t('search.openItems')}
-          aria-live="polite"
-          style={{ flex: 1, paddingLeft: SPACING.xs }}
-          testID="draft-totals"
-          onPress={onOpenItems}
-        >
-          <Box row gap="xxs">
-            <AppText color="onPanelMuted" size={isLargeText ? 'tab' : 'caption'}>
-              {`${t('meal.foodCount', { count: items.length })} · ${formatKcal(totals)}`}
-            </AppText>
-            <Icon color="onPanelMuted" name="chevron-up" size={20} />
-          </Box>
-          <Box row wrap style={{ columnGap: SPACING.sm }}>
-            {GOAL_NUTRIENTS.map(nutrient => (
-              <AppText
-                key={nutrient}
-                color={`${nutrient}OnPanel`}
-                size={isLargeText ? 'caption' : 'body'}
-                weight="semibold"
-              >
-                {formatNamedGrams(totals, nutrient)}
+      <Panel gap="xxs" padding="sm">
+        <Box row gap="xs">
+          <Touchable
+            accessibilityHint={t('search.openItems')}
+            aria-live="polite"
+            style={{ flex: 1, paddingLeft: SPACING.xs }}
+            testID="draft-totals"
+            onPress={onOpenItems}
+          >
+            <Box row gap="xxs">
+              <AppText color="onPanelMuted" size={isLargeText ? 'tab' : 'caption'}>
+                {`${t('meal.foodCount', { count: items.length })} · ${formatKcal(totals)}`}
               </AppText>
-            ))}
-          </Box>
-          <UnknownMarker isOnPanel nutrients={totals} />
-        </Touchable>
-        {isLargeText ? (
-          <IconButton
-            icon="check"
-            label={t('common.save')}
-            variant="panelAction"
-            onPress={saveDraft}
-          />
-        ) : (
-          <Button
-            isBusy={isSaving}
-            label={t('common.save')}
-            variant="panelAction"
-            onPress={saveDraft}
-          />
-        )}
+              <Icon color="onPanelMuted" name="chevron-up" size={20} />
+            </Box>
+            <Box row wrap style={{ columnGap: SPACING.sm }}>
+              {GOAL_NUTRIENTS.map(nutrient => (
+                <AppText
+                  key={nutrient}
+                  color={`${nutrient}OnPanel`}
+                  size={isLargeText ? 'caption' : 'body'}
+                  weight="semibold"
+                >
+                  {formatNamedGrams(totals, nutrient)}
+                </AppText>
+              ))}
+            </Box>
+          </Touchable>
+          {isLargeText ? (
+            <IconButton
+              icon="check"
+              label={t('common.save')}
+              variant="panelAction"
+              onPress={saveDraft}
+            />
+          ) : (
+            <Button
+              isBusy={isSaving}
+              label={t('common.save')}
+              variant="panelAction"
+              onPress={saveDraft}
+            />
+          )}
+        </Box>
+        <UnknownMarker isOnPanel nutrients={totals} size={isLargeText ? 'tab' : 'caption'} />
       </Panel>
     </ScreenFooter>
   );
