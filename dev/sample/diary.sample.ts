@@ -21,11 +21,15 @@ import type { LabelFood } from '../../src/types/labelFood.type';
 import type { Meal } from '../../src/types/meal.type';
 import type { SavedMeal } from '../../src/types/savedMeal.type';
 import { SAMPLE_BATCHES, SAMPLE_LABELS, SAMPLE_MENUS, type SampleDish } from './menu.sample';
+import { pickBySeed } from './random.sample';
+import { varyMeals } from './variety.sample';
 
 interface SampleOptions {
   dayCount: number;
   savedMealCount?: number;
   labelFoodCount?: number;
+  /** Mixes hundreds of other foods into the menus, as a real diary has after a year. */
+  isVaried?: boolean;
 }
 
 type ResolveDish = (dish: SampleDish) => Promise<FoodAmount[]>;
@@ -57,7 +61,8 @@ export async function seedSampleDiary(
 
   const labelFoods = createLabelFoods(labelFoodCount, now);
   const savedMeals = await createSavedMeals(savedMealCount, resolveDish, now);
-  const allMeals = await createMeals(listDates({ start, end }), labelFoods, resolveDish);
+  const menuMeals = await createMeals(listDates({ start, end }), labelFoods, resolveDish);
+  const allMeals = options.isVaried ? await varyMeals(catalog, menuMeals) : menuMeals;
   const meals = allMeals.filter(meal => meal.createdAt <= now.toISOString());
   const recents = meals
     .slice(-RECENT_MEAL_COUNT)
@@ -144,10 +149,4 @@ async function createMeals(dates: DateKey[], labelFoods: LabelFood[], resolveDis
     }
   }
   return meals;
-}
-
-/** Picks deterministically, using the digits of a sine as a cheap hash of `seed`. */
-function pickBySeed<Value>(values: Value[], seed: number): Value {
-  const fraction = Math.abs(Math.sin(seed) * 10_000) % 1;
-  return values[Math.floor(fraction * values.length)] as Value;
 }
