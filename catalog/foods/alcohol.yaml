@@ -9,7 +9,7 @@
   en: Beer | lager | pilsner | ale
   de: Bier | Pils | Helles | Weizenbier | Weißbier
   fr: Bière | bière blonde | demi
-  es: Cerveza | caña | chela | birra
+  es: Cerveza | caña | chela
   it: Birra | birra chiara | birra bionda
   pt: Cerveja | chope | imperial | fino
 

@@ -1047,3 +1047,16 @@
   es: Masa quebrada, cruda | masa brisa
   it: Pasta brisée, cruda
   pt: Massa quebrada, crua | massa podre
+
+- source: fineli:33421
+  per100g: { protein: 17.4, fiber: 11.1, kcal: 272 }
+  rank: 3
+  readyToEat: true
+  portions: { slice: 40 }
+  default: 1 slice
+  en: Low-carb bread | protein bread
+  de: Eiweißbrot | Low-Carb-Brot | Proteinbrot
+  fr: Pain pauvre en glucides | pain protéiné
+  es: Pan bajo en carbohidratos | pan proteico
+  it: Pane low carb | pane proteico
+  pt: Pão low carb | pão proteico

@@ -778,7 +778,7 @@
   en: Queso fresco, Mexican | queso fresco
   de: Queso fresco, mexikanisch
   fr: Queso fresco mexicain
-  es: Queso fresco mexicano | queso fresco | queso ranchero
+  es: Queso fresco mexicano | queso fresco | queso ranchero | queso de Burgos
   it: Queso fresco messicano
   pt: Queijo fresco mexicano
 

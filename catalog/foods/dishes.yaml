@@ -1879,7 +1879,7 @@
   readyToEat: true
   portions: { bowl: 315 }
   default: 1 bowl
-  en: Chicken burrito bowl | burrito bowl
+  en: Chicken burrito bowl | burrito bowl | Chipotle bowl
   de: Burrito-Bowl mit Hähnchen
   fr: Burrito bowl au poulet
   es: Bol de burrito con pollo | burrito bowl

@@ -315,3 +315,16 @@
   es: Manteca vegetal
   it: Grasso vegetale
   pt: Gordura vegetal
+
+- source: sr28:04593
+  per100g: { protein: 0, fiber: 0, kcal: 902 }
+  rank: 4
+  readyToEat: false
+  portions: { tsp: 4.5, tbsp: 13.6 }
+  default: 1 tsp
+  en: Fish oil | salmon oil
+  de: Fischöl | Lachsöl
+  fr: Huile de poisson | huile de saumon
+  es: Aceite de pescado | aceite de salmón
+  it: Olio di pesce | olio di salmone
+  pt: Óleo de peixe | óleo de salmão

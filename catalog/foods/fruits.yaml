@@ -619,8 +619,8 @@
   per100g: { protein: 0.47, fiber: 1.7, kcal: 43 }
   rank: 3
   readyToEat: true
-  portions: { cup: 145, small: 157, large: 781 }
-  default: 1 cup
+  portions: { small: 157, cup: 145, large: 781 }
+  default: 1 small
   en: Papaya | pawpaw
   de: Papaya
   fr: Papaye

@@ -184,8 +184,8 @@
   it: Quinoa, cruda
   pt: Quinoa, crua
 
-- source: ciqual:9683
-  per100g: { protein: 5.81, fiber: 2.8, kcal: 164 }
+- source: swiss:14191
+  per100g: { protein: 5, fiber: 2.3, kcal: 158 }
   rank: 2
   readyToEat: true
   portions: { cup: 157, tbsp: 10 }

@@ -6,12 +6,25 @@
   readyToEat: true
   portions: { cup: 240, mug: 360, ml: 1 }
   default: 1 cup
-  en: Coffee, black | coffee | filter coffee | drip coffee | americano | cold brew | iced americano
-  de: Kaffee, schwarz | Kaffee | Filterkaffee | Verlängerter | Americano
-  fr: Café noir | café | café filtre | café allongé | americano
-  es: Café negro | café | café americano | café de filtro | café con hielo
-  it: Caffè americano | caffè filtro
-  pt: Café preto | café | café coado | cafezinho | abatanado
+  en: Coffee, black | coffee | filter coffee | drip coffee | americano | cold brew | iced americano | coffee without sugar | coffee no sugar
+  de: Kaffee, schwarz | Kaffee | Filterkaffee | Verlängerter | Americano | Kaffee ohne Zucker | Bohnenkaffee
+  fr: Café noir | café | café filtre | café allongé | americano | café sans sucre
+  es: Café negro | café | café americano | café de filtro | café con hielo | café sin azúcar
+  it: Caffè americano | caffè filtro | caffè senza zucchero
+  pt: Café preto | café | café coado | cafezinho | abatanado | café sem açúcar
+
+- source: fndds:92130020
+  per100g: { protein: 0.1, fiber: 0, kcal: 16 }
+  rank: 3
+  readyToEat: true
+  portions: { cup: 248, ml: 1.03 }
+  default: 1 cup
+  en: Coffee with sugar | sweetened coffee
+  de: Kaffee mit Zucker | gesüßter Kaffee
+  fr: Café sucré
+  es: Café con azúcar | café endulzado
+  it: Caffè americano con zucchero | caffè con zucchero | caffè zuccherato
+  pt: Café com açúcar | café adoçado
 
 - source: fndds:92101610
   per100g: { protein: 0.12, fiber: 0, kcal: 9 }
@@ -229,8 +242,8 @@
   readyToEat: true
   portions: { cup: 240, mug: 360, ml: 1 }
   default: 1 cup
-  en: Herbal tea | chamomile tea | peppermint tea | rooibos | fruit tea | hibiscus tea | ginger tea
-  de: Kräutertee | Früchtetee | Kamillentee | Pfefferminztee | Rooibos | Ingwertee | Fencheltee
+  en: Herbal tea | chamomile tea | peppermint tea | rooibos | fruit tea | hibiscus tea | ginger tea | rose hip tea
+  de: Kräutertee | Früchtetee | Kamillentee | Pfefferminztee | Rooibos | Ingwertee | Fencheltee | Hagebuttentee
   fr: Tisane | infusion | camomille | verveine | rooibos
   es: Infusión | manzanilla | poleo | té de hierbas | rooibos | té de jamaica | tila
   it: Tisana | camomilla | infuso | rooibos | karkadè

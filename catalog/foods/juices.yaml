@@ -997,3 +997,16 @@
   es: Batido de frutos rojos con salvado
   it: Frullato di frutti di bosco e crusca
   pt: Vitamina de frutas vermelhas com farelo
+
+- source: fndds:95342000
+  per100g: { protein: 0.83, fiber: 1.2, kcal: 62 }
+  rank: 5
+  readyToEat: true
+  portions: { glass: 210, ml: 1.05 }
+  default: 1 glass
+  en: Açaí juice blend | açaí juice
+  de: Açaí-Mischsaft | Açaísaft
+  fr: Jus de fruits à l'açaï
+  es: Zumo de frutas con açaí | jugo de açaí
+  it: Succo di frutta con açaí
+  pt: Suco misto de açaí | sumo de açaí

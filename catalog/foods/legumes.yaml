@@ -160,7 +160,7 @@
   per100g: { protein: 8.86, fiber: 8.7, kcal: 132 }
   rank: 1
   readyToEat: true
-  portions: { cup: 172, tbsp: 10.8 }
+  portions: { cup: 172, ladle: 86, tbsp: 10.8 }
   default: 0.5 cup
   en: Black beans, cooked | black beans | turtle beans
   de: Schwarze Bohnen, gekocht | schwarze Bohnen
@@ -251,7 +251,7 @@
   per100g: { protein: 9.01, fiber: 9, kcal: 143 }
   rank: 1
   readyToEat: true
-  portions: { cup: 171, tbsp: 10.6 }
+  portions: { cup: 171, ladle: 86, tbsp: 10.6 }
   default: 0.5 cup
   en: Pinto beans, cooked | pinto beans | pintos | brown beans
   de: Pintobohnen, gekocht | Pintobohnen | Wachtelbohnen

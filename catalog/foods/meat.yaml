@@ -229,7 +229,7 @@
   readyToEat: true
   portions: { serving: 100, cup: 125 }
   default: 1 serving
-  en: Lean ground beef, 5% fat, cooked | lean ground beef | lean mince | 95% lean ground beef | 93% lean ground beef | ground beef 93/7 | ground beef 95/5 | 5% mince
+  en: Lean ground beef, 5% fat, cooked | lean ground beef | lean mince | 95% lean ground beef | ground beef 95/5 | 5% mince
   de: Mageres Rinderhack, 5 % Fett, gebraten | mageres Hackfleisch
   fr: Bœuf haché 5 %, cuit | steak haché 5 % | viande hachée maigre
   es: Carne picada magra, 5 %, cocinada | carne molida magra
@@ -248,6 +248,19 @@
   es: Carne picada de vacuno, 10 %, cocinada
   it: Macinato di manzo, 10%, cotto
   pt: Carne moída, 10%, cozida
+
+- source: sr28:23476
+  per100g: { protein: 28.88, fiber: 0, kcal: 209 }
+  rank: 4
+  readyToEat: true
+  portions: { serving: 100, cup: 125 }
+  default: 1 serving
+  en: Ground beef, 7% fat, cooked | 93% lean ground beef | ground beef 93/7 | ground beef 93
+  de: Rinderhack, 7 % Fett, gebraten
+  fr: Bœuf haché 7 %, cuit
+  es: Carne picada de vacuno 7 %, cocinada
+  it: Macinato di manzo 7%, cotto
+  pt: Carne moída, 7%, cozida
 
 - source: sr28:23567
   per100g: { protein: 18.59, fiber: 0, kcal: 215 }
@@ -383,8 +396,8 @@
   per100g: { protein: 16.6, fiber: 0.4, kcal: 295 }
   rank: 3
   readyToEat: true
-  portions: { patty: 85, ball: 30 }
-  default: 1 patty
+  portions: { piece: 85, ball: 30 }
+  default: 1 piece
   en: Pork and beef rissole, fried | rissole | pork and beef meatball
   de: Frikadelle | Bulette | Fleischpflanzerl | Fleischlaibchen | Fleischküchle | Hacktätschli
   fr: Boulette porc et bœuf, poêlée | fricadelle

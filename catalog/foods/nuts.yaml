@@ -528,7 +528,7 @@
   readyToEat: false
   portions: { tbsp: 3.8, cup: 60 }
   default: 15 g
-  en: Peanut powder, defatted | powdered peanut butter | peanut butter powder | peanut flour
+  en: Peanut powder, defatted | powdered peanut butter | peanut butter powder | peanut flour | PB2
   de: Erdnusspulver, entölt | Erdnussmehl | Erdnussbutterpulver
   fr: Poudre de cacahuète, dégraissée | beurre de cacahuète en poudre | farine d'arachide
   es: Cacahuete en polvo, desgrasado | harina de cacahuete | maní en polvo

@@ -792,8 +792,8 @@
   per100g: { protein: 2.52, fiber: 3.3, kcal: 227 }
   rank: 3
   readyToEat: true
-  portions: { slice: 150, thinSlice: 75 }
-  default: 1 slice
+  portions: { piece: 150, thinSlice: 75 }
+  default: 1 piece
   en: Apple tart | fruit tart
   de: Apfelkuchen | Apfeltarte | Apfelwähe | Obstkuchen
   fr: Tarte aux pommes | tarte

@@ -4,7 +4,7 @@
   rank: 1
   readyToEat: true
   portions: { medium: 167, small: 125, large: 300, cup: 156 }
-  default: 1 medium
+  default: 2 small
   en: Potatoes, boiled | potatoes | potato | cooked potatoes | steamed potatoes | spuds
   de: Kartoffeln, gekocht | Kartoffeln | Salzkartoffeln | Erdäpfel | Härdöpfel
   fr: Pommes de terre, cuites à l'eau | pommes de terre | patates | pommes de terre vapeur | patates bouillies | pdt
@@ -94,8 +94,8 @@
   per100g: { protein: 1.86, fiber: 1.5, kcal: 113 }
   rank: 1
   readyToEat: true
-  portions: { cup: 210, tbsp: 13 }
-  default: 1 cup
+  portions: { serving: 210, cup: 210, tbsp: 13 }
+  default: 1 serving
   en: Mashed potatoes | mash | potato puree
   de: Kartoffelpüree | Kartoffelbrei | Kartoffelstock | Erdäpfelpüree | Kartoffelstampf | Püree
   fr: Purée de pommes de terre | purée | patates pilées | écrasé de pommes de terre

@@ -160,8 +160,8 @@
   per100g: { protein: 0.5, fiber: 0.5, kcal: 34 }
   rank: 3
   readyToEat: true
-  portions: { cup: 159 }
-  default: 1 cup
+  portions: { serving: 159, cup: 159 }
+  default: 1 serving
   en: Cucumber salad with vinegar | cucumber salad
   de: Gurkensalat mit Essig | Gurkensalat
   fr: Salade de concombre au vinaigre | salade de concombre

@@ -376,7 +376,7 @@
   readyToEat: true
   portions: { bar: 60, small: 30, large: 80 }
   default: 1 bar
-  en: Protein bar, 30% protein | protein bar
+  en: Protein bar, 30% protein | protein bar | Quest bar
   de: Proteinriegel, 30 % Eiweiß | Proteinriegel | Eiweißriegel
   fr: Barre protéinée, 30 % de protéines | barre protéinée
   es: Barrita proteica, 30 % de proteína | barrita proteica | barrita de proteínas | barra de proteína
@@ -434,3 +434,16 @@
   es: Barrita energética | Clif Bar
   it: Barretta energetica | Clif Bar
   pt: Barra energética | Clif Bar
+
+- source: sr28:19415
+  per100g: { protein: 6.7, fiber: 3.4, kcal: 522 }
+  rank: 4
+  readyToEat: true
+  portions: { serving: 28, cup: 36 }
+  default: 1 serving
+  en: Potato sticks | shoestring potato snack
+  de: Kartoffelsticks
+  fr: Pommes paille
+  es: Patatas paja | papas hilo | papas pay
+  it: Patatine a fiammifero
+  pt: Batata palha

@@ -729,7 +729,7 @@
   readyToEat: false
   portions: { bottle: 352, glass: 270, ml: 1.08 }
   default: 1 bottle
-  en: Protein shake, ready to drink | protein shake | protein drink
+  en: Protein shake, ready to drink | protein shake | protein drink | Premier Protein
   de: Proteinshake, trinkfertig | Proteinshake | Eiweißshake | Proteindrink
   fr: Boisson protéinée | shake protéiné | shaker de protéines
   es: Batido de proteínas | licuado de proteína | bebida proteica

@@ -74,9 +74,9 @@
   en: Mixed salad greens | mixed greens | salad leaves | spring mix | mesclun
   de: Blattsalatmischung | Salatmix | Salatmischung
   fr: Mesclun | jeunes pousses | salade mélangée
-  es: Mezcla de lechugas | mézclum | brotes tiernos | hojas verdes
+  es: Mezcla de lechugas | mézclum | brotes tiernos | hojas verdes | ensalada verde
   it: Misticanza | insalata in busta
-  pt: Mix de folhas | folhas verdes | verduras | mistura de alfaces
+  pt: Mix de folhas | folhas verdes | verduras | mistura de alfaces | salada verde | salada de folhas
 
 - source: sr28:11251
   per100g: { protein: 1.23, fiber: 2.1, kcal: 17 }
@@ -188,12 +188,12 @@
   readyToEat: true
   portions: { cup: 40, leaf: 8 }
   default: 1 cup
-  en: Radicchio
-  de: Radicchio | Cicorino rosso
-  fr: Trévise | chicorée rouge | radicchio
-  es: Achicoria roja | radicchio
-  it: Radicchio | radicchio rosso
-  pt: Radicchio | chicória roxa
+  en: Radicchio, raw | radicchio
+  de: Radicchio, roh | Radicchio | Cicorino rosso
+  fr: Trévise, crue | trévise | chicorée rouge | radicchio
+  es: Achicoria roja, cruda | achicoria roja | radicchio
+  it: Radicchio, crudo | radicchio | radicchio rosso
+  pt: Radicchio, cru | radicchio | chicória roxa
 
 - source: sr28:11591
   per100g: { protein: 2.3, fiber: 0.5, kcal: 11 }
@@ -539,8 +539,8 @@
   per100g: { protein: 1.51, fiber: 2.6, kcal: 29 }
   rank: 3
   readyToEat: true
-  portions: { cup: 150 }
-  default: 1 cup
+  portions: { serving: 150, cup: 150 }
+  default: 1 serving
   en: Red cabbage, cooked | red cabbage | purple cabbage
   de: Rotkohl, gekocht | Rotkohl | Rotkraut | Blaukraut | Rotkabis | Apfelrotkohl
   fr: Chou rouge, cuit | chou rouge
@@ -604,8 +604,8 @@
   per100g: { protein: 0.91, fiber: 2.9, kcal: 19 }
   rank: 3
   readyToEat: true
-  portions: { cup: 142, tbsp: 9 }
-  default: 1 cup
+  portions: { serving: 142, cup: 142, tbsp: 9 }
+  default: 1 serving
   en: Sauerkraut | kraut
   de: Sauerkraut | Sauerkohl
   fr: Choucroute nature | chou fermenté
