@@ -7,6 +7,12 @@ const MIN_DISTINCT_PART_LENGTH = 4;
 
 const GERMAN_LINKING_LETTERS = ['s', 'n', 'e', 'en', 'er'];
 
+/** Compounds whose parts name other foods: a pineapple is not an apple. */
+const OPAQUE_COMPOUNDS = [
+  'pineapple eggplant grapefruit buckwheat butternut doughnut nutmeg peppermint sweetbread honeydew',
+  'granatapfel granataepfel erdapfel erdaepfel buchweizen leberkase leberkaese fleischkase fleischkaese',
+].flatMap(line => line.split(' '));
+
 /**
  * Splits an English or German compound into its parts: "vollkornbrot" gives `vollkorn` and `brot`,
  * and the parts of those. Returns an empty list for any other word.
@@ -17,6 +23,7 @@ export function splitCompound(
   vocabulary: Set<string>,
 ): string[] {
   if (language !== 'en' && language !== 'de') return [];
+  if (OPAQUE_COMPOUNDS.includes(word.replace(/s$/, ''))) return [];
 
   for (let index = MIN_PART_LENGTH; index < word.length - 1; index++) {
     const start = word.slice(0, index);

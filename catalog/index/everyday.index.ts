@@ -1,4 +1,5 @@
-import { sortBy, uniqBy } from 'es-toolkit';
+import { differenceBy, sortBy, uniqBy } from 'es-toolkit';
+import { isHeadFinal } from '../../src/rules/searchRelaxation.rule';
 import { createSpellingKey, createStemKey, stemWord } from '../../src/rules/searchStem.rule';
 import type { FoodGroup } from '../../src/types/food.type';
 import type { Language } from '../../src/types/language.type';
@@ -17,7 +18,7 @@ const COSTS = {
   /** The term is not the noun that the phrase is about: `rice` in "rice cake". */
   modifier: 8,
   /** The term alone names a food of another group: `milk` in "milk chocolate". */
-  otherGroup: 15,
+  otherGroup: 25,
   impliedWord: 35,
   compoundPart: 6,
   /** A part of an alias or of an English word often misleads: "Erdapfel", "pineapple". */
@@ -49,15 +50,22 @@ export interface EverydayIndex {
 }
 
 export function createEverydayIndex(phrases: Phrase[], language: Language): EverydayIndex {
-  const createKeys = (createKey: (words: string[]) => string) =>
+  const createKeys = (createKey: (phrase: Phrase) => string) =>
     phrases.map(phrase => ({
-      text: createKey(phrase.words),
+      text: createKey(phrase),
       foodNumber: phrase.foodNumber,
       cost: getPhraseCost(phrase),
     }));
+  const stemKeys = createKeys(phrase => createStemKey(phrase.words, language));
+  // "Hake" names "Hake, cooked", unless it is some food's whole name or alias.
+  const subjectKeys = differenceBy(
+    createKeys(phrase => createStemKey(phrase.subjectWords, language)),
+    stemKeys,
+    key => key.text,
+  );
   return {
-    spellingKeys: keepLowestCosts(createKeys(createSpellingKey)),
-    stemKeys: keepLowestCosts(createKeys(words => createStemKey(words, language))),
+    spellingKeys: keepLowestCosts(createKeys(phrase => createSpellingKey(phrase.words))),
+    stemKeys: keepLowestCosts([...stemKeys, ...subjectKeys]),
     postings: keepLowestCosts([
       ...createPostings(phrases, language),
       ...createRawPostings(phrases, language),
@@ -74,7 +82,7 @@ function createPostings(phrases: Phrase[], language: Language): IndexEntry[] {
   const groupsByStem = mapStemsToGroups(phrases, language);
 
   return phrases.flatMap(phrase => {
-    const headNoun = phrase.subjectWords.at(language === 'en' || language === 'de' ? -1 : 0);
+    const headNoun = phrase.subjectWords.at(isHeadFinal(language) ? -1 : 0);
     const partCost =
       phrase.isAlias || language === 'en' ? COSTS.looseCompoundPart : COSTS.compoundPart;
     return phrase.contentWords.flatMap(word =>

@@ -8,6 +8,7 @@ import type { IndexName, TermLanguage } from '../../src/types/search.type';
 import type { CatalogEntry } from '../catalog.type';
 import type { TableRows } from '../database.writer';
 import { createEverydayIndex, createVocabulary, type IndexEntry } from './everyday.index';
+import { createNegationIndex } from './negation.index';
 import { listEverydayPhrases, type Phrase } from './phrase.rule';
 import { createRecordIndex, listNameLanguages, type IndexedRecord } from './record.index';
 import { createTranslations } from './translation.index';
@@ -36,6 +37,9 @@ export function createSearchRows(entries: CatalogEntry[]): TableRows {
   const englishPhrases = listEverydayPhrases(entries, 'en');
   const occurrences = [
     ...corpora.flatMap(({ language, phrases }) => listEverydayOccurrences(phrases, language)),
+    ...LANGUAGES.flatMap(language =>
+      convertEntries('negation', language, createNegationIndex(entries, language)),
+    ),
     ...recordIndex.records.flatMap(listRecordOccurrences),
   ];
 
@@ -52,22 +56,24 @@ export function createSearchRows(entries: CatalogEntry[]): TableRows {
 
 function listEverydayOccurrences(phrases: Phrase[], language: Language): Occurrence[] {
   const { spellingKeys, stemKeys, postings } = createEverydayIndex(phrases, language);
-  const convertEntries = (index: IndexName, indexEntries: IndexEntry[]) =>
-    indexEntries.map(({ text, foodNumber, cost }) => ({
-      index,
-      language,
-      text,
-      foodNumber,
-      encodedPosting: encodePosting(
-        { foodNumber, cost, originalNumber: foodNumber, twinNumber: foodNumber },
-        LANGUAGES,
-      ),
-    }));
   return [
-    ...convertEntries('spelling', spellingKeys),
-    ...convertEntries('stem', stemKeys),
-    ...convertEntries('everyday', postings),
+    ...convertEntries('spelling', language, spellingKeys),
+    ...convertEntries('stem', language, stemKeys),
+    ...convertEntries('everyday', language, postings),
   ];
+}
+
+function convertEntries(index: IndexName, language: Language, entries: IndexEntry[]): Occurrence[] {
+  return entries.map(({ text, foodNumber, cost }) => ({
+    index,
+    language,
+    text,
+    foodNumber,
+    encodedPosting: encodePosting(
+      { foodNumber, cost, originalNumber: foodNumber, twinNumber: foodNumber },
+      LANGUAGES,
+    ),
+  }));
 }
 
 function listRecordOccurrences({

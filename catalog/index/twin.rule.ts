@@ -1,4 +1,4 @@
-import { uniq } from 'es-toolkit';
+import { partition, uniq } from 'es-toolkit';
 import { NUTRIENTS } from '../../src/constants/food.constant';
 import { createStemKey } from '../../src/rules/searchStem.rule';
 import type { Nutrient, Nutrients } from '../../src/types/nutrient.type';
@@ -22,9 +22,29 @@ const VARIANT_WORDS = createWordSet([
   'pasteurised pasteurized uht choice select prime boneless mature seeds',
 ]);
 
-/** Maps each record that has the name and close figures of an earlier entry to that entry. */
+/** Maps each record that repeats an earlier entry's name and figures, or an everyday name, to it. */
 export function findDuplicates(entries: CatalogEntry[]): Map<number, number> {
-  return mapToOriginals(entries, isNameWord, hasCloseFigures);
+  return new Map([
+    ...mapToOriginals(entries, isNameWord, hasCloseFigures),
+    ...findNameCollisions(entries),
+  ]);
+}
+
+/** Maps each record that is displayed exactly like an everyday food of its group to that food. */
+function findNameCollisions(entries: CatalogEntry[]): Map<number, number> {
+  const listKeys = ({ food, foodNumber }: CatalogEntry) =>
+    Object.entries(food.names).map(
+      ([language, name]) =>
+        [`${food.group} ${language} ${name.toLowerCase()}`, foodNumber] as const,
+    );
+  const [everydayEntries, recordEntries] = partition(entries, entry => Boolean(entry.everyday));
+  const everydayNumbers = new Map(everydayEntries.flatMap(listKeys));
+  return new Map(
+    recordEntries.flatMap(listKeys).flatMap(([key, foodNumber]) => {
+      const everydayNumber = everydayNumbers.get(key);
+      return everydayNumber === undefined ? [] : [[foodNumber, everydayNumber] as const];
+    }),
+  );
 }
 
 /** Maps each record to an earlier entry with its name, or with close figures and a variant name. */

@@ -7,7 +7,7 @@ import { getFoodKey } from './food.rule';
 import { isSupplement, listGapPortions } from './gapPortion.rule';
 
 /** Occasional and niche foods are suggested only once the user has logged them. */
-const MAX_EVERYDAY_RANK = 3;
+export const MAX_EVERYDAY_RANK = 3;
 
 const EXCLUDED_GROUPS: FoodGroup[] = [
   'sweets',

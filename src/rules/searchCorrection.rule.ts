@@ -1,7 +1,7 @@
 import measureEditDistance from 'damerau-levenshtein';
 import { range, sortBy, uniq } from 'es-toolkit';
 import type { Language } from '../types/language.type';
-import type { QueryWord, Term, Vocabulary } from '../types/search.type';
+import type { QueryWord, ResolvedQuery, Term, Vocabulary } from '../types/search.type';
 import { stemWord } from './searchStem.rule';
 
 /** In a shorter word, one edit leads to too many unrelated words. */
@@ -11,6 +11,9 @@ const MIN_PART_LENGTH = 3;
 
 /** Two words of this length that differ by one edit are nearly always the same word. */
 const MIN_VARIANT_LENGTH = 7;
+
+/** A shorter word, taken alone, is often one edit away from a food that the catalog lacks. */
+const MIN_UNAMBIGUOUS_WORD_LENGTH = 8;
 
 const MAX_RARE_RECORD_COUNT = 2;
 
@@ -30,6 +33,17 @@ export function isPossibleVariant({ text, matches }: QueryWord, wordCount: numbe
     (text.length >= MIN_VARIANT_LENGTH || isRareInPhrase) &&
     matches.some(match => match.kind !== 'prefix') &&
     matches.every(match => match.popularity === 0)
+  );
+}
+
+/** Whether a rewritten query is one short, complete word, which no other word confirms. */
+export function isAmbiguous({ words }: ResolvedQuery): boolean {
+  return (
+    words.length === 1 &&
+    words.every(
+      ({ text, matches }) =>
+        text.length < MIN_UNAMBIGUOUS_WORD_LENGTH && matches.some(match => match.kind !== 'prefix'),
+    )
   );
 }
 
@@ -60,7 +74,12 @@ export function createEndingKey(text: string): string {
 
 /** Lists the `candidates` that `word` is a misspelling of, the most likely first. */
 export function listTypoCorrections(word: string, candidates: Term[], language: Language) {
-  const terms = candidates.filter(term => term.text !== word && isWithinOneTypo(word, term.text));
+  const terms = candidates.filter(
+    term =>
+      term.text !== word &&
+      (term.language === language || word.length >= MIN_VARIANT_LENGTH) &&
+      isWithinOneTypo(word, term.text),
+  );
   return sortByLikelihood(terms, word, language);
 }
 
@@ -68,8 +87,9 @@ export function listTypoCorrections(word: string, candidates: Term[], language: 
 export function listTypoCompletions(word: string, candidates: Term[], language: Language) {
   if (word.length <= MIN_CORRECTED_WORD_LENGTH) return [];
   const terms = candidates.filter(
-    ({ text, popularity }) =>
+    ({ text, popularity, language: termLanguage }) =>
       popularity > 0 &&
+      termLanguage === language &&
       text[0] === word[0] &&
       [word.length, word.length + 1].some(length => isWithinOneEdit(word, text.slice(0, length))),
   );
@@ -87,17 +107,19 @@ export function listSplits(word: string): [string, string][] {
   });
 }
 
-/** Keeps the `splits` that are a word plus a word or, after those, a word plus a word's start. */
+/** Keeps the `splits` that are two words of `language` or, after those, a word and a word's start. */
 export function filterKnownSplits(
   splits: [string, string][],
   language: Language,
   { matches, translations }: Vocabulary,
 ) {
+  const ownMatches = matches.filter(match => match.language === language);
   const isWord = (part: string) =>
-    matches.some(match => match.word === part && match.kind !== 'prefix') ||
+    ownMatches.some(match => match.word === part && match.kind !== 'prefix') ||
     translations.some(({ stemKey }) => stemKey === stemWord(part, language));
   const knownSplits = splits.filter(
-    ([start, end]) => isWord(start) && (isWord(end) || matches.some(match => match.word === end)),
+    ([start, end]) =>
+      isWord(start) && (isWord(end) || ownMatches.some(match => match.word === end)),
   );
   return sortBy(knownSplits, [
     ([, end]) => (isWord(end) ? 0 : 1),

@@ -1,6 +1,7 @@
 import { range } from 'es-toolkit';
 import type { Language } from '../types/language.type';
-import type { ResolvedQuery, TermMatch, Vocabulary } from '../types/search.type';
+import type { ResolvedQuery, TermLanguage, TermMatch, Vocabulary } from '../types/search.type';
+import { listIncludedWords } from './searchNegation.rule';
 import { createSpellingKey, createStemKey } from './searchStem.rule';
 import { removeStopWords } from './searchText.rule';
 
@@ -32,11 +33,13 @@ export function createResolvedQuery(
 ): ResolvedQuery {
   const contentWords = removeStopWords(words);
   const phrases = listPhrases(contentWords, language);
+  const includedWords = listIncludedWords(words, language);
 
   return {
     language,
     spellingKey: createSpellingKey(words),
     stemKey: createStemKey(words, language),
+    isPrefix: true,
     words: contentWords.map((text, index) => {
       const matches = vocabulary.matches.filter(match => match.word === text);
       const isBeingTyped = text === words.at(-1);
@@ -46,6 +49,7 @@ export function createResolvedQuery(
       return {
         text,
         isPrefix: isBeingTyped || !matches.some(match => isCompleteWord(match, language)),
+        isIncluded: includedWords.includes(text),
         matches,
         translations: vocabulary.translations.filter(({ stemKey }) => stemKeys.includes(stemKey)),
       };
@@ -53,6 +57,15 @@ export function createResolvedQuery(
   };
 }
 
-function isCompleteWord(match: TermMatch, language: Language): boolean {
+/** Returns a query that matches only whole words. */
+export function disablePrefixes(query: ResolvedQuery): ResolvedQuery {
+  return {
+    ...query,
+    isPrefix: false,
+    words: query.words.map(word => ({ ...word, isPrefix: false })),
+  };
+}
+
+export function isCompleteWord(match: TermMatch, language: TermLanguage): boolean {
   return match.kind === 'exact' && match.language === language && match.popularity > 0;
 }

@@ -20,6 +20,9 @@ interface RankContext {
 /** Returns the foods that match `plan`, the best first. */
 export function rankMatches(plan: SearchPlan, context: RankContext): Posting[] {
   const matches = matchAllWords(plan.words, context);
+  matchAnyAlternative(plan.exclusions, context).forEach(({ foodNumber }) =>
+    matches.delete(foodNumber),
+  );
   const exclusiveMatches = plan.exclusiveNames
     .map(alternatives => matchAnyAlternative(alternatives, context))
     .find(nameMatches => nameMatches.size > 0);

@@ -18,19 +18,26 @@ const STEMMERS: Record<Language, (word: string) => string> = {
 
 /** Plural endings that the stemmers leave apart from the singular. The first match applies. */
 const ENDING_REPLACEMENTS: Record<Language, [ending: RegExp, replacement: string][]> = {
-  en: [[/(ea|oa|al)ves$/, '$1f']],
+  en: [
+    [/(ea|oa|al)ves$/, '$1f'],
+    [/^(.ie)s$/, '$1'],
+  ],
   de: [
     [/eln$/, 'el'],
     [/eiern?$/, 'ei'],
-    [/([^aeiou][aioy])s$/, '$1'],
+    [/([bhk]|bi)s(s?en?)?$/, '$1'],
+    [/([^aeiou][aioy]|[pw])s$/, '$1'],
   ],
-  fr: [[/(ou)x$|(i)s$/, '$1$2']],
+  fr: [
+    [/(ou)x$|([iou])s$/, '$1$2'],
+    [/(.{4}e)es?$/, '$1'],
+  ],
   es: [
     [/([aeiou])ces$/, '$1z'],
     [/([aio])s$/, '$1'],
   ],
   // The "k" keeps a hard "c" apart from a soft one: "pesca" and "pesche" from "pesce".
-  it: [[/(c[ao]|ch[ei])$/, 'ko']],
+  it: [[/(c[ao]|ch[ei]|chio)$/, 'ko']],
   pt: [
     [/[ao]es$/, 'ao'],
     [/([aeo])is$/, '$1l'],
@@ -40,19 +47,20 @@ const ENDING_REPLACEMENTS: Record<Language, [ending: RegExp, replacement: string
 };
 
 /**
- * The stemmers remove a participle's whole suffix, which merges different foods: "cocido" and
- * "coco", "burrata" and "burro". These patterns capture a stem that keeps it.
+ * The stemmers remove whatever looks like a verb's suffix, which merges different foods: "cocido" and
+ * "coco", "burger" and "Burgos", "saucisse" and "sauce". These patterns capture a stem that keeps it.
  */
-const PARTICIPLE_PATTERNS: Partial<Record<Language, RegExp>> = {
-  es: /^(.+[ai]d)[ao]s?$/,
-  it: /^(.+[aiu]t)[aeio]$/,
-  pt: /^(.+[ai]d)[ao]s?$/,
+const VERB_SUFFIX_PATTERNS: Partial<Record<Language, RegExp[]>> = {
+  fr: [/^(.+iss)es?$/],
+  es: [/^(.+[ai]d)[ao]s?$/, /^(.{2,}[aei]r)(?:e?s)?$/],
+  it: [/^(.+[aiu]t)[aeio]$/],
+  pt: [/^(.+[ai]d)[ao]s?$/, /^(.{2,}[aei]r)(?:e?s)?$/],
 };
 
 /** `word` must be folded. */
 export function stemWord(word: string, language: Language): string {
-  const participleStem = PARTICIPLE_PATTERNS[language]?.exec(word)?.[1];
-  if (participleStem) return participleStem;
+  const suffixPattern = VERB_SUFFIX_PATTERNS[language]?.find(pattern => pattern.test(word));
+  if (suffixPattern) return word.replace(suffixPattern, '$1');
 
   const rule = ENDING_REPLACEMENTS[language].find(([ending]) => ending.test(word));
   return STEMMERS[language](rule ? word.replace(rule[0], rule[1]) : word);

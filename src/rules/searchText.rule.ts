@@ -9,6 +9,8 @@ const NON_ASCII_CHARACTERS = /[\u0080-\uffff]/g;
 /** A decimal number, or a run of letters of any script. Everything else separates words. */
 const WORD_PATTERN = /\d+(?:\.\d+)?|[a-z\u00c0-\u1fff\u3040-\ud7ff]+/g;
 
+const PERCENT_WORD_PATTERN = /(\d) ?(?:p(?:er|our|or) ?ci?ento?|prozent)\b/g;
+
 /** Articles, prepositions and conjunctions of the six languages that name no food in any. */
 const STOP_WORDS = new Set(
   [
@@ -34,6 +36,7 @@ function foldText(text: string): string {
 export function splitWords(text: string): string[] {
   const foldedText = foldText(text)
     .replace(/(\d),(\d)/g, '$1.$2')
+    .replace(PERCENT_WORD_PATTERN, '$1%')
     .replace(/['’]s\b/g, 's');
   return foldedText.match(WORD_PATTERN) ?? [];
 }
@@ -49,9 +52,13 @@ export function listSpellings(name: string): string[] {
   return expandedName === name ? [name] : [name, expandedName];
 }
 
+export function isStopWord(word: string): boolean {
+  return STOP_WORDS.has(word);
+}
+
 /** Keeps all of `words` if they are all stop words, since "la" is also the start of "lait". */
 export function removeStopWords(words: string[]): string[] {
-  const contentWords = words.filter(word => !STOP_WORDS.has(word));
+  const contentWords = words.filter(word => !isStopWord(word));
   return contentWords.length > 0 ? contentWords : words;
 }
 

@@ -1,16 +1,16 @@
+import { unionBy } from 'es-toolkit';
 import type { SqlExecutor } from '../platform/database.interface';
+import { isAmbiguous } from '../rules/searchCorrection.rule';
 import {
   createEverydayPlan,
+  createNamePlan,
   createRecordPlan,
   listRanges,
   type SearchPlan,
 } from '../rules/searchPlan.rule';
-import {
-  removeDescriptiveWords,
-  removeLeadingAmount,
-  removePreparationWords,
-} from '../rules/searchQualifier.rule';
+import { removeDescriptiveWords, removeLeadingAmount } from '../rules/searchQualifier.rule';
 import { appendMatches, rankMatches } from '../rules/searchRank.rule';
+import { listShortenedQueries, listUnpreparedQueries } from '../rules/searchRelaxation.rule';
 import { splitQuery } from '../rules/searchText.rule';
 import { selectPostingLists } from '../storage/catalogPosting.storage';
 import type { Language } from '../types/language.type';
@@ -38,16 +38,28 @@ export async function findMatches(context: SearchContext, text: string): Promise
   if (everydayMatches.length > 0) return appendRecordMatches(context, query, everydayMatches);
 
   const recordMatches = await executePlan(catalog, createRecordPlan(query), { language });
-  if (recordMatches.length > 0) {
-    const respelledQueries = await listRespelledQueries(catalog, words, query);
-    return appendMatches(await matchFirstVariant(context, respelledQueries), recordMatches, limit);
+  const unpreparedQueries = listUnpreparedQueries(words, language);
+  const shortenedQueries = listShortenedQueries(words, query);
+  if (recordMatches.length === 0) {
+    const correctedQueries = await listCorrectedQueries(catalog, words, query);
+    return matchFirstVariant(context, [
+      ...unpreparedQueries,
+      ...correctedQueries,
+      ...shortenedQueries,
+    ]);
   }
 
-  const unpreparedWords = removePreparationWords(words, language);
-  return matchFirstVariant(context, [
-    ...(isShortened(unpreparedWords, words) ? [unpreparedWords] : []),
-    ...(await listCorrectedQueries(catalog, words, query)),
+  const respelledQueries = await listRespelledQueries(catalog, words, query);
+  const respelledMatches = await matchFirstVariant(context, respelledQueries);
+  const matches = appendMatches(respelledMatches, recordMatches, limit);
+  // Relaxing "apple with skin" would add the peeled apples.
+  if (matches.length >= limit || query.words.some(word => word.isIncluded)) return matches;
+
+  const relaxedMatches = await matchFirstVariant(context, [
+    ...unpreparedQueries,
+    ...shortenedQueries,
   ]);
+  return unionBy(matches, relaxedMatches, match => match.foodNumber).slice(0, limit);
 }
 
 export async function executePlan(
@@ -75,14 +87,21 @@ async function appendRecordMatches(
   return appendMatches(everydayMatches, recordMatches, limit);
 }
 
-/** Returns the matches of the first of `variants` that has any. */
+/** Returns the matches of the first of `variants` that has any. An ambiguous one must name a food. */
 async function matchFirstVariant(context: SearchContext, variants: string[][]): Promise<Posting[]> {
   for (const words of variants) {
     const { query, everydayMatches } = await matchEverydayFoods(context, words);
+    if (isAmbiguous(query) && !(await isFoodName(context, query))) continue;
+
     const matches = await appendRecordMatches(context, query, everydayMatches);
     if (matches.length > 0) return matches;
   }
   return [];
+}
+
+async function isFoodName({ catalog, language }: SearchContext, query: ResolvedQuery) {
+  const matches = await executePlan(catalog, createNamePlan(query, 'stem'), { language });
+  return matches.length > 0;
 }
 
 function isShortened(remainingWords: string[], words: string[]): boolean {

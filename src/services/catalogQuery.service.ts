@@ -7,7 +7,8 @@ import {
   listTypoCompletions,
   listTypoCorrections,
 } from '../rules/searchCorrection.rule';
-import { createResolvedQuery, listPhrases } from '../rules/searchQuery.rule';
+import { removeDescriptiveWords } from '../rules/searchQualifier.rule';
+import { createResolvedQuery, isCompleteWord, listPhrases } from '../rules/searchQuery.rule';
 import { stemWord } from '../rules/searchStem.rule';
 import { removeStopWords } from '../rules/searchText.rule';
 import {
@@ -58,7 +59,10 @@ export async function listCorrectedQueries(
   const unknownWords = query.words.filter(word => word.matches.length === 0);
   if (unknownWords.length > 1) return [];
 
-  const suspectWords = (unknownWords.length > 0 ? unknownWords : query.words)
+  const rareWords = query.words.filter(
+    word => !word.matches.some(match => isCompleteWord(match, query.language)),
+  );
+  const suspectWords = (unknownWords.length > 0 ? unknownWords : rareWords)
     .map(word => word.text)
     .filter(isCorrectable)
     .slice(0, MAX_SUSPECT_WORD_COUNT);
@@ -80,9 +84,16 @@ async function listWordCorrections(catalog: SqlExecutor, word: string, language:
     selectSimilarTerms(catalog, word, language),
     readVocabulary(catalog, splits.flat(), stems, language),
   ]);
+  const knownSplits = filterKnownSplits(splits, language, vocabulary).slice(
+    0,
+    MAX_CORRECTION_COUNT,
+  );
   return [
     ...listTypoCorrections(word, similarTerms, language).slice(0, MAX_CORRECTION_COUNT),
-    ...filterKnownSplits(splits, language, vocabulary).slice(0, MAX_CORRECTION_COUNT),
+    ...knownSplits,
+    ...knownSplits
+      .map(parts => removeDescriptiveWords(parts, language))
+      .filter(parts => parts.length === 1),
     ...listTypoCompletions(word, similarTerms, language).slice(0, 1),
   ];
 }

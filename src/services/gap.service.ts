@@ -1,7 +1,7 @@
 import type { SqlExecutor } from '../platform/database.interface';
 import { listFoodIds } from '../rules/food.rule';
 import { buildGap } from '../rules/gap.rule';
-import { listGapCandidates } from '../rules/gapCandidate.rule';
+import { listGapCandidates, MAX_EVERYDAY_RANK } from '../rules/gapCandidate.rule';
 import { convertLabelToFood } from '../rules/labelFood.rule';
 import { selectReadyToEatFlags } from '../storage/readyToEat.storage';
 import type { DateKey } from '../types/date.type';
@@ -58,7 +58,8 @@ async function loadCandidates(
 }
 
 async function getCachedReadyToEatFoods(catalog: SqlExecutor): Promise<RankedFood[]> {
-  const foods = readyToEatCache.get(catalog) ?? (await listReadyToEatFoods(catalog));
+  const foods =
+    readyToEatCache.get(catalog) ?? (await listReadyToEatFoods(catalog, MAX_EVERYDAY_RANK));
   readyToEatCache.set(catalog, foods);
   return foods;
 }

@@ -27,10 +27,11 @@ export function selectFoodKeys(catalog: SqlExecutor, ids: string[]) {
   );
 }
 
-export async function selectReadyToEatFoods(catalog: SqlExecutor) {
+export async function selectReadyToEatFoods(catalog: SqlExecutor, maxRank: number) {
   const rows = await catalog.execute<FoodRow & { rank: number }>(
     `SELECT data, rank FROM everyday_food CROSS JOIN food USING (food_number)
-     WHERE is_ready_to_eat ORDER BY rank, food_number`,
+     WHERE is_ready_to_eat AND rank <= ? ORDER BY rank, food_number`,
+    [maxRank],
   );
   return rows.map(row => ({ food: parseFoodRow(row), rank: row.rank }));
 }

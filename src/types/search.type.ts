@@ -36,6 +36,8 @@ export interface QueryWord {
   text: string;
   /** Whether the word also matches longer terms. */
   isPrefix: boolean;
+  /** Whether the word follows "with". */
+  isIncluded: boolean;
   matches: TermMatch[];
   /** Translations of the word, and of the phrases in the query that contain it. */
   translations: Translation[];
@@ -45,15 +47,18 @@ export interface ResolvedQuery {
   language: Language;
   spellingKey: string;
   stemKey: string;
+  /** Whether `spellingKey` also matches longer names. */
+  isPrefix: boolean;
   /** Without stop words. A food must match all of them. */
   words: QueryWord[];
 }
 
 /**
  * `spelling` and `stem` hold the keys of the everyday foods' whole names, `everyday` holds the
- * words of those names, and `record` holds the words of the table records' names.
+ * words of those names, `record` holds the words of the table records' names, and `negation` holds
+ * the stems of the words that a name negates.
  */
-export type IndexName = 'spelling' | 'stem' | 'everyday' | 'record';
+export type IndexName = 'spelling' | 'stem' | 'everyday' | 'record' | 'negation';
 
 /** The terms of an index from `firstTerm` to `lastTerm`, inclusive. */
 export interface TermRange {

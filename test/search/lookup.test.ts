@@ -9,7 +9,7 @@ const LENTILS_ID = 'sr28:16070';
 const SALTED_LENTILS_RECORD_ID = 'sr28:16370';
 const MUSTARD_ID = 'sr28:02046';
 
-const { catalog } = setUpCatalog();
+const { catalog, searchFoods } = setUpCatalog();
 
 describe('findCatalogFoods', () => {
   it('returns a complete food', async () => {
@@ -50,6 +50,47 @@ describe('filterCatalogIds', () => {
     await expect(filterIds('en', 'salt')).resolves.not.toContain(LENTILS_ID);
   });
 
+  async function isMatch(language, query, name) {
+    const [food] = await searchFoods('en', name);
+    expect(food.names.en).toBe(name);
+    return (await filterCatalogIds(catalog, { query, language, ids: [food.ref.id] })).length > 0;
+  }
+
+  it.each([
+    ['en', 'lentils', 'Red lentils, cooked'],
+    ['en', 'milk', 'Skim milk 0%'],
+    ['de', 'Milch', 'Skim milk 0%'],
+  ])('keeps a kind of the named food: %s "%s", %s', async (language, query, name) => {
+    expect(await isMatch(language, query, name)).toBe(true);
+  });
+
+  it.each([
+    ['en', 'mil', 'Milk chocolate'],
+    ['en', 'milk c', 'Milk chocolate'],
+    ['en', 'lentil', 'Lentil soup'],
+    ['en', 'pea', 'Peanut butter'],
+  ])('keeps a food whose name is being typed: %s "%s", %s', async (language, query, name) => {
+    expect(await isMatch(language, query, name)).toBe(true);
+  });
+
+  it.each([
+    ['en', 'lentils', 'Lentil soup'],
+    ['en', 'milk', 'Milk chocolate'],
+    ['en', 'butter', 'Peanut butter'],
+    ['en', 'avocado', 'Guacamole'],
+    ['de', 'Linsen', 'Lentil soup'],
+  ])('removes a food of another group: %s "%s", %s', async (language, query, name) => {
+    expect(await isMatch(language, query, name)).toBe(false);
+  });
+
+  it.each([
+    ['en', 'apples', 'Pineapple'],
+    ['de', 'Apfel', 'Potatoes, boiled'],
+    ['de', 'Ei', 'Whey protein powder'],
+  ])('removes a food that shares only letters: %s "%s", %s', async (language, query, name) => {
+    expect(await isMatch(language, query, name)).toBe(false);
+  });
+
   it('returns nothing for a blank query', async () => {
     await expect(filterIds('en', ' ')).resolves.toEqual([]);
   });
@@ -57,14 +98,20 @@ describe('filterCatalogIds', () => {
 
 describe('listReadyToEatFoods', () => {
   it('leaves out foods that need cooking', async () => {
-    const names = (await listReadyToEatFoods(catalog)).map(({ food }) => food.names.en);
+    const names = (await listReadyToEatFoods(catalog, 5)).map(({ food }) => food.names.en);
 
     expect(names).toContain('Lentils, cooked');
     expect(names).not.toContain('Lentils, dry');
   });
 
+  it('stops at maxRank', async () => {
+    const ranks = (await listReadyToEatFoods(catalog, 2)).map(({ rank }) => rank);
+
+    expect(new Set(ranks)).toEqual(new Set([1, 2]));
+  });
+
   it('is ordered by rank', async () => {
-    const ranks = (await listReadyToEatFoods(catalog)).map(({ rank }) => rank);
+    const ranks = (await listReadyToEatFoods(catalog, 5)).map(({ rank }) => rank);
 
     expect(ranks).toEqual(ranks.toSorted());
   });

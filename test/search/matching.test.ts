@@ -36,6 +36,7 @@ describe('searchCatalog', () => {
     ['the wrong letter doubled', 'en', 'brocolli', 'Broccoli, cooked'],
     ['a typo that a table also has', 'en', 'chicken brest', 'Chicken breast, cooked'],
     ['a percentage', 'en', '2% milk', 'Milk 2%'],
+    ['a percentage in words', 'es', 'leche 2 por ciento', 'Milk 2%'],
     ['a decimal comma', 'de', 'Milch 1,5', 'Semi-skimmed milk 1.5%'],
     ['a leading amount', 'en', '2 fried eggs', 'Egg, fried'],
     ['a descriptive word', 'en', 'organic banana', 'Banana'],
@@ -49,6 +50,33 @@ describe('searchCatalog', () => {
     ],
   ])('understands %s: %s "%s"', async (_, language, query, expectedName) => {
     expect((await searchNames(language, query))[0]).toBe(expectedName);
+  });
+
+  it('finds a singular that ends in "s" by its plural', async () => {
+    expect(await searchNames('de', 'Kekse')).toContain('Oatmeal cookie');
+  });
+
+  it.each([
+    ['pt', 'jiló'],
+    ['pt', 'broa'],
+    ['pt', 'coxinha'],
+    ['es', 'birria'],
+    ['en', 'huel'],
+    ['it', 'friselle'],
+    ['de', 'Handkäse'],
+  ])('does not correct an unknown food to an unrelated one: %s "%s"', async (language, query) => {
+    await expect(searchNames(language, query)).resolves.toEqual([]);
+  });
+
+  it.each([
+    ['en', 'apple with skin', /peeled|without skin/i],
+    ['de', 'Kaffee mit Zucker', /no sugar|^coffee, black/i],
+    ['pt', 'café com açúcar', /no sugar|^coffee, black/i],
+  ])('excludes a food that lacks the ingredient: %s "%s"', async (language, query, pattern) => {
+    const names = await searchNames(language, query, 100);
+
+    expect(names).not.toEqual([]);
+    expect(names.filter(name => pattern.test(name))).toEqual([]);
   });
 
   it('does not correct a word that matches', async () => {

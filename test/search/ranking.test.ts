@@ -19,7 +19,8 @@ describe('the order of results', () => {
       'Lentils, boiled, with salt',
     ],
     ['a kind of the food before a product made of it', 'milk', 'Milk 2%', 'Milk chocolate'],
-    ['a whole word before a part of one', 'apple', 'Apple juice', 'Pineapple'],
+    ['a whole word before a part of one', 'melon', 'Cantaloupe', 'Watermelon'],
+    ['a whole word before a longer one', 'ham', 'Ham sandwich', 'Hamburger'],
     [
       'a different food before a near twin',
       'lentils',
@@ -43,6 +44,7 @@ describe('the order of results', () => {
     ['en', 'c'],
     ['en', 'lentils'],
     ['en', 'mayonaise'],
+    ['en', 'Chobani greek yogurt'],
     ['de', 'Kartofeln'],
     ['es', 'hígado de pollo'],
   ])('is the same at a higher limit: %s "%s"', async (language, query) => {
