@@ -11,6 +11,8 @@ import { filterMatchingIds, removeDerivedFoods } from './catalogFilter.service';
 import { findMatches } from './catalogMatch.service';
 import { resolveQuery } from './catalogQuery.service';
 
+const MAX_RANK = 5;
+
 interface CatalogQuery {
   query: string;
   language: Language;
@@ -48,7 +50,7 @@ export async function filterCatalogIds(
 /** Lists the everyday foods up to `maxRank` that need no cooking, the best (lowest) rank first. */
 export function listReadyToEatFoods(
   catalog: SqlExecutor,
-  maxRank: number,
+  maxRank = MAX_RANK,
 ): Promise<{ food: Food; rank: number }[]> {
   return selectReadyToEatFoods(catalog, maxRank);
 }
