@@ -1,49 +1,56 @@
 import { waitUntilStable } from '../../dev/screenshots/page.helper';
 import { expect, test } from './support/app.fixture';
-import { getButton, getRing } from './support/logging.support';
+import { getButton, getRing, openTab } from './support/logging.support';
 
-for (const [reducedMotion, isAnimated] of [
-  ['reduce', false],
-  ['no-preference', true],
-]) {
-  test.describe(`with reduced motion ${isAnimated ? 'off' : 'on'}`, () => {
-    test.beforeEach(async ({ app, page }) => {
-      await page.emulateMedia({ reducedMotion });
-      await app.open({ sampleDayCount: 1 });
-    });
+test('buttons, rings and sheets are animated by default', async ({ app, page }) => {
+  await page.emulateMedia({ reducedMotion: 'no-preference' });
 
-    test(`a pressed button ${isAnimated ? 'shrinks' : 'keeps its size'}`, async ({ page }) => {
-      const button = getButton(page, 'Choose a day');
-      await button.hover();
+  expect(await detectAnimations(app)).toEqual({ ring: true, button: true, sheet: true });
+});
 
-      await page.mouse.down();
-      await expect(button).toHaveCSS('opacity', '0.75');
+test('nothing is animated under reduced motion', async ({ app, page }) => {
+  await page.emulateMedia({ reducedMotion: 'reduce' });
 
-      expect(await button.evaluate(({ style }) => style.transform !== 'scale(1)')).toBe(isAnimated);
-    });
+  expect(await detectAnimations(app)).toEqual({ ring: false, button: false, sheet: false });
+});
 
-    test(`a ring ${isAnimated ? 'eases' : 'jumps'} to its new value`, async ({ app, page }) => {
-      await expect(getRing(page, 'protein')).toContainText('of 84 g');
-      const selector = '[data-testid=protein-ring] circle[stroke-dashoffset]';
-      await waitUntilStable(page);
-      const readStepCount = await recordSteps(page, selector, 'stroke-dashoffset');
+async function detectAnimations(app) {
+  await app.open({ sampleDayCount: 1 });
+  return {
+    ring: await isRingAnimated(app),
+    button: await isButtonAnimated(app.page),
+    sheet: await isSheetAnimated(app.page),
+  };
+}
 
-      await app.changeSettings({ dateTime: '2027-01-08T12:30' });
-      await expect(getRing(page, 'protein')).toContainText('84 g to go');
+async function isRingAnimated(app) {
+  const ring = getRing(app.page, 'protein');
+  await expect(ring).toContainText('of 84 g');
+  await waitUntilStable(app.page);
+  const selector = '[data-testid=protein-ring] circle[stroke-dashoffset]';
+  const readStepCount = await recordSteps(app.page, selector, 'stroke-dashoffset');
+  await app.changeSettings({ dateTime: '2027-01-08T12:30' });
+  await expect(ring).toContainText('84 g to go');
+  return (await readStepCount()) > 2;
+}
 
-      expect((await readStepCount()) > 2).toBe(isAnimated);
-    });
+async function isButtonAnimated(page) {
+  const tab = page.getByRole('tab', { name: 'Settings' });
+  await tab.hover();
+  await page.mouse.down();
+  await expect(tab).toHaveCSS('opacity', '0.75');
+  const transform = await tab.evaluate(({ style }) => style.transform);
+  await page.mouse.up();
+  return transform !== 'scale(1)';
+}
 
-    test(`a sheet ${isAnimated ? 'slides in' : 'appears at once'}`, async ({ page }) => {
-      const selector = '[aria-modal] [aria-label][style*=translateY]';
-      const readStepCount = await recordSteps(page, selector, 'style');
-
-      await getButton(page, 'Options for Lunch').click();
-      await page.getByRole('dialog').waitFor();
-
-      expect((await readStepCount()) > 2).toBe(isAnimated);
-    });
-  });
+async function isSheetAnimated(page) {
+  await openTab(page, 'Settings');
+  const selector = '[aria-modal] [aria-label][style*=translateY]';
+  const readStepCount = await recordSteps(page, selector, 'style');
+  await getButton(page, /^Units/).click();
+  await page.getByRole('dialog').waitFor();
+  return (await readStepCount()) > 2;
 }
 
 /** Returns a function that counts the distinct values that an attribute has taken since. */
