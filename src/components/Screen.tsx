@@ -42,7 +42,7 @@ export function ScrollScreen({ footer, children, ...props }: ScrollScreenProps) 
     <Screen {...props}>
       <KeyboardAwareScrollView
         bottomOffset={footerHeight + FIELD_ERROR_CLEARANCE}
-        contentContainerStyle={[screenStyles.content, { paddingBottom: SPACING.xl + bottom }]}
+        contentContainerStyle={[styles.content, { paddingBottom: SPACING.xl + bottom }]}
         keyboardShouldPersistTaps="handled"
         // A hardware keyboard can then scroll a page that has no control.
         tabIndex={0}
@@ -75,8 +75,7 @@ export function ScreenFooter({ children }: PropsWithChildren) {
   );
 }
 
-/** `content` is the container style of a screen's scrolling body. */
-export const screenStyles = StyleSheet.create({
+const styles = StyleSheet.create({
   content: {
     gap: SPACING.sm,
     paddingHorizontal: SPACING.md,

@@ -90,8 +90,8 @@ test.describe('offline', () => {
     await addSearchResult(page, LENTILS);
     await addLabelFood(page, { name: 'My quark', protein: 10 });
 
-    await expect(page.getByTestId('draft-totals')).toContainText('≥ 15.6 g fiber');
-    await expect(page.getByTestId('draft-totals')).toContainText('includes unknown');
+    await expect(page.getByTestId('draft-bar')).toContainText('≥ 15.6 g fiber');
+    await expect(page.getByTestId('draft-bar')).toContainText('includes unknown');
   });
 
   test('a bad amount gets its reason and stays in the field', async ({ page }) => {

@@ -31,7 +31,7 @@ export const DraftBar = memo(function DraftBar({ onOpenItems }: { onOpenItems: (
   return (
     <ScreenFooter>
       {failureMessage !== undefined && <Banner message={failureMessage} tone="danger" />}
-      <Panel gap="xxs" padding="sm">
+      <Panel gap="xxs" padding="sm" testID="draft-bar">
         <Box row gap="xs">
           <Touchable
             accessibilityHint={t('search.openItems')}
