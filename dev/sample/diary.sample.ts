@@ -79,6 +79,8 @@ export async function seedSampleDiary(
     await upsertMeals(sql, meals);
     await upsertRecents(sql, recents);
   });
+  // Otherwise the app's connection recovers the log, and its first commit checkpoints all of it.
+  await diary.read(sql => sql.execute('PRAGMA wal_checkpoint(TRUNCATE)'));
 }
 
 async function findIngredients(catalog: SqlExecutor, dish: SampleDish): Promise<FoodAmount[]> {
