@@ -1,4 +1,5 @@
 import type { Ref } from 'react';
+import { useTranslation } from 'react-i18next';
 import { TextInput, type TextInputProps } from 'react-native';
 import { MIN_TOUCH_SIZE } from '../constants/layout.constant';
 import { useTheme } from '../hooks/useTheme';
@@ -8,11 +9,13 @@ export type AppTextInputProps = TextAppearance & TextInputProps & { ref?: Ref<Te
 
 /** An unframed input in the app's type. It sets no line height, which misplaces the text on iOS. */
 export function AppTextInput({ size, weight, color, align, style, ...props }: AppTextInputProps) {
+  const { t } = useTranslation();
   const { colors, isDark } = useTheme();
   const { textStyle, maxFontSizeMultiplier } = useTextAppearance({ size, weight, color, align });
   return (
     <TextInput
       autoComplete="off"
+      inputAccessoryViewButtonLabel={t('common.done')}
       keyboardAppearance={isDark ? 'dark' : 'light'}
       maxFontSizeMultiplier={maxFontSizeMultiplier}
       placeholderTextColor={colors.muted}

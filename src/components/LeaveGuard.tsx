@@ -1,5 +1,9 @@
-import { useNavigation, usePreventRemove, type NavigationAction } from '@react-navigation/native';
-import { StackActions } from '@react-navigation/native';
+import {
+  StackActions,
+  useNavigation,
+  usePreventRemove,
+  type NavigationAction,
+} from '@react-navigation/native';
 import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Keyboard } from 'react-native';
@@ -13,15 +17,18 @@ interface LeaveGuardProps {
   onDiscard?: () => void;
 }
 
-/** Asks before the user leaves a screen with unsaved changes, by button, gesture or link. */
+/** Asks before the user leaves a screen with unsaved changes. */
 export function LeaveGuard({ hasUnsavedChanges, isFinished, onDiscard }: LeaveGuardProps) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const dialog = useSheet<NavigationAction>();
 
   usePreventRemove(hasUnsavedChanges && !isFinished, ({ data }) => {
-    Keyboard.dismiss();
-    dialog.open(data.action);
+    // The widget's link leaves the changes on screen: iOS cannot show a dialog over an open sheet.
+    if (data.action.type !== 'NAVIGATE') {
+      Keyboard.dismiss();
+      dialog.open(data.action);
+    }
   });
 
   useEffect(() => {

@@ -1,5 +1,5 @@
 import type { PropsWithChildren } from 'react';
-import { Keyboard, Pressable, useWindowDimensions } from 'react-native';
+import { Keyboard, Platform, Pressable, useWindowDimensions } from 'react-native';
 import Modal from 'react-native-modal';
 import { useReducedMotion } from 'react-native-reanimated';
 import { DURATIONS_MS, SPACING } from '../constants/layout.constant';
@@ -12,6 +12,9 @@ const PRESENTATIONS = {
 
 /** react-native-modal treats a duration of 0 as unset. */
 const REDUCED_DURATION_MS = 1;
+
+/** On iOS, `onModalHide` fires before UIKit has dismissed the modal. */
+const HIDDEN_EVENT = Platform.OS === 'ios' ? 'onDismiss' : 'onModalHide';
 
 export interface OverlayControls {
   isVisible: boolean;
@@ -64,7 +67,7 @@ export function Overlay({
       pointerEvents={isVisible ? 'box-none' : 'none'}
       onAccessibilityEscape={onClose}
       onBackButtonPress={onClose}
-      onModalHide={() => onHidden?.()}
+      {...{ [HIDDEN_EVENT]: () => onHidden?.() }}
       onModalShow={() => onShown?.()}
       onModalWillHide={Keyboard.dismiss}
     >

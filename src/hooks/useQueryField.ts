@@ -1,5 +1,5 @@
-import { useCallback, useRef, useState } from 'react';
-import type { TextInput } from 'react-native';
+import { useCallback, useEffect, useRef, useState } from 'react';
+import { AppState, Platform, type TextInput } from 'react-native';
 
 /** The state of a search field whose text can be selected, so that the next typing replaces it. */
 export function useQueryField() {
@@ -11,6 +11,20 @@ export function useQueryField() {
     ref.current?.focus();
     setIsSelectionPending(true);
   }, []);
+
+  useEffect(() => {
+    if (Platform.OS !== 'android') {
+      return;
+    }
+    // Android shows no keyboard for an input that was focused while a modal had the window focus.
+    const subscription = AppState.addEventListener('focus', () => {
+      if (ref.current?.isFocused()) {
+        ref.current.blur();
+        selectText();
+      }
+    });
+    return () => subscription.remove();
+  }, [selectText]);
 
   const fieldProps = {
     ref,

@@ -1,5 +1,6 @@
 import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
+import { useIsKeyboardCrowding } from '../../hooks/useIsKeyboardCrowding';
 import type { SearchScope } from '../../types/foodList.type';
 import { PillSwitch } from '../PillSwitch';
 
@@ -12,6 +13,10 @@ interface ScopeSwitchProps {
 
 export const ScopeSwitch = memo(function ScopeSwitch({ scope, onChange }: ScopeSwitchProps) {
   const { t } = useTranslation();
+  const isKeyboardCrowding = useIsKeyboardCrowding();
+  if (isKeyboardCrowding && scope === 'all') {
+    return null;
+  }
   return (
     <PillSwitch
       label={t('search.scope')}

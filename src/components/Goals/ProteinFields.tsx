@@ -18,6 +18,9 @@ const REFERENCE_ICONS: Record<ProteinReference['id'], IconName> = {
   strength: 'dumbbell',
 };
 
+/** Without a width, Yoga gives a container of growing children the whole row. */
+const UNIT_SWITCH_WIDTH = 112;
+
 interface ProteinFieldsProps {
   input: ProteinInput;
   weightError?: string;
@@ -44,12 +47,14 @@ export function ProteinFields({ input, weightError, weightRef, onChange }: Prote
             onChangeText={weightText => onChange({ ...input, weightText })}
           />
         </Box>
-        <PillSwitch
-          label={t('goals.weightUnit')}
-          options={BODY_WEIGHT_UNITS.map(value => ({ value, label: value }))}
-          value={input.weightUnit}
-          onChange={weightUnit => onChange({ ...input, weightUnit })}
-        />
+        <Box style={!isLargeText && { width: UNIT_SWITCH_WIDTH }}>
+          <PillSwitch
+            label={t('goals.weightUnit')}
+            options={BODY_WEIGHT_UNITS.map(value => ({ value, label: value }))}
+            value={input.weightUnit}
+            onChange={weightUnit => onChange({ ...input, weightUnit })}
+          />
+        </Box>
       </Box>
       <FieldError message={weightError} />
       <IconNote icon="lock-outline" message={t('goals.privacyNote')} />

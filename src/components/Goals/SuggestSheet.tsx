@@ -5,6 +5,7 @@ import { GOAL_NUTRIENTS } from '../../constants/food.constant';
 import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { useFormatter } from '../../hooks/useFormatter';
 import type { SuggestionRequest } from '../../hooks/useGoalEditor';
+import { useIsKeyboardCrowding } from '../../hooks/useIsKeyboardCrowding';
 import { useIsLargeText } from '../../hooks/useIsLargeText';
 import type { SheetState } from '../../hooks/useSheet';
 import { useSuggestionForm } from '../../hooks/useSuggestionForm';
@@ -51,6 +52,7 @@ function SuggestForm({
 }: SuggestFormProps) {
   const { t, formatGramCount } = useFormatter();
   const isLargeText = useIsLargeText();
+  const isKeyboardCrowding = useIsKeyboardCrowding();
   const form = useSuggestionForm();
   const weightRef = useRef<TextInput>(null);
   const [isWeightErrorVisible, setIsWeightErrorVisible] = useState(false);
@@ -69,26 +71,34 @@ function SuggestForm({
     }
   }
 
-  // At large text sizes this scrolls with the fields, since as a footer it would cover them.
+  // Where space is short the result scrolls with the fields, since in the footer it would cover them.
+  const isResultInFooter = !isLargeText && !isKeyboardCrowding;
+  const result = <SuggestionResult nutrient={nutrient} suggestion={suggestion} />;
   const footer = (
     <>
-      <SuggestionResult nutrient={nutrient} suggestion={suggestion} />
+      {isResultInFooter && result}
       <Button
         disabled={nutrient === 'fiber' && !suggestion}
-        label={t('goals.apply')}
+        label={
+          suggestion && !isResultInFooter
+            ? t('goals.applyAmount', { amount: formatGramCount(suggestion.grams) })
+            : t('goals.apply')
+        }
         onPress={submitSuggestion}
       />
     </>
   );
   return (
     // The key resets the scroll offset when the sheet continues with the other goal.
-    <SheetBody key={previousSuggestion?.nutrient} footer={isLargeText ? undefined : footer}>
-      <PillSwitch
-        label={t('goals.title')}
-        options={GOAL_NUTRIENTS.map(value => ({ value, label: t(`nutrients.${value}.name`) }))}
-        value={nutrient}
-        onChange={onChangeNutrient}
-      />
+    <SheetBody key={previousSuggestion?.nutrient} footer={footer}>
+      {!isKeyboardCrowding && (
+        <PillSwitch
+          label={t('goals.title')}
+          options={GOAL_NUTRIENTS.map(value => ({ value, label: t(`nutrients.${value}.name`) }))}
+          value={nutrient}
+          onChange={onChangeNutrient}
+        />
+      )}
       {nextStepMessage !== undefined && <Banner icon="check" message={nextStepMessage} />}
       {nutrient === 'protein' ? (
         <ProteinFields
@@ -101,7 +111,7 @@ function SuggestForm({
         <FiberFields input={form.fiberInput} onChange={form.setFiberInput} />
       )}
       <IconNote icon="information-outline" message={t('goals.adultsNote')} />
-      {isLargeText && footer}
+      {!isResultInFooter && result}
     </SheetBody>
   );
 }

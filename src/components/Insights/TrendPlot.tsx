@@ -1,4 +1,4 @@
-import { useState } from 'react';
+import { useRef, useState } from 'react';
 import { StyleSheet, type GestureResponderEvent } from 'react-native';
 import Svg, { Path } from 'react-native-svg';
 import { useTheme } from '../../hooks/useTheme';
@@ -25,6 +25,7 @@ export function TrendPlot(props: TrendPlotProps) {
   const { trend, nutrient, dailyGoals, maxValue, selectedIndex, onSelect } = props;
   const { colors } = useTheme();
   const [width, setWidth] = useState(0);
+  const plotLeftRef = useRef(0);
   const height = TREND_PLOT_HEIGHT;
   const plot = { width, height, maxValue };
   const selectedX = ((selectedIndex + 0.5) * width) / trend.points.length;
@@ -39,7 +40,13 @@ export function TrendPlot(props: TrendPlotProps) {
   }
 
   function selectTouchedPoint({ nativeEvent }: GestureResponderEvent): void {
-    onSelect(getColumnIndex(nativeEvent.locationX, trend.points.length, plot));
+    onSelect(getColumnIndex(nativeEvent.pageX - plotLeftRef.current, trend.points.length, plot));
+  }
+
+  /** During a move, Android measures `locationX` from whichever view is under the finger. */
+  function startTouch(event: GestureResponderEvent): void {
+    plotLeftRef.current = event.nativeEvent.pageX - event.nativeEvent.locationX;
+    selectTouchedPoint(event);
   }
 
   return (
@@ -47,7 +54,7 @@ export function TrendPlot(props: TrendPlotProps) {
       style={styles.plot}
       testID="trend-plot"
       onLayout={event => setWidth(event.nativeEvent.layout.width)}
-      onResponderGrant={selectTouchedPoint}
+      onResponderGrant={startTouch}
       onResponderMove={selectTouchedPoint}
       onStartShouldSetResponder={() => true}
     >

@@ -13,7 +13,11 @@ export function StepHeader({ title, onSkip }: { title: string; onSkip: () => voi
     <HeaderBar>
       <BackButton />
       <Box fill row wrap justify="flex-end">
-        <AppText role="heading" size={isVeryLargeText ? 'bar' : 'heading'} style={{ flexGrow: 1 }}>
+        <AppText
+          role="heading"
+          size={isVeryLargeText ? 'bar' : 'heading'}
+          style={{ flexGrow: 1, flexShrink: 0, maxWidth: '100%' }}
+        >
           {title}
         </AppText>
         <Button label={t('welcome.skip')} variant="plain" onPress={onSkip} />

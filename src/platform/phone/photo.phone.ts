@@ -1,7 +1,10 @@
+import { delay } from 'es-toolkit';
 import { Linking, Platform } from 'react-native';
 import { launchImageLibrary } from 'react-native-image-picker';
 import { PHOTO_QUALITY } from '../../constants/phone.constant';
 import type { PhotoPicker } from '../image.interface';
+
+const IOS_PICKER_DISMISSAL_MS = 500;
 
 export const photoPicker: PhotoPicker = {
   async pickPhoto(maxDimension) {
@@ -26,6 +29,10 @@ export const photoPicker: PhotoPicker = {
     const base64 = assets?.[0]?.base64;
     if (!base64) {
       throw new Error(`The photo picker failed: ${errorMessage ?? errorCode ?? 'no image data'}`);
+    }
+    if (Platform.OS === 'ios') {
+      // The library resolves during its picker's dismissal, when the sheet below cannot close yet.
+      await delay(IOS_PICKER_DISMISSAL_MS);
     }
     return { status: 'picked', base64 };
   },
