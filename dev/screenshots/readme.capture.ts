@@ -9,7 +9,7 @@ import { TourDriver } from './tour.driver';
 const OUTPUT_PATH = path.join(PROJECT_DIRECTORY, 'docs/images/screens.png');
 
 async function tourMainScreens(tour: TourDriver): Promise<void> {
-  const results = tour.page.getByTestId('search-result').filter({ hasText: /lentil/i });
+  const result = tour.page.getByTestId('search-result').filter({ hasText: /Lentils, cooked/ });
   // Just before the sample lunch, which would fill the fiber ring.
   await tour.openApp({ sampleDayCount: 30, entitlement: 'lifetime', dateTime: '2027-01-07T12:05' });
   await tour.openTab('saved');
@@ -20,10 +20,9 @@ async function tourMainScreens(tour: TourDriver): Promise<void> {
 
   await tour.pressButton('meal.add');
   await tour.fillField('search.field', LENTIL_QUERIES.en);
-  await results.nth(2).waitFor();
-  await tour.pressControl(results.first().getByRole('button').last());
+  await tour.pressControl(result.getByRole('button').last());
   await tour.visitStop('search', 'common.save');
-  await tour.pressControl(results.first().getByRole('button').first());
+  await tour.pressControl(result.getByRole('button').first());
   await tour.visitStop('amount-picker', 'amount.unit');
   await tour.closeSheet();
   await tour.pressButton('common.back');

@@ -4,7 +4,7 @@ import { useIsLargeText } from '../hooks/useIsLargeText';
 import { useTheme } from '../hooks/useTheme';
 import type { IconName } from '../types/icon.type';
 import type { ColorToken } from '../types/theme.type';
-import { AppText } from './AppText';
+import { AppText, type TextAppearance } from './AppText';
 import { Box } from './Box';
 import { Icon } from './Icon';
 import { Touchable, type TouchableProps } from './Touchable';
@@ -48,6 +48,7 @@ function useButtonAppearance(variant: keyof typeof BUTTON_VARIANTS, isRound: boo
 
 interface ButtonProps extends BaseButtonProps {
   icon?: IconName;
+  size?: TextAppearance['size'];
   /** Shows a spinner and ignores presses. */
   isBusy?: boolean;
 }
@@ -55,6 +56,7 @@ interface ButtonProps extends BaseButtonProps {
 export function Button({
   label,
   icon,
+  size,
   variant = 'primary',
   isRound = false,
   isBusy = false,
@@ -77,7 +79,7 @@ export function Button({
       <Box row gap="xs" justify="center" paddingY="sm">
         {isBusy && <ActivityIndicator aria-hidden color={colors[contentColor]} />}
         {icon && !isBusy && !isLargeText && <Icon color={contentColor} name={icon} size={20} />}
-        <AppText align="center" color={contentColor} weight="bold">
+        <AppText align="center" color={contentColor} size={size} weight="bold">
           {label}
         </AppText>
       </Box>

@@ -1,6 +1,7 @@
 import type { PropsWithChildren } from 'react';
-import { ScrollView } from 'react-native';
+import { ScrollView, useWindowDimensions } from 'react-native';
 import { MIN_TOUCH_SIZE, SPACING } from '../constants/layout.constant';
+import { useIsVeryLargeText } from '../hooks/useIsVeryLargeText';
 import { useTheme } from '../hooks/useTheme';
 import type { IconName } from '../types/icon.type';
 import { AppText } from './AppText';
@@ -18,13 +19,16 @@ interface ChipProps extends Omit<TouchableProps, 'children' | 'style'> {
 
 export function Chip({ label, detail, icon, isSelected, ...props }: ChipProps) {
   const { colors } = useTheme();
+  const { width } = useWindowDimensions();
+  const isVeryLargeText = useIsVeryLargeText();
   const iconName = isSelected ? 'check' : icon;
   return (
     <Touchable
       aria-checked={isSelected}
       role={isSelected === undefined ? 'button' : 'checkbox'}
       style={{
-        paddingHorizontal: SPACING.md,
+        maxWidth: width - 2 * SPACING.md,
+        paddingHorizontal: isVeryLargeText ? SPACING.xs : SPACING.md,
         // A full radius would cut into the corners of a label with several lines.
         borderRadius: MIN_TOUCH_SIZE / 2,
         borderWidth: 1,
@@ -37,14 +41,16 @@ export function Chip({ label, detail, icon, isSelected, ...props }: ChipProps) {
         {iconName && (
           <Icon color={isSelected ? 'onPrimary' : 'primary'} name={iconName} size={20} />
         )}
-        <AppText color={isSelected ? 'onPrimary' : 'text'} weight="semibold">
-          {label}
-        </AppText>
-        {detail !== undefined && (
-          <AppText color={isSelected ? 'onPrimary' : 'muted'} size="caption">
-            {detail}
+        <Box row wrap style={{ flexShrink: 1, columnGap: SPACING.xs }}>
+          <AppText color={isSelected ? 'onPrimary' : 'text'} weight="semibold">
+            {label}
           </AppText>
-        )}
+          {detail !== undefined && (
+            <AppText color={isSelected ? 'onPrimary' : 'muted'} size="caption">
+              {detail}
+            </AppText>
+          )}
+        </Box>
       </Box>
     </Touchable>
   );

@@ -24,6 +24,7 @@ export function ToastBar({ toast, onUndo, onDismiss }: ToastBarProps) {
   const { colors } = useTheme();
   const { bottom } = useSafeAreaInsets();
   const isLargeText = useIsLargeText();
+  const isStacked = isLargeText && toast.onUndo !== undefined;
   const isDanger = toast.tone === 'danger';
   useAnnouncement(toast.message);
 
@@ -43,11 +44,11 @@ export function ToastBar({ toast, onUndo, onDismiss }: ToastBarProps) {
         padding="xs"
         radius="card"
         role={isDanger ? 'alert' : 'status'}
-        row={!isLargeText}
+        row={!isStacked}
         style={{ boxShadow: `0 6px 16px ${colors.strongShadow}` }}
         testID="toast"
       >
-        <Box fill={!isLargeText} paddingX="sm" paddingY="xs">
+        <Box fill={!isStacked} paddingX="sm" paddingY="xs">
           <AppText size={isLargeText ? 'caption' : 'body'} weight="semibold">
             {toast.message}
           </AppText>

@@ -1,7 +1,7 @@
 import type { TFunction } from 'i18next';
 import { GRAMS_PER_OUNCE } from '../constants/unit.constant';
 import { isMeasuredUnit } from '../rules/amount.rule';
-import type { Amount, Food, FoodAmount, WeightUnit } from '../types/food.type';
+import type { Amount, Food, FoodAmount, Unit, WeightUnit } from '../types/food.type';
 import type { Language } from '../types/language.type';
 import type { MealTitle } from '../types/meal.type';
 import type { NumberFormatter } from './numberFormat.helper';
@@ -29,6 +29,11 @@ export function createFoodFormatter(
     return t(`units.${unit}`, { count: Math.max(quantity, 1) });
   }
 
+  /** The singular and the plural, for reading a typed unit. */
+  function getUnitNames(unit: Unit): string[] {
+    return [1, 2].map(quantity => formatUnit({ quantity, unit }));
+  }
+
   /** "1½ cups", "150 g". */
   function formatAmount(amount: Amount): string {
     const { quantity, unit } = amount;
@@ -49,6 +54,7 @@ export function createFoodFormatter(
     formatFoodNames,
     formatMealName,
     formatUnit,
+    getUnitNames,
     formatAmount,
     formatWeight,
   };

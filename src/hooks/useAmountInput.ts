@@ -9,7 +9,7 @@ export type AmountInput = ReturnType<typeof useAmountInput>;
 
 /** The state of an amount field with its steppers and its unit switch. */
 export function useAmountInput({ food, amount: initialAmount }: FoodAmount) {
-  const { formatInputNumber, formatUnit } = useFormatter();
+  const { formatInputNumber, getUnitNames } = useFormatter();
   const [selectedAmount, setSelectedAmount] = useState(initialAmount);
   // `null` until the user types, so that an untouched amount keeps its full precision.
   const [typedText, setTypedText] = useState<string | null>(null);
@@ -19,11 +19,7 @@ export function useAmountInput({ food, amount: initialAmount }: FoodAmount) {
       const error = validateAmount({ food, amount: selectedAmount });
       return error ? { error } : { value: selectedAmount };
     }
-    return parseAmount(typedText, {
-      food,
-      selectedUnit: selectedAmount.unit,
-      getUnitNames: unit => [1, 2].map(quantity => formatUnit({ quantity, unit })),
-    });
+    return parseAmount(typedText, { food, selectedUnit: selectedAmount.unit, getUnitNames });
   }
 
   const parsed = parseInput();
@@ -50,6 +46,7 @@ export function useAmountInput({ food, amount: initialAmount }: FoodAmount) {
     displayedAmount,
     text: typedText ?? formatInputNumber(selectedAmount.quantity),
     setText: setTypedText,
+    selectAmount,
     selectUnit,
     stepQuantity: (direction: 1 | -1) => selectAmount(stepAmount(displayedAmount, direction)),
   };

@@ -26,7 +26,7 @@ export function useFoodSearch(query: string, scope: SearchScope) {
   const recentRefs = recents.data?.foods.map(food => food.ref);
   const matches = useSearchFoodsQuery(
     recentRefs
-      ? { query, language, limit, recentIds: listFoodIds(recentRefs, 'catalog') }
+      ? { query, scope, language, limit, recentIds: listFoodIds(recentRefs, 'catalog') }
       : skipToken,
   );
   const failedQueries = [recents, savedMeals, labelFoods, matches].filter(({ isError }) => isError);

@@ -4,6 +4,7 @@ import type { DraftScreenProps } from '../navigation/route.type';
 import { findInvalidField } from '../rules/savedMealForm.rule';
 import { useCommitDraftMutation } from '../store/draft.api';
 import { selectDraft } from '../store/draft.slice';
+import { selectToday } from '../store/environment.slice';
 import { useDraftName } from './useDraftName';
 import { useFormatter } from './useFormatter';
 import { useAppSelector } from './useStore';
@@ -15,11 +16,12 @@ import { useWriteFeedback } from './useWriteFeedback';
  * an invalid field opens its editor on that field instead.
  */
 export function useSaveDraft() {
-  const { t } = useFormatter();
+  const { t, formatDate } = useFormatter();
   const navigation = useNavigation<DraftScreenProps<'SavedMealEditor'>['navigation']>();
   const { showToast } = useToast();
   const { describeFailure } = useWriteFeedback();
   const draft = useAppSelector(selectDraft);
+  const today = useAppSelector(selectToday);
   const name = useDraftName();
   const [commitDraft, { isLoading, error, originalArgs }] = useCommitDraftMutation();
 
@@ -32,7 +34,9 @@ export function useSaveDraft() {
     const result = await commitDraft(draft);
     if (!result.error) {
       Keyboard.dismiss();
-      showToast({ message: t('common.saved', { name }) });
+      const isOtherDay = draft.kind === 'meal' && draft.record.date !== today;
+      const title = isOtherDay ? `${name}, ${formatDate(draft.record.date, 'long')}` : name;
+      showToast({ message: t('common.saved', { name: title }) });
     }
   }
 

@@ -1,15 +1,17 @@
-import { useState } from 'react';
+import { useEffect, useState } from 'react';
 import { getWeekRange } from '../helpers/date.helper';
 import { selectDeviceLocale, selectToday } from '../store/environment.slice';
 import type { DateKey } from '../types/date.type';
 import { useAppSelector } from './useStore';
 
-/** The week on screen. While it is the current week, it follows the clock. */
+/** The week on screen. Each new day starts on the current week. */
 export function useSelectedWeek() {
   const today = useAppSelector(selectToday);
   const { regionCode } = useAppSelector(selectDeviceLocale);
   const [selectedDate, setSelectedDate] = useState<DateKey | null>(null);
   const currentWeek = getWeekRange(today, regionCode);
+
+  useEffect(() => setSelectedDate(null), [today]);
 
   function selectDate(date: DateKey): void {
     setSelectedDate(currentWeek.start <= date && date <= currentWeek.end ? null : date);

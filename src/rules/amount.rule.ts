@@ -43,9 +43,11 @@ export function getGrams(foodAmount: FoodAmount): number | null {
   return foodAmount.food.baseUnit === 'g' ? getBaseQuantity(foodAmount) : null;
 }
 
-/** Returns the amount that lists quote a food's values for: 100 g, 100 ml or its usual serving. */
-export function getReferenceAmount({ baseUnit, defaultAmount }: Food): Amount {
-  return baseUnit === 'serving' ? defaultAmount : { quantity: 100, unit: baseUnit };
+/** Returns the amount that lists quote a food's values for: 100 g, 100 ml or its label's serving. */
+export function getReferenceAmount({ source, baseUnit, defaultAmount }: Food): Amount {
+  return baseUnit === 'serving' || source === 'label'
+    ? defaultAmount
+    : { quantity: 100, unit: baseUnit };
 }
 
 export function getItemNutrients(item: FoodAmount): Nutrients {

@@ -4,6 +4,7 @@ import type { Amount, Food, FoodAmount, Unit, WeightUnit } from '../types/food.t
 import type { Parsed } from '../types/input.type';
 import {
   getBaseQuantity,
+  getGrams,
   getUnitSize,
   hasUnit,
   isMeasuredUnit,
@@ -19,6 +20,16 @@ interface AmountField {
   getUnitNames: (unit: Unit) => string[];
 }
 
+/** Weight units that can be typed but not selected. */
+const LARGE_WEIGHT_UNITS = new Map<string, Amount>([
+  ['kg', { quantity: 1000, unit: 'g' }],
+  ['lb', { quantity: 16, unit: 'oz' }],
+]);
+
+/** Above this weight, a count such as 60 eggs was probably meant as grams. */
+const MAX_PLAUSIBLE_COUNTED_GRAMS = 1000;
+const MIN_MISTAKEN_QUANTITY = 15;
+
 /** Reads the amount field. A typed unit wins over the selected one: "150 g" is never 150 cups. */
 export function parseAmount(text: string, field: AmountField): Parsed<Amount> {
   const { value: measure, error: numberError } = parseMeasure(text);
@@ -26,11 +37,12 @@ export function parseAmount(text: string, field: AmountField): Parsed<Amount> {
     return { error: numberError };
   }
   const unitName = measure.unit ?? field.selectedUnit;
-  const unit = findUnit(unitName, field);
+  const conversion = LARGE_WEIGHT_UNITS.get(unitName);
+  const unit = findUnit(conversion?.unit ?? unitName, field);
   if (!unit) {
     return { error: { code: 'unexpectedUnit', parameters: { unit: unitName } } };
   }
-  const amount = { quantity: measure.quantity, unit };
+  const amount = { quantity: measure.quantity * (conversion?.quantity ?? 1), unit };
   const error = validateAmount({ food: field.food, amount });
   return error ? { error } : { value: amount };
 }
@@ -38,6 +50,16 @@ export function parseAmount(text: string, field: AmountField): Parsed<Amount> {
 function findUnit(unitName: string, { food, getUnitNames }: AmountField): Unit | undefined {
   return listUnits(food).find(
     unit => unit === unitName || getUnitNames(unit).some(name => name.toLowerCase() === unitName),
+  );
+}
+
+export function isLikelyMeantAsGrams(foodAmount: FoodAmount): boolean {
+  const { quantity, unit } = foodAmount.amount;
+  const grams = getGrams(foodAmount) ?? 0;
+  return (
+    !isMeasuredUnit(unit) &&
+    quantity >= MIN_MISTAKEN_QUANTITY &&
+    grams > MAX_PLAUSIBLE_COUNTED_GRAMS
   );
 }
 

@@ -16,6 +16,7 @@ import { useWriteFeedback } from '../hooks/useWriteFeedback';
 import type { RootScreenProps } from '../navigation/route.type';
 import { getInitialAmount } from '../rules/amountInput.rule';
 import { parseLabelForm } from '../rules/labelForm.rule';
+import { selectIsUsRegion } from '../store/environment.slice';
 import { useSaveLabelFoodMutation } from '../store/labelFood.api';
 import { selectSettings } from '../store/preference.slice';
 
@@ -25,13 +26,14 @@ export function LabelFoodScreen({ route }: RootScreenProps<'LabelFood'>) {
   const { showToast } = useToast();
   const { describeFailure } = useWriteFeedback();
   const weightUnit = useAppSelector(state => selectSettings(state).unit);
+  const isUsRegion = useAppSelector(selectIsUsRegion);
   const [saveLabelFood, { isLoading, error }] = useSaveLabelFoodMutation();
   const [id] = useState(() => labelFood?.id ?? createId());
   const [isFinished, setIsFinished] = useState(false);
   const picker = useSheet<AmountRequest>();
   const form = useParsedForm(parseLabelForm, {
     name: labelFood?.name ?? initialName,
-    basis: labelFood?.basis ?? 'per100g',
+    basis: labelFood?.basis ?? (isUsRegion ? 'serving' : 'per100g'),
     servingGrams: formatInputNumber(labelFood?.servingGrams),
     protein: formatInputNumber(labelFood?.protein),
     fiber: formatInputNumber(labelFood?.fiber),

@@ -1,3 +1,4 @@
+import { useEffect } from 'react';
 import { DayContent } from '../components/Day/DayContent';
 import { TodayHeader } from '../components/Day/TodayHeader';
 import { ScrollScreen } from '../components/Screen';
@@ -9,6 +10,9 @@ import type { DateKey } from '../types/date.type';
 export function TodayScreen({ navigation, route }: TabScreenProps<'Today'>) {
   const today = useAppSelector(selectToday);
   const date = route.params?.date ?? today;
+
+  // A day that was left open must not receive the next morning's meals.
+  useEffect(() => navigation.setParams({ date: undefined }), [navigation, today]);
 
   function showDate(selectedDate: DateKey): void {
     navigation.setParams({ date: selectedDate === today ? undefined : selectedDate });

@@ -18,6 +18,12 @@ interface CatalogQuery {
   language: Language;
 }
 
+interface IdFilter extends CatalogQuery {
+  ids: string[];
+  /** Whether "milk" also keeps milk chocolate. */
+  keepsDerivedFoods?: boolean;
+}
+
 /** Returns the best `limit` matches. A higher `limit` appends to the same list. */
 export async function searchCatalog(
   catalog: SqlExecutor,
@@ -37,14 +43,14 @@ export function findCatalogFoods(catalog: SqlExecutor, ids: string[]): Promise<F
 /** Returns the `ids` whose foods are good matches of `query` as it is typed, the best first. */
 export async function filterCatalogIds(
   catalog: SqlExecutor,
-  { query, language, ids }: CatalogQuery & { ids: string[] },
+  { query, language, ids, keepsDerivedFoods }: IdFilter,
 ): Promise<string[]> {
   const words = splitQuery(query);
   if (words.length === 0 || ids.length === 0) return [];
 
   const resolvedQuery = await resolveQuery(catalog, words, language);
   const matchingIds = await filterMatchingIds(catalog, resolvedQuery, ids);
-  return removeDerivedFoods(catalog, resolvedQuery, matchingIds);
+  return keepsDerivedFoods ? matchingIds : removeDerivedFoods(catalog, resolvedQuery, matchingIds);
 }
 
 /** Lists the everyday foods up to `maxRank` that need no cooking, the best (lowest) rank first. */

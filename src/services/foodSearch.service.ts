@@ -1,10 +1,11 @@
-import type { CatalogMatches } from '../types/foodList.type';
+import type { CatalogMatches, SearchScope } from '../types/foodList.type';
 import type { Language } from '../types/language.type';
 import { filterCatalogIds, searchCatalog } from './catalog.service';
 import type { ServiceContext } from './context.service';
 
 interface FoodSearchRequest {
   query: string;
+  scope: SearchScope;
   language: Language;
   limit: number;
   /** The ids of the user's recent catalog foods. */
@@ -13,11 +14,16 @@ interface FoodSearchRequest {
 
 export async function searchFoods(
   { catalog }: ServiceContext,
-  { query, language, limit, recentIds }: FoodSearchRequest,
+  { query, scope, language, limit, recentIds }: FoodSearchRequest,
 ): Promise<CatalogMatches> {
   const [foods, matchingIds] = await Promise.all([
     searchCatalog(catalog, { query, language, limit }),
-    filterCatalogIds(catalog, { query, language, ids: recentIds }),
+    filterCatalogIds(catalog, {
+      query,
+      language,
+      ids: recentIds,
+      keepsDerivedFoods: scope === 'recent',
+    }),
   ]);
   return { query, foods, recentIds: matchingIds };
 }

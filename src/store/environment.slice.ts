@@ -34,8 +34,11 @@ export const environmentSlice = createSlice({
     selectToday: state => state.today,
     selectHour: state => state.hour,
     selectDeviceLocale: state => state.deviceLocale,
+    /** In the US, body weight is in pounds and labels are per serving. */
+    selectIsUsRegion: state => state.deviceLocale.regionCode === 'US',
   },
 });
 
 export const { setEnvironment } = environmentSlice.actions;
-export const { selectToday, selectHour, selectDeviceLocale } = environmentSlice.selectors;
+export const { selectToday, selectHour, selectDeviceLocale, selectIsUsRegion } =
+  environmentSlice.selectors;

@@ -43,7 +43,8 @@ test('an emptied meal cannot be saved', async ({ page }) => {
 });
 
 test('a removed item comes back with Undo', async ({ page }) => {
-  await getButton(page, /^Remove /).click();
+  await getButton(page, /^Change /).click();
+  await getButton(page, 'Remove').click();
   await getButton(page, 'Undo').click();
 
   await expect(page.getByTestId('draft-totals')).toContainText('17.9 g protein');

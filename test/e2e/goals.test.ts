@@ -27,6 +27,12 @@ test('acceptance 2: 70 kg at 1.2 gives a cited goal of 84 g, and a restart shows
   await expect(page.getByText(/\b70\b/)).toHaveCount(0);
 });
 
+test('a phone in the US asks for the weight in pounds', async ({ page }) => {
+  await getButton(page, 'Suggest a protein goal').click();
+
+  await expect(getOption(page, 'lb')).toBeChecked();
+});
+
 test('closing the Suggest sheet discards the weight', async ({ page }) => {
   await enterProteinSuggestion(page, 70, 1.2);
 

@@ -179,6 +179,37 @@ test.describe('offline', () => {
     await expect(page.getByText('No meals yet today')).toBeVisible();
   });
 
+  test('a day that was left open gives way to the next day', async ({ app, page }) => {
+    await getButton(page, 'Choose a day').click();
+    await getOption(page, 'Tuesday, January 5, 2027').click();
+
+    await app.changeSettings({ dateTime: '2027-01-08T07:00' });
+
+    await expect(page.getByRole('heading', { name: 'Friday, January 8' })).toBeVisible();
+  });
+
+  test('a count that looks like a weight can be changed to grams', async ({ page }) => {
+    await getButton(page, 'Add meal').click();
+    await openSearchResult(page, 'Egg, boiled');
+    await getField(page, 'Amount').fill('60');
+
+    await getButton(page, 'Did you mean 60 g?').click();
+
+    await expect(getOption(page, 'g')).toBeChecked();
+    await expect(getField(page, 'Amount')).toHaveValue('60');
+  });
+
+  test('the Recent list keeps a dish made of the searched food', async ({ page }) => {
+    await logFood(page, 'Lentil soup');
+    await logFood(page, 'Egg, boiled');
+
+    await getButton(page, 'Add meal').click();
+    await getOption(page, 'Recent').click();
+    await getField(page, 'Search foods').fill('lentils');
+
+    await expect(page.getByTestId('search-result')).toHaveText([/Lentil soup/]);
+  });
+
   test('a meal moves to a day in another month', async ({ page }) => {
     await logFood(page, LENTILS);
 

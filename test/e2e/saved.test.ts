@@ -125,7 +125,7 @@ test('My foods logs an edited label food with its new values', async ({ app, pag
   await getField(page, 'Protein').fill('11');
   await getButton(page, 'Save to My foods').click();
 
-  await getButton(page, 'Log 100 g: Skyr').click();
+  await getButton(page, 'Log 1 serving: Skyr').click();
 
   await openTab(page, 'Today');
   await expect(getMealCards(page)).toContainText('11 g protein');

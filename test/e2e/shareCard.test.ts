@@ -38,7 +38,9 @@ test('a meal card lists each ingredient with its amount and kcal', async ({ app,
 
   await runMenuAction(page, 'Lunch', 'Share');
 
-  await expect(page.getByTestId('card-ingredient')).toHaveText([/Quark\s*200\sg\s*≈\s140\skcal/]);
+  await expect(page.getByTestId('card-ingredient')).toHaveText([
+    /Quark\s*200\sg\s*20\sg protein.*≈\s140\skcal/,
+  ]);
   await expect(page.getByTestId('share-card')).toContainText('fiber unknown');
   expect((await shareImage(app)).fileName).toBe('lupini-meal-2027-01-07.png');
 });
@@ -52,7 +54,7 @@ test('a week card groups the repeats of a food', async ({ app, page }) => {
   await openWeekCard(page);
 
   await expect(page.getByTestId('card-ingredient')).toHaveText([
-    /Test quark\s*400\sg\s*≈\s280\skcal/,
+    /Test quark\s*400\sg\s*40\sg protein.*≈\s280\skcal/,
   ]);
 });
 

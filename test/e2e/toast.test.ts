@@ -8,7 +8,6 @@ function logAgain(page) {
 
 test('a toast is announced', async ({ app, page }) => {
   await app.open({ sampleDayCount: 3 });
-  const announcement = page.waitForEvent('console', { timeout: 10_000 });
 
   await logAgain(page);
 
@@ -16,7 +15,7 @@ test('a toast is announced', async ({ app, page }) => {
     .getByRole('status')
     .getByText(/^Logged: /)
     .textContent();
-  expect((await announcement).text()).toBe(`Announced: ${toastText}`);
+  await expect(page.locator('body')).toHaveAttribute('data-announcement', toastText);
 });
 
 test('Undo is still offered after 15 seconds', async ({ app, page }) => {

@@ -45,6 +45,8 @@ describe('an amount', () => {
 
   test.each([
     ['150 g', 'cup', { quantity: 150, unit: 'g' }],
+    ['1,5 kg', 'cup', { quantity: 1500, unit: 'g' }],
+    ['1/2 lb', 'cup', { quantity: 8, unit: 'oz' }],
     ['2 cups', 'g', { quantity: 2, unit: 'cup' }],
   ])('typed as %j overrides the selected %s', (text, unit, expected) => {
     expect(parseLentils(text, unit).value).toEqual(expected);

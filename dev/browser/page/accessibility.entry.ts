@@ -19,4 +19,6 @@ i18n.on('languageChanged', language => {
 });
 
 // react-native-web discards what VoiceOver and TalkBack would speak.
-AccessibilityInfo.announceForAccessibility = message => console.info(`Announced: ${message}`);
+AccessibilityInfo.announceForAccessibility = message => {
+  document.body.dataset.announcement = message;
+};

@@ -12,7 +12,7 @@ export async function tourWelcome(tour: TourDriver): Promise<void> {
   await tour.pressButton('common.save');
   await tour.visitStop('goals-invalid', 'errors.numberRequired');
   await tour.pressButton('goals.suggestFor.protein');
-  await tour.fillField('goals.bodyWeight', '70');
+  await tour.fillField('goals.bodyWeight', '70 kg');
   await tour.visitStop('suggest-protein', 'goals.result');
   await tour.pressButton('goals.apply');
   await tour.selectOption('goals.fiberReferences.us.title');

@@ -2,19 +2,22 @@ import type { AmountInput } from '../../hooks/useAmountInput';
 import { useFormatter } from '../../hooks/useFormatter';
 import { useAppSelector } from '../../hooks/useStore';
 import { getGrams, getItemNutrients, listUnits } from '../../rules/amount.rule';
+import { isLikelyMeantAsGrams } from '../../rules/amountInput.rule';
 import { selectSettings } from '../../store/preference.slice';
 import { Box } from '../Box';
+import { Button } from '../Button';
 import { NumberStepper } from '../NumberStepper';
 import { NutrientTiles } from '../NutrientTiles';
 import { PillSwitch } from '../PillSwitch';
 
 /** The quantity, its unit, and the nutrients of that amount. */
 export function AmountFields({ input, onSubmit }: { input: AmountInput; onSubmit: () => void }) {
-  const { t, formatInputError, formatUnit, formatWeight } = useFormatter();
+  const { t, formatAmount, formatInputError, formatUnit, formatWeight } = useFormatter();
   const weightUnit = useAppSelector(state => selectSettings(state).unit);
   const { food, parsed, displayedAmount } = input;
   const units = listUnits(food);
   const grams = parsed.value ? getGrams({ food, amount: parsed.value }) : null;
+  const amountInGrams = { quantity: displayedAmount.quantity, unit: 'g' } as const;
   const unitText = formatUnit(displayedAmount);
   const showsWeight = grams !== null && displayedAmount.unit !== weightUnit;
 
@@ -29,6 +32,13 @@ export function AmountFields({ input, onSubmit }: { input: AmountInput; onSubmit
         onStep={input.stepQuantity}
         onSubmit={onSubmit}
       />
+      {isLikelyMeantAsGrams({ food, amount: displayedAmount }) && (
+        <Button
+          label={t('amount.didYouMean', { amount: formatAmount(amountInGrams) })}
+          variant="outlined"
+          onPress={() => input.selectAmount(amountInGrams)}
+        />
+      )}
       {units.length > 1 && (
         <PillSwitch
           label={t('amount.unit')}

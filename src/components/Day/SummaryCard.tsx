@@ -1,7 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import { GOAL_NUTRIENTS } from '../../constants/food.constant';
 import { useFormatter } from '../../hooks/useFormatter';
-import { useIsLargeText } from '../../hooks/useIsLargeText';
 import { usePlusGate } from '../../hooks/usePlusGate';
 import { useAppSelector } from '../../hooks/useStore';
 import { selectToday } from '../../store/environment.slice';
@@ -12,14 +10,13 @@ import { Button } from '../Button';
 import { Panel } from '../Card';
 import { PanelDivider } from '../Divider';
 import { UnknownMarker } from '../UnknownMarker';
-import { GoalRing } from './GoalRing';
+import { GoalRings } from './GoalRings';
 
 export function SummaryCard({ day: { date, meals, totals, goals } }: { day: Day }) {
   const { t, formatKcal, formatRelativeDate } = useFormatter();
   const navigation = useNavigation();
   const requirePlus = usePlusGate();
   const today = useAppSelector(selectToday);
-  const isLargeText = useIsLargeText();
   const hasMeals = meals.length > 0;
   const isToday = date === today;
 
@@ -37,11 +34,7 @@ export function SummaryCard({ day: { date, meals, totals, goals } }: { day: Day 
           onPress={() => navigation.navigate('Goals')}
         />
       </Box>
-      <Box align="stretch" gap="sm" row={!isLargeText}>
-        {GOAL_NUTRIENTS.map(nutrient => (
-          <GoalRing key={nutrient} goal={goals?.[nutrient]} nutrient={nutrient} totals={totals} />
-        ))}
-      </Box>
+      <GoalRings goals={goals} totals={totals} />
       <UnknownMarker isOnPanel nutrients={totals} />
       {(hasMeals || isToday) && <PanelDivider />}
       <Box

@@ -10,7 +10,7 @@ import { selectDraft } from '../../store/draft.slice';
 import { AppText } from '../AppText';
 import { Banner } from '../Banner';
 import { Box } from '../Box';
-import { Button, IconButton } from '../Button';
+import { Button } from '../Button';
 import { Panel } from '../Card';
 import { Icon } from '../Icon';
 import { ScreenFooter } from '../Screen';
@@ -51,7 +51,7 @@ export const DraftBar = memo(function DraftBar({ onOpenItems }: { onOpenItems: (
                 <AppText
                   key={nutrient}
                   color={`${nutrient}OnPanel`}
-                  size={isLargeText ? 'caption' : 'body'}
+                  size={isLargeText ? 'bar' : 'body'}
                   weight="semibold"
                 >
                   {formatNamedGrams(totals, nutrient)}
@@ -59,21 +59,13 @@ export const DraftBar = memo(function DraftBar({ onOpenItems }: { onOpenItems: (
               ))}
             </Box>
           </Touchable>
-          {isLargeText ? (
-            <IconButton
-              icon="check"
-              label={t('common.save')}
-              variant="panelAction"
-              onPress={saveDraft}
-            />
-          ) : (
-            <Button
-              isBusy={isSaving}
-              label={t('common.save')}
-              variant="panelAction"
-              onPress={saveDraft}
-            />
-          )}
+          <Button
+            isBusy={isSaving}
+            label={t('common.save')}
+            size={isLargeText ? 'tab' : 'body'}
+            variant="panelAction"
+            onPress={saveDraft}
+          />
         </Box>
         <UnknownMarker isOnPanel nutrients={totals} size={isLargeText ? 'tab' : 'caption'} />
       </Panel>

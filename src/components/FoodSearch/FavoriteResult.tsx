@@ -33,7 +33,7 @@ export const FavoriteResult = memo(function FavoriteResult({
       name={favorite.name}
       nutrients={getTotals(favorite.items)}
       onOpen={addFoods}
-      onToggle={addFoods}
+      onAdd={addFoods}
     />
   );
 });

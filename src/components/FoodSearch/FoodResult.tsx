@@ -14,29 +14,27 @@ import { ResultRow } from './ResultRow';
 interface FoodResultProps {
   food: Food;
   lastAmount: Amount | undefined;
+  /** The amount that the search query starts with. */
+  queryAmount: Amount | undefined;
   onPickAmount: (request: AmountRequest) => void;
   onAdded: () => void;
 }
 
-/** Once the food is in the draft, the row shows that item, and changes or removes it. */
+/** Once the food is in the draft, the row shows that item and opens it for editing. */
 export const FoodResult = memo(function FoodResult(props: FoodResultProps) {
-  const { food, lastAmount, onPickAmount, onAdded } = props;
+  const { food, lastAmount, queryAmount, onPickAmount, onAdded } = props;
   const { t, formatAmount, formatFoodName } = useFormatter();
-  const { addItems, removeItem } = useDraftItemActions();
+  const { addItems } = useDraftItemActions();
   const weightUnit = useAppSelector(state => selectSettings(state).unit);
   const draftItem = useAppSelector(state =>
     selectDraft(state).record.items.find(item => isEqual(item.food.ref, food.ref)),
   );
-  const amount = draftItem?.amount ?? getInitialAmount(food, lastAmount, weightUnit);
+  const amount = draftItem?.amount ?? queryAmount ?? getInitialAmount(food, lastAmount, weightUnit);
   const referenceAmount = getReferenceAmount(food);
 
-  function toggleFood(): void {
-    if (draftItem) {
-      removeItem(draftItem);
-    } else {
-      addItems([{ food, amount }]);
-      onAdded();
-    }
+  function addFood(): void {
+    addItems([{ food, amount }]);
+    onAdded();
   }
 
   function pickAmount(): void {
@@ -59,7 +57,7 @@ export const FoodResult = memo(function FoodResult(props: FoodResultProps) {
       name={formatFoodName(food)}
       nutrients={getItemNutrients({ food, amount: referenceAmount })}
       onOpen={pickAmount}
-      onToggle={toggleFood}
+      onAdd={addFood}
     />
   );
 });

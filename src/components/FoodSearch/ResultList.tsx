@@ -2,7 +2,9 @@ import { useCallback, useEffect, useRef, type ReactElement } from 'react';
 import { FlatList, Keyboard, StyleSheet } from 'react-native';
 import { SPACING } from '../../constants/layout.constant';
 import { useFoodSearch } from '../../hooks/useFoodSearch';
+import { useFormatter } from '../../hooks/useFormatter';
 import { useSheet } from '../../hooks/useSheet';
+import { findQueryAmount } from '../../rules/queryAmount.rule';
 import type { FoodListEntry, SearchScope } from '../../types/foodList.type';
 import { AmountPicker, type AmountRequest } from '../AmountPicker/AmountPicker';
 import { CardSegment } from '../CardSegment';
@@ -21,6 +23,7 @@ interface ResultListProps {
 }
 
 export function ResultList({ header, query, scope, onAdded, onSearchAll }: ResultListProps) {
+  const { getUnitNames } = useFormatter();
   const listRef = useRef<FlatList<FoodListEntry>>(null);
   const search = useFoodSearch(query, scope);
   const { entries, answeredQuery, lastAmounts } = search;
@@ -46,6 +49,7 @@ export function ResultList({ header, query, scope, onAdded, onSearchAll }: Resul
           <FoodResult
             food={entry.food}
             lastAmount={lastAmounts?.[entry.key]}
+            queryAmount={findQueryAmount(answeredQuery, entry.food, getUnitNames)}
             onAdded={onAdded}
             onPickAmount={pickAmount}
           />

@@ -19,11 +19,11 @@ interface ResultRowProps {
   amountText: string;
   isAdded: boolean;
   onOpen: () => void;
-  onToggle: () => void;
+  onAdd: () => void;
 }
 
 export function ResultRow(props: ResultRowProps) {
-  const { name, group, nutrients, caption, amountText, isAdded, onOpen, onToggle } = props;
+  const { name, group, nutrients, caption, amountText, isAdded, onOpen, onAdd } = props;
   const { t } = useTranslation();
   const isLargeText = useIsLargeText();
   return (
@@ -39,9 +39,9 @@ export function ResultRow(props: ResultRowProps) {
         </Box>
       </Touchable>
       <Touchable
-        aria-label={t(isAdded ? 'search.remove' : 'search.add', { name, amount: amountText })}
-        style={isLargeText ? styles.details : styles.toggle}
-        onPress={onToggle}
+        aria-label={t(isAdded ? 'search.change' : 'search.add', { name, amount: amountText })}
+        style={isLargeText ? styles.details : styles.addButton}
+        onPress={isAdded ? onOpen : onAdd}
       >
         <Box background={isAdded ? 'primary' : 'tint'} padding="sm" radius="pill">
           <Icon
@@ -66,5 +66,5 @@ const styles = StyleSheet.create({
     gap: SPACING.sm,
     paddingVertical: SPACING.xs,
   },
-  toggle: { alignItems: 'center', width: 76 },
+  addButton: { alignItems: 'center', width: 76 },
 });

@@ -5,29 +5,35 @@ import { useFormatter } from '../../hooks/useFormatter';
 import { useAppSelector } from '../../hooks/useStore';
 import { selectDraft } from '../../store/draft.slice';
 import { selectToday } from '../../store/environment.slice';
+import { BarTitle } from '../BarTitle';
 import { IconButton } from '../Button';
-import { Header } from '../Header';
+import { BackButton, HeaderBar } from '../Header';
+import { MealTitle } from '../Meal/MealTitle';
 
 export const SearchHeader = memo(function SearchHeader() {
-  const { t, formatRelativeDate } = useFormatter();
+  const { t } = useFormatter();
   const navigation = useNavigation();
-  const name = useDraftName();
-  const today = useAppSelector(selectToday);
-  const date = useAppSelector(state => {
-    const { kind, record } = selectDraft(state);
-    return kind === 'meal' ? record.date : undefined;
-  });
   return (
-    <Header
-      actions={
-        <IconButton
-          icon="tag-plus-outline"
-          label={t('labelFood.add')}
-          onPress={() => navigation.navigate('LabelFood', { addsToDraft: true })}
-        />
-      }
-      subtitle={date && formatRelativeDate(date, today)}
-      title={name}
-    />
+    <HeaderBar>
+      <BackButton />
+      <DraftTitle />
+      <IconButton
+        icon="tag-plus-outline"
+        label={t('labelFood.add')}
+        onPress={() => navigation.navigate('LabelFood', { addsToDraft: true })}
+      />
+    </HeaderBar>
   );
 });
+
+function DraftTitle() {
+  const { formatRelativeDate } = useFormatter();
+  const { kind, record } = useAppSelector(selectDraft);
+  const today = useAppSelector(selectToday);
+  const name = useDraftName();
+  return kind === 'meal' ? (
+    <MealTitle meal={record} subtitle={formatRelativeDate(record.date, today)} />
+  ) : (
+    <BarTitle size="heading" title={name} />
+  );
+}

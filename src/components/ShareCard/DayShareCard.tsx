@@ -36,7 +36,7 @@ function MealIngredients({ meal }: { meal: Meal }) {
       title={formatMealName(meal)}
     >
       <Box style={{ marginTop: -SPACING.xs }}>
-        <PanelNutrientLine hasKcal nutrients={getTotals(meal.items)} />
+        <PanelNutrientLine isTotal nutrients={getTotals(meal.items)} />
       </Box>
       {meal.items.map(item => (
         <IngredientRow key={item.id} food={item.food} items={[item]} />

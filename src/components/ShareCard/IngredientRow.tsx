@@ -1,11 +1,10 @@
-import { SPACING } from '../../constants/layout.constant';
 import { useFormatter } from '../../hooks/useFormatter';
-import { useIsLargeText } from '../../hooks/useIsLargeText';
 import { getTotals } from '../../rules/amount.rule';
 import { sumAmounts } from '../../rules/shareCard.rule';
 import type { Food, FoodAmount } from '../../types/food.type';
 import { AppText } from '../AppText';
 import { Box } from '../Box';
+import { PanelNutrientLine } from './PanelNutrientLine';
 
 interface IngredientRowProps {
   food: Food;
@@ -14,29 +13,16 @@ interface IngredientRowProps {
 }
 
 export function IngredientRow({ food, items }: IngredientRowProps) {
-  const { formatAmount, formatFoodName, formatKcal } = useFormatter();
-  const isLargeText = useIsLargeText();
+  const { formatAmount, formatFoodName } = useFormatter();
   const amountText = sumAmounts(items).map(formatAmount).join(' + ');
 
   return (
-    <Box
-      accessible
-      align="flex-start"
-      row={!isLargeText}
-      style={{ columnGap: SPACING.sm }}
-      testID="card-ingredient"
-    >
-      <Box row wrap fill={!isLargeText} style={{ columnGap: SPACING.xs, maxWidth: '100%' }}>
-        <AppText color="onPanel" size="caption" style={{ maxWidth: '100%' }} weight="semibold">
-          {formatFoodName(food)}
-        </AppText>
-        <AppText color="onPanelMuted" size="caption">
-          {amountText}
-        </AppText>
-      </Box>
-      <AppText color="onPanelMuted" size="caption">
-        {formatKcal(getTotals(items))}
+    <Box accessible testID="card-ingredient">
+      <AppText color="onPanel" size="caption" weight="semibold">
+        {formatFoodName(food)}
+        <AppText color="onPanelMuted" size="caption">{` ${amountText}`}</AppText>
       </AppText>
+      <PanelNutrientLine nutrients={getTotals(items)} />
     </Box>
   );
 }

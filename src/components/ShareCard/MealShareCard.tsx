@@ -1,11 +1,9 @@
 import { useFormatter } from '../../hooks/useFormatter';
-import { getItemNutrients, getTotals } from '../../rules/amount.rule';
+import { getTotals } from '../../rules/amount.rule';
 import type { Meal } from '../../types/meal.type';
-import { Box } from '../Box';
 import { CardFrame } from './CardFrame';
 import { CardSection } from './CardSection';
 import { IngredientRow } from './IngredientRow';
-import { PanelNutrientLine } from './PanelNutrientLine';
 import { TotalTiles } from './TotalTiles';
 
 export function MealShareCard({ meal }: { meal: Meal }) {
@@ -15,10 +13,7 @@ export function MealShareCard({ meal }: { meal: Meal }) {
       <TotalTiles totals={getTotals(meal.items)} />
       <CardSection title={t('share.ingredients')}>
         {meal.items.map(item => (
-          <Box key={item.id}>
-            <IngredientRow food={item.food} items={[item]} />
-            <PanelNutrientLine nutrients={getItemNutrients(item)} />
-          </Box>
+          <IngredientRow key={item.id} food={item.food} items={[item]} />
         ))}
       </CardSection>
     </CardFrame>

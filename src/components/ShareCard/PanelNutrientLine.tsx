@@ -7,24 +7,28 @@ import { Box } from '../Box';
 
 interface PanelNutrientLineProps {
   nutrients: Nutrients;
-  hasKcal?: boolean;
+  /** A total is colored. An ingredient's line is muted. */
+  isTotal?: boolean;
 }
 
-/** "17 g protein  9 g fiber" in the colors of the dark card. */
-export function PanelNutrientLine({ nutrients, hasKcal }: PanelNutrientLineProps) {
+/** "17 g protein  9 g fiber  ≈ 380 kcal" on the dark card. */
+export function PanelNutrientLine({ nutrients, isTotal }: PanelNutrientLineProps) {
   const { formatKcal, formatNamedGrams } = useFormatter();
   return (
     <Box row wrap style={{ columnGap: SPACING.sm }}>
       {GOAL_NUTRIENTS.map(nutrient => (
-        <AppText key={nutrient} color={`${nutrient}OnPanel`} size="caption">
+        <AppText
+          key={nutrient}
+          color={isTotal ? `${nutrient}OnPanel` : 'onPanelMuted'}
+          size="caption"
+        >
           {formatNamedGrams(nutrients, nutrient)}
         </AppText>
       ))}
-      {hasKcal && (
-        <AppText color="kcalOnPanel" size="caption">
-          {formatKcal(nutrients)}
-        </AppText>
-      )}
+
+      <AppText color={isTotal ? 'kcalOnPanel' : 'onPanelMuted'} size="caption">
+        {formatKcal(nutrients)}
+      </AppText>
     </Box>
   );
 }

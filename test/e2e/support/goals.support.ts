@@ -3,6 +3,7 @@ import { getButton, getField, getOption } from './logging.support';
 /** On Goals: opens the Suggest sheet and fills in its protein fields. */
 export async function enterProteinSuggestion(page, weightKg, gramsPerKg) {
   await getButton(page, 'Suggest a protein goal').click();
+  await getOption(page, 'kg').click();
   await getField(page, 'Body weight').fill(String(weightKg));
   await page.getByRole('radio', { name: `${gramsPerKg} g per kg` }).click();
 }

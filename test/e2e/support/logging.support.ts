@@ -48,6 +48,7 @@ export async function addLabelFood(
 ) {
   await getButton(page, 'Add a label food').click();
   await getField(page, 'Name').fill(name);
+  await getOption(page, '100 g').click();
   await getField(page, 'Protein').fill(String(protein));
   await getField(page, 'Fiber').fill(String(fiber));
   await getField(page, 'Calories').fill(String(kcal));
