@@ -10,8 +10,5 @@ export function createMemoryKeyValueStore(): KeyValueStore {
     async setItem(key, value) {
       valuesByKey.set(key, value);
     },
-    async removeItem(key) {
-      valuesByKey.delete(key);
-    },
   };
 }

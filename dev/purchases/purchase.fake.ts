@@ -14,7 +14,7 @@ interface FakePurchaseOptions {
 }
 
 /** Holds `annual` or `lifetime`. Any other value means that nothing is owned. */
-export const FAKE_ENTITLEMENT_KEY = 'fakeStoreEntitlement';
+const FAKE_ENTITLEMENT_KEY = 'fakeStoreEntitlement';
 
 export const SLOW_RESPONSE_MS = 4000;
 

@@ -2,7 +2,7 @@ import type { LabelValues } from '../../src/types/labelFood.type';
 import type { MealPeriod } from '../../src/types/meal.type';
 
 /** A food is the first search result for `query`, at a multiple of its default amount. */
-export type SampleIngredient = [query: string, factor: number];
+type SampleIngredient = [query: string, factor: number];
 
 export interface SampleDish {
   name: string;

@@ -8,7 +8,6 @@ import type { PurchaseService } from './purchase.interface';
 export interface KeyValueStore {
   getItem(key: string): Promise<string | null>;
   setItem(key: string, value: string): Promise<void>;
-  removeItem(key: string): Promise<void>;
 }
 
 export interface WidgetBridge {

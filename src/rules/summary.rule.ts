@@ -38,7 +38,7 @@ export function roundAgainstGoals(
 }
 
 /** An average that includes an unknown or a lower bound is itself a lower bound. */
-export function averageNutrients(parts: Nutrients[]): Nutrients {
+function averageNutrients(parts: Nutrients[]): Nutrients {
   return parts.length === 0
     ? UNKNOWN_NUTRIENTS
     : scaleNutrients(sumNutrients(parts), 1 / parts.length);

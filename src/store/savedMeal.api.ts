@@ -4,7 +4,6 @@ import {
   listSavedMeals,
   removeSavedMeal,
   restoreSavedMeal,
-  updateSavedMeal,
 } from '../services/savedMeal.service';
 import type { SavedMeal } from '../types/savedMeal.type';
 import { baseApi, callService } from './base.api';
@@ -17,10 +16,6 @@ const savedMealApi = baseApi.injectEndpoints({
     }),
     createFavorite: build.mutation({
       queryFn: callService(createFavorite),
-      invalidatesTags: ['SavedMeals'],
-    }),
-    updateSavedMeal: build.mutation({
-      queryFn: callService(updateSavedMeal),
       invalidatesTags: ['SavedMeals'],
     }),
     changeSavedMeal: build.mutation({
@@ -41,7 +36,6 @@ const savedMealApi = baseApi.injectEndpoints({
 export const {
   useListSavedMealsQuery,
   useCreateFavoriteMutation,
-  useUpdateSavedMealMutation,
   useChangeSavedMealMutation,
   useRemoveSavedMealMutation,
   useRestoreSavedMealMutation,

@@ -7,7 +7,7 @@ export interface MealDraft {
   isNew: boolean;
 }
 
-export interface SavedMealDraft {
+interface SavedMealDraft {
   kind: 'savedMeal';
   record: SavedMeal;
   isNew: boolean;

@@ -1,5 +1,5 @@
 /** Each code has a message under `errors` in the locale files. */
-export type InputErrorCode =
+type InputErrorCode =
   | 'numberRequired'
   | 'notANumber'
   | 'negativeNumber'

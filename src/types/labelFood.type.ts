@@ -1,7 +1,7 @@
 import type { LABEL_BASES } from '../constants/meal.constant';
 import type { Timestamps } from './date.type';
 
-export type LabelBasis = (typeof LABEL_BASES)[number];
+type LabelBasis = (typeof LABEL_BASES)[number];
 
 /** The values as the package prints them, for `basis`. `null` is unknown. */
 export interface LabelValues {

@@ -1,12 +1,11 @@
 import type { KeyValueStore } from '../../../src/platform/platform.interface';
 
 /** Separates the app's keys in `localStorage` from the preview's. */
-export const APP_KEY_PREFIX = 'lupini.app.';
+const APP_KEY_PREFIX = 'lupini.app.';
 
 export const browserKeyValueStore: KeyValueStore = {
   getItem: async key => localStorage.getItem(APP_KEY_PREFIX + key),
   setItem: async (key, value) => localStorage.setItem(APP_KEY_PREFIX + key, value),
-  removeItem: async key => localStorage.removeItem(APP_KEY_PREFIX + key),
 };
 
 export function clearKeyValueStore(): void {

@@ -12,7 +12,6 @@ async function writeEntitlement(entitlement: Entitlement['kind']): Promise<void>
 const entitlementStore: KeyValueStore = {
   getItem: async () => previewSettings.read().entitlement,
   setItem: (_key, kind) => writeEntitlement(kind as Entitlement['kind']),
-  removeItem: () => writeEntitlement('none'),
 };
 
 export const browserPurchaseService = createFakePurchaseService({
