@@ -64,6 +64,10 @@ test("both platforms have the package's version", () => {
   expect(new Set(versions)).toEqual(new Set([readJson('package.json').version]));
 });
 
+test("app.json has the package's version", () => {
+  expect(readJson('app.json').version).toBe(readJson('package.json').version);
+});
+
 test('both platforms bundle the catalog files that the app opens', () => {
   const files = listCaptures(
     readText('src/platform/phone/catalog.phone.ts'),

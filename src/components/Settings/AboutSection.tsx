@@ -1,6 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
-import { version } from '../../../package.json';
+import { version } from '../../../app.json';
 import { AppText } from '../AppText';
 import { Box } from '../Box';
 import { BrandMark } from '../BrandMark';
