@@ -1,7 +1,6 @@
 import { parseGoalForm } from '../rules/goalForm.rule';
 import { useSaveGoalsMutation } from '../store/diary.api';
-import type { Goals } from '../types/goal.type';
-import type { GoalForm } from '../types/goalForm.type';
+import type { GoalForm, Goals } from '../types/goal.type';
 import type { GoalSuggestion } from '../types/intake.type';
 import type { GoalNutrient } from '../types/nutrient.type';
 import { useFormatter } from './useFormatter';

@@ -6,8 +6,7 @@ import {
   restorePurchases,
   type EntitlementThunk,
 } from '../store/entitlement.thunk';
-import type { PurchaseNotice, PurchaseOperation } from '../types/paywall.type';
-import type { ProductKind } from '../types/purchase.type';
+import type { ProductKind, PurchaseNotice, PurchaseOperation } from '../types/purchase.type';
 import { useAppDispatch } from './useStore';
 import { useToast } from './useToast';
 

@@ -1,5 +1,4 @@
-import type { Goals } from '../types/goal.type';
-import type { GoalForm } from '../types/goalForm.type';
+import type { GoalForm, Goals } from '../types/goal.type';
 import type { ParsedForm } from '../types/input.type';
 import { parseGoal } from './goal.rule';
 

@@ -1,5 +1,9 @@
-import type { PurchaseNotice, PurchaseOperation, PurchaseResponse } from '../types/paywall.type';
-import type { Entitlement } from '../types/purchase.type';
+import type {
+  Entitlement,
+  PurchaseNotice,
+  PurchaseOperation,
+  PurchaseResponse,
+} from '../types/purchase.type';
 
 /** Returns `null` if `response` grants Plus. */
 export function getPurchaseNotice(

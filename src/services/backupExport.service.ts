@@ -5,7 +5,7 @@ import type { ShareOutcome } from '../platform/file.interface';
 import type { CoverStore } from '../platform/image.interface';
 import { serializeBackup } from '../rules/backupWriter.rule';
 import { selectRecords } from '../storage/backup.storage';
-import { readBackupPreferences } from '../storage/backupPreference.storage';
+import { readBackupPreferences } from '../storage/preference.storage';
 import type { Backup, BackupCover } from '../types/backup.type';
 import type { SavedMeal } from '../types/savedMeal.type';
 import type { ServiceContext } from './context.service';

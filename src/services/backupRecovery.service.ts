@@ -1,4 +1,4 @@
-import { readBackupPreferences } from '../storage/backupPreference.storage';
+import { readBackupPreferences } from '../storage/preference.storage';
 import { restoreBackup, type RestoreRequest, type RestoreResult } from './backupRestore.service';
 import type { ServiceContext } from './context.service';
 

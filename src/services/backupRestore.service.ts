@@ -7,7 +7,7 @@ import {
   isDiaryEmpty,
 } from '../rules/backupMerge.rule';
 import { deleteAllRecords, selectRecords, upsertRecords } from '../storage/backup.storage';
-import { readBackupPreferences, writeBackupPreferences } from '../storage/backupPreference.storage';
+import { readBackupPreferences, writeBackupPreferences } from '../storage/preference.storage';
 import type {
   Backup,
   BackupPreferences,

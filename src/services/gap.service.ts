@@ -3,7 +3,7 @@ import { listFoodIds } from '../rules/food.rule';
 import { buildGap } from '../rules/gap.rule';
 import { listGapCandidates, MAX_EVERYDAY_RANK } from '../rules/gapCandidate.rule';
 import { convertLabelToFood } from '../rules/labelFood.rule';
-import { selectReadyToEatFlags } from '../storage/readyToEat.storage';
+import { selectReadyToEatFlags } from '../storage/catalogFood.storage';
 import type { DateKey } from '../types/date.type';
 import type { WeightUnit } from '../types/food.type';
 import type { DayGaps, GapCandidate, RankedFood } from '../types/gap.type';

@@ -2,8 +2,9 @@ import { isEqual } from 'es-toolkit';
 import type { SqlExecutor } from '../platform/database.interface';
 import { validateItems } from '../rules/meal.rule';
 import { parseName } from '../rules/name.rule';
-import { deleteMeals, findMeal, upsertMeals } from '../storage/meal.storage';
+import { deleteMeals, findMeal, selectLoggedDates, upsertMeals } from '../storage/meal.storage';
 import { upsertRecents } from '../storage/recent.storage';
+import type { DateKey } from '../types/date.type';
 import type { Meal } from '../types/meal.type';
 import type { ServiceContext } from './context.service';
 import { assertValid } from './validation.service';
@@ -43,4 +44,8 @@ export function removeMeal({ diary }: ServiceContext, id: string): Promise<Meal>
 /** Undoes `removeMeal`. Timestamps and recents stay as they were. */
 export function restoreMeal({ diary }: ServiceContext, meal: Meal): Promise<void> {
   return diary.write(sql => upsertMeals(sql, [meal]));
+}
+
+export function listLoggedDates({ diary }: ServiceContext): Promise<DateKey[]> {
+  return diary.read(selectLoggedDates);
 }

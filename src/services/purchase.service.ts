@@ -1,6 +1,5 @@
 import type { PurchaseService } from '../platform/purchase.interface';
-import type { PurchaseResponse } from '../types/paywall.type';
-import type { Product, PurchaseResult } from '../types/purchase.type';
+import type { Product, PurchaseResponse, PurchaseResult } from '../types/purchase.type';
 import type { ServiceContext } from './context.service';
 
 export type PurchaseRequest<Value> = (purchases: PurchaseService) => Promise<PurchaseResult<Value>>;

@@ -1,6 +1,6 @@
 import { findFirstEligibleWeek } from '../rules/review.rule';
 import { summarizeDays } from '../rules/summary.rule';
-import { selectLoggedDates } from '../storage/loggedDate.storage';
+import { selectLoggedDates } from '../storage/meal.storage';
 import type { DateRange } from '../types/date.type';
 import type { Week } from '../types/week.type';
 import type { ServiceContext } from './context.service';

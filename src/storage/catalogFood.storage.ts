@@ -36,6 +36,21 @@ export async function selectReadyToEatFoods(catalog: SqlExecutor, maxRank: numbe
   return rows.map(row => ({ food: parseFoodRow(row), rank: row.rank }));
 }
 
+/** Returns the `readyToEat` flag of each everyday food among `ids`. Table records have none. */
+export async function selectReadyToEatFlags(
+  catalog: SqlExecutor,
+  ids: string[],
+): Promise<Map<string, boolean>> {
+  const rows = await catalog.execute<{ id: string; is_ready_to_eat: number }>(
+    `SELECT food.id, everyday_food.is_ready_to_eat
+     FROM json_each(?) AS requested
+     CROSS JOIN food ON food.id = requested.value
+     CROSS JOIN everyday_food USING (food_number)`,
+    [JSON.stringify(ids)],
+  );
+  return new Map(rows.map(row => [row.id, row.is_ready_to_eat === 1]));
+}
+
 async function selectFoods(
   catalog: SqlExecutor,
   column: 'id' | 'food_number',

@@ -35,6 +35,14 @@ export async function selectLatestMeals(
   return decodeItems(sql, rows.reverse());
 }
 
+/** Returns each date that has a meal, oldest first. */
+export async function selectLoggedDates(sql: SqlExecutor): Promise<DateKey[]> {
+  const rows = await sql.execute<{ date: DateKey }>(
+    'SELECT DISTINCT date FROM meals ORDER BY date',
+  );
+  return rows.map(row => row.date);
+}
+
 export async function findMeal(sql: SqlExecutor, id: string): Promise<Meal | undefined> {
   const [meal] = await decodeItems(sql, await table.findRows(sql, [id]));
   return meal;

@@ -1,9 +1,10 @@
-import { attempt } from 'es-toolkit';
+import { attempt, pick } from 'es-toolkit';
 import { z } from 'zod';
 import { LANGUAGES } from '../constants/language.constant';
 import { THEME_CHOICES } from '../constants/theme.constant';
 import { WEIGHT_UNITS } from '../constants/unit.constant';
 import type { KeyValueStore } from '../platform/platform.interface';
+import type { BackupPreferences } from '../types/backup.type';
 import type { Preferences } from '../types/preference.type';
 
 // Each setting has its own fallback, so one damaged value does not reset the others.
@@ -50,4 +51,18 @@ export async function writePreferences(
   for (const [key, value] of Object.entries(changes)) {
     await store.setItem(key, JSON.stringify(value));
   }
+}
+
+export async function readBackupPreferences(store: KeyValueStore): Promise<BackupPreferences> {
+  const { settings, reviewUnlock } = await readPreferences(store);
+  return { settings: pick(settings, ['language', 'unit', 'theme']), reviewUnlock };
+}
+
+/** Keeps the settings that a backup does not hold. */
+export async function writeBackupPreferences(
+  store: KeyValueStore,
+  { settings, reviewUnlock }: BackupPreferences,
+): Promise<void> {
+  const stored = await readPreferences(store);
+  await writePreferences(store, { reviewUnlock, settings: { ...stored.settings, ...settings } });
 }

@@ -1,4 +1,4 @@
-import { listLoggedDates } from '../services/calendar.service';
+import { listLoggedDates } from '../services/meal.service';
 import type { DateKey } from '../types/date.type';
 import { baseApi, callService } from './base.api';
 

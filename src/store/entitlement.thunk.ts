@@ -1,6 +1,5 @@
 import { sendPurchaseRequest, type PurchaseRequest } from '../services/purchase.service';
-import type { PurchaseResponse } from '../types/paywall.type';
-import type { Entitlement, ProductKind } from '../types/purchase.type';
+import type { Entitlement, ProductKind, PurchaseResponse } from '../types/purchase.type';
 import { selectEntitlement } from './preference.slice';
 import { savePreferences } from './preference.thunk';
 import type { AppThunk } from './root.reducer';

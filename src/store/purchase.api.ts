@@ -1,6 +1,5 @@
 import { getProducts } from '../services/purchase.service';
-import type { PurchaseResponse } from '../types/paywall.type';
-import type { Product } from '../types/purchase.type';
+import type { Product, PurchaseResponse } from '../types/purchase.type';
 import { baseApi, callService } from './base.api';
 
 const purchaseApi = baseApi.injectEndpoints({

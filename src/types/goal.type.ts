@@ -1,4 +1,5 @@
 import type { DateKey } from './date.type';
+import type { GoalNutrient } from './nutrient.type';
 
 /** Grams a day. A source is the id of a citation, or `null` for a goal set by hand. */
 export interface Goals {
@@ -12,3 +13,6 @@ export interface DatedGoals extends Goals {
   effectiveFrom: DateKey;
   updatedAt: string;
 }
+
+/** `Goals`, with each figure as it was typed. */
+export type GoalForm = Omit<Goals, GoalNutrient> & Record<GoalNutrient, string>;

@@ -17,3 +17,14 @@ export type PurchaseFailure = 'offline' | 'refused' | 'cancelled';
 
 export type PurchaseResult<Value> =
   { status: 'success'; value: Value } | { status: PurchaseFailure };
+
+/** `unavailable`: the build has no `PurchaseService`. `failed`: the call rejected. */
+type ServiceError = 'unavailable' | 'failed';
+
+export type PurchaseResponse<Value> = PurchaseResult<Value> | { status: ServiceError };
+
+export type PurchaseOperation = 'purchase' | 'restore';
+
+/** Why an operation ended without Plus. Each has a message under `paywall.notices`. */
+export type PurchaseNotice =
+  PurchaseFailure | ServiceError | 'aborted' | 'restoreOffline' | 'nothingToRestore';

@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { useAnnouncement } from '../../hooks/useAnnouncement';
-import type { PurchaseNotice } from '../../types/paywall.type';
+import type { PurchaseNotice } from '../../types/purchase.type';
 import { Banner } from '../Banner';
 
 const ERROR_NOTICES: PurchaseNotice[] = ['offline', 'restoreOffline', 'refused', 'failed'];
