@@ -1,5 +1,5 @@
 import { readFile } from 'node:fs/promises';
-import path from 'node:path';
+import { DATABASE_PATH } from '../../catalog/paths.constant';
 import type { DatabaseProvider } from '../../src/platform/database.interface';
 import type { CoverStore } from '../../src/platform/image.interface';
 import { type NodeDatabase, openNodeDatabase } from './sqlite.node';
@@ -14,8 +14,6 @@ export interface MemoryDatabaseProvider extends DatabaseProvider {
   /** Replaces the diary file that the next `openDiary` opens. */
   writeDiaryFile(bytes: Uint8Array): Promise<void>;
 }
-
-const CATALOG_PATH = path.join(__dirname, '../../catalog/output/catalog.sqlite');
 
 /**
  * Keeps the diary file in memory between connections. Opening a diary that is already open
@@ -62,7 +60,7 @@ export function createMemoryDatabaseProvider(covers: CoverStore): MemoryDatabase
 let sharedCatalog: Promise<NodeDatabase> | undefined;
 
 async function loadCatalog(): Promise<NodeDatabase> {
-  const catalog = await openNodeDatabase(await readFile(CATALOG_PATH));
+  const catalog = await openNodeDatabase(await readFile(DATABASE_PATH));
   await catalog.execute('PRAGMA query_only = ON');
   return catalog;
 }

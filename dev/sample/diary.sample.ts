@@ -2,7 +2,7 @@ import { addMinutes } from 'date-fns/addMinutes';
 import { memoize, range } from 'es-toolkit';
 import { v4 as createId } from 'uuid';
 import { MEAL_PERIODS } from '../../src/constants/meal.constant';
-import { listDates, parseDateKey, shiftDate, toDateKey } from '../../src/helpers/date.helper';
+import { getRecentRange, listDates, parseDateKey, toDateKey } from '../../src/helpers/date.helper';
 import type { SqlExecutor } from '../../src/platform/database.interface';
 import type { AppPlatform } from '../../src/platform/platform.interface';
 import { convertLabelToFood } from '../../src/rules/labelFood.rule';
@@ -55,8 +55,7 @@ export async function seedSampleDiary(
   const { dayCount, savedMealCount = 6, labelFoodCount = SAMPLE_LABELS.length } = options;
   const { diary, catalog } = createServiceContext(platform);
   const now = platform.clock.getNow();
-  const end = toDateKey(now);
-  const start = shiftDate(end, 1 - dayCount);
+  const { start, end } = getRecentRange(toDateKey(now), dayCount);
   const resolveDish = memoize((dish: SampleDish) => findIngredients(catalog, dish));
 
   const labelFoods = createLabelFoods(labelFoodCount, now);

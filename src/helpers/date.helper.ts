@@ -38,3 +38,12 @@ export function getWeekRange(date: DateKey, regionCode: string): DateRange {
 export function getMinuteOfDay(date: Date): number {
   return date.getHours() * 60 + date.getMinutes();
 }
+
+/** Returns the `dayCount` days that end with `today`. */
+export function getRecentRange(today: DateKey, dayCount: number): DateRange {
+  return { start: shiftDate(today, 1 - dayCount), end: today };
+}
+
+export function isDateInRange(date: DateKey, { start, end }: DateRange): boolean {
+  return start <= date && date <= end;
+}

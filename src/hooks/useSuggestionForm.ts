@@ -1,7 +1,8 @@
 import { useState } from 'react';
 import { GOAL_RANGES } from '../constants/limits.constant';
 import { FIBER_REFERENCES, PROTEIN_REFERENCES } from '../data/intake.data';
-import { isInGoalRange, suggestFiber, suggestProtein } from '../rules/intake.rule';
+import { isInGoalRange } from '../rules/goal.rule';
+import { suggestFiber, suggestProtein } from '../rules/intake.rule';
 import { selectIsUsRegion } from '../store/environment.slice';
 import type { FiberInput, ProteinInput } from '../types/intake.type';
 import { useFormatter } from './useFormatter';

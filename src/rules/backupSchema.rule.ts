@@ -79,7 +79,9 @@ const labelFood = z.object({
   updatedAt: timestamp,
 });
 
-export const recordSchemas = { food, amount, meal, savedMeal };
+const reviewUnlock = z.object({ weekStart: z.iso.date(), unlockedFree: z.boolean() });
+
+export const recordSchemas = { food, amount, meal, savedMeal, reviewUnlock };
 
 export const backupHeaderSchema = z.object({ schemaVersion: z.int().positive() });
 
@@ -94,7 +96,7 @@ export const backupFileSchema = z.object({
     unit: z.enum(WEIGHT_UNITS),
     theme: z.enum(THEME_CHOICES),
   }),
-  reviewUnlock: z.object({ weekStart: z.iso.date(), unlockedFree: z.boolean() }).nullable(),
+  reviewUnlock: reviewUnlock.nullable(),
   meals: z.array(meal),
   savedMeals: z.array(savedMeal),
   labelFoods: z.array(labelFood),

@@ -1,9 +1,6 @@
-import { round } from 'es-toolkit';
 import { GOAL_RANGES } from '../constants/limits.constant';
-import { parseNumber } from '../helpers/number.helper';
 import type { DateKey } from '../types/date.type';
 import type { DatedGoals } from '../types/goal.type';
-import type { Parsed } from '../types/input.type';
 import type { GoalNutrient } from '../types/nutrient.type';
 import { FLOAT_TOLERANCE } from './nutrient.rule';
 
@@ -21,14 +18,13 @@ export function findGoalsForDate(history: DatedGoals[], date: DateKey): DatedGoa
   return history.filter(goals => goals.effectiveFrom <= date).at(-1) ?? history[0] ?? null;
 }
 
-/** A goal keeps one decimal, the precision at which totals are shown. */
-export function parseGoal(text: string, nutrient: GoalNutrient): Parsed<number> {
-  const { value: grams, error } = parseNumber(text, 'g');
-  if (error) {
-    return { error };
-  }
+export function isInGoalRange({
+  nutrient,
+  grams,
+}: {
+  nutrient: GoalNutrient;
+  grams: number;
+}): boolean {
   const { min, max } = GOAL_RANGES[nutrient];
-  return grams < min || grams > max
-    ? { error: { code: 'outOfRange', parameters: { min, max } } }
-    : { value: round(grams, 1) };
+  return grams >= min && grams <= max;
 }

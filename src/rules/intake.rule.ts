@@ -1,4 +1,3 @@
-import { GOAL_RANGES } from '../constants/limits.constant';
 import { CITATIONS, US_FIBER_GRAMS } from '../data/intake.data';
 import { parseMeasure } from '../helpers/number.helper';
 import type { Parsed } from '../types/input.type';
@@ -53,11 +52,6 @@ function getUsFiberGrams(input: FiberInput): number | null {
 export function suggestFiber(input: FiberInput): GoalSuggestion | null {
   const grams = input.reference.grams ?? getUsFiberGrams(input);
   return grams === null ? null : { nutrient: 'fiber', grams, source: input.reference.source };
-}
-
-export function isInGoalRange({ nutrient, grams }: GoalSuggestion): boolean {
-  const { min, max } = GOAL_RANGES[nutrient];
-  return grams >= min && grams <= max;
 }
 
 /** A restored backup can hold any text as a goal's source. */

@@ -1,14 +1,10 @@
 import { MAX_REPORT_DAY_COUNT } from '../constants/report.constant';
-import { shiftDate } from '../helpers/date.helper';
+import { isDateInRange, shiftDate } from '../helpers/date.helper';
 import type { DateKey, DateRange } from '../types/date.type';
 
-export function getRecentRange(today: DateKey, dayCount: number): DateRange {
-  return { start: shiftDate(today, 1 - dayCount), end: today };
-}
-
 /** Ends a range that is still running at `today`, so that days to come do not count as unlogged. */
-export function trimFutureDays({ start, end }: DateRange, today: DateKey): DateRange {
-  return { start, end: start <= today && today < end ? today : end };
+export function trimFutureDays(range: DateRange, today: DateKey): DateRange {
+  return isDateInRange(today, range) ? { start: range.start, end: today } : range;
 }
 
 /** Moves one end of `range`. If it passes the other end, the range becomes that one day. */

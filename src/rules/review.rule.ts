@@ -1,4 +1,4 @@
-import { getWeekRange, shiftDate } from '../helpers/date.helper';
+import { getWeekRange, isDateInRange, shiftDate } from '../helpers/date.helper';
 import type { DateKey, DateRange } from '../types/date.type';
 import type { ReviewUnlock } from '../types/preference.type';
 import type { ReviewAccess } from '../types/week.type';
@@ -44,7 +44,7 @@ export function getReviewAccess(
     return { status: 'pending', range: week };
   }
   const middleDate = shiftDate(freeRange.start, 3);
-  return week.start <= middleDate && middleDate <= week.end
+  return isDateInRange(middleDate, week)
     ? { status: 'free', range: freeRange }
     : { status: 'locked', range: week };
 }

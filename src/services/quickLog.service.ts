@@ -3,12 +3,12 @@ import type { SqlExecutor } from '../platform/database.interface';
 import { createItems, createMeal, findJoinableMeal } from '../rules/meal.rule';
 import { deleteMeals, findMeal, selectMealsInRange } from '../storage/meal.storage';
 import { deleteRecents, findRecents, upsertRecents } from '../storage/recent.storage';
-import { findSavedMeals } from '../storage/savedMeal.storage';
 import type { DateKey } from '../types/date.type';
 import type { FoodAmount } from '../types/food.type';
 import type { LogReceipt, Meal, MealItem } from '../types/meal.type';
 import type { ServiceContext } from './context.service';
 import { writeMeal } from './meal.service';
+import { getSavedMeal } from './savedMeal.service';
 import { refreshItems } from './userFood.service';
 
 export type QuickLogRequest = { date: DateKey } & (
@@ -69,10 +69,7 @@ async function planLog(sql: SqlExecutor, request: QuickLogRequest, now: Date): P
     }
     case 'favorite': {
       const { savedMealId, servings } = request;
-      const [favorite] = await findSavedMeals(sql, [savedMealId]);
-      if (!favorite) {
-        throw new Error(`No saved meal has savedMealId "${savedMealId}"`);
-      }
+      const favorite = await getSavedMeal(sql, savedMealId);
       return {
         target: { ...newMeal, name: favorite.name, sourceSavedMealId: savedMealId, servings },
         addedItems: createItems(await refreshItems(sql, favorite.items), servings),

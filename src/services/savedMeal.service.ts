@@ -74,7 +74,7 @@ export function restoreSavedMeal({ diary }: ServiceContext, savedMeal: SavedMeal
   return diary.write(sql => storeSavedMeal(sql, savedMeal));
 }
 
-async function getSavedMeal(sql: SqlExecutor, id: string): Promise<SavedMeal> {
+export async function getSavedMeal(sql: SqlExecutor, id: string): Promise<SavedMeal> {
   const [savedMeal] = await findSavedMeals(sql, [id]);
   if (!savedMeal) {
     throw new Error(`No saved meal has id "${id}"`);

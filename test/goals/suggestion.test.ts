@@ -1,10 +1,6 @@
 import { FIBER_REFERENCES, PROTEIN_REFERENCES } from '../../src/data/intake.data';
-import {
-  isCitationId,
-  isInGoalRange,
-  suggestFiber,
-  suggestProtein,
-} from '../../src/rules/intake.rule';
+import { isInGoalRange } from '../../src/rules/goal.rule';
+import { isCitationId, suggestFiber, suggestProtein } from '../../src/rules/intake.rule';
 
 function getProteinResult(weightText, gramsPerKg, weightUnit = 'kg') {
   const reference = PROTEIN_REFERENCES.find(candidate => candidate.gramsPerKg === gramsPerKg);

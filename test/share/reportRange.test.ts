@@ -1,9 +1,5 @@
-import {
-  getRecentRange,
-  isRangeTooLong,
-  setRangeBound,
-  trimFutureDays,
-} from '../../src/rules/reportRange.rule';
+import { getRecentRange } from '../../src/helpers/date.helper';
+import { isRangeTooLong, setRangeBound, trimFutureDays } from '../../src/rules/reportRange.rule';
 import { createTestContext, TODAY } from '../support/diary.support';
 import { generateReport, WEEK } from './report.support';
 

@@ -1,4 +1,4 @@
-import { format } from 'date-fns';
+import { toDateKey } from '../../../src/helpers/date.helper';
 import { widgetSnapshot } from '../state/widget.state';
 import { usePhoneTime } from './clock.hook';
 import { useSharedState } from './state.hook';
@@ -6,7 +6,7 @@ import { WidgetRingView } from './WidgetRingView';
 
 export function WidgetSection() {
   const [snapshot] = useSharedState(widgetSnapshot);
-  const today = format(usePhoneTime(), 'yyyy-MM-dd');
+  const today = toDateKey(usePhoneTime());
   const content = snapshot?.date === today ? snapshot.content : snapshot?.zeroContent;
 
   return (

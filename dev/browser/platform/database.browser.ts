@@ -1,7 +1,7 @@
 import { wrap } from 'comlink';
 import type { DatabaseProvider, SqlValue } from '../../../src/platform/database.interface';
 import { diaryGeneration } from '../state/diary.state';
-import { previewSettings } from '../state/settings.state';
+import { changePreviewSettings, previewSettings } from '../state/settings.state';
 import type { OpenStorage, StorageOptions } from './sqlite.worker';
 
 const WRITE_STATEMENT_PATTERN = /\b(ALTER|CREATE|DELETE|DROP|INSERT|REPLACE INTO|UPDATE)\b/i;
@@ -49,7 +49,7 @@ export async function openBrowserDatabases(options: StorageOptions): Promise<Dat
     },
     async archiveDiary() {
       diaryGeneration.write(diaryGeneration.read() + 1);
-      previewSettings.write({ ...previewSettings.read(), isDiaryDamaged: false });
+      changePreviewSettings({ isDiaryDamaged: false });
     },
   };
 }

@@ -1,6 +1,6 @@
 import type { DocumentPicker } from '../../../src/platform/file.interface';
 import type { PhotoPicker } from '../../../src/platform/image.interface';
-import { previewSettings } from '../state/settings.state';
+import { changePreviewSettings, previewSettings } from '../state/settings.state';
 
 const JPEG_QUALITY = 0.8;
 
@@ -50,7 +50,7 @@ export const browserPhotoPicker: PhotoPicker = {
   },
   async openPermissionSettings() {
     if (window.confirm('Phone settings: allow Lupini to use your photos?')) {
-      previewSettings.write({ ...previewSettings.read(), photoPermission: 'granted' });
+      changePreviewSettings({ photoPermission: 'granted' });
     }
   },
 };

@@ -42,6 +42,10 @@ export const DEFAULT_PREVIEW_SETTINGS: PreviewSettings = {
 
 export const previewSettings = createSharedState('settings', DEFAULT_PREVIEW_SETTINGS);
 
+export function changePreviewSettings(changes: Partial<PreviewSettings>): void {
+  previewSettings.write({ ...previewSettings.read(), ...changes });
+}
+
 export function createClockOverride(dateTime: string): ClockOverride {
   return { dateTime, setAtMs: Date.now() };
 }

@@ -1,7 +1,8 @@
 import { isEqual } from 'es-toolkit';
 import { useTranslation } from 'react-i18next';
 import { TREND_DAY_COUNTS } from '../../constants/insights.constant';
-import { getRecentRange, trimFutureDays } from '../../rules/reportRange.rule';
+import { getRecentRange } from '../../helpers/date.helper';
+import { trimFutureDays } from '../../rules/reportRange.rule';
 import type { DateKey, DateRange } from '../../types/date.type';
 import { PillSwitch } from '../PillSwitch';
 
