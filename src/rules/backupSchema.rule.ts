@@ -1,3 +1,4 @@
+import { minutesInDay } from 'date-fns/constants';
 import { z } from 'zod';
 import { BACKUP_SCHEMA_VERSION } from '../constants/backup.constant';
 import { FOOD_GROUPS, FOOD_KINDS, FOOD_SOURCES, NUTRIENTS } from '../constants/food.constant';
@@ -8,8 +9,6 @@ import { THEME_CHOICES } from '../constants/theme.constant';
 import { BASE_UNITS, PORTION_UNITS, UNITS, WEIGHT_UNITS } from '../constants/unit.constant';
 import { parseName } from './name.rule';
 import { validatePortionCount } from './savedMeal.rule';
-
-const MINUTES_PER_DAY = 24 * 60;
 
 const id = z.string().min(1);
 const name = z.string().refine(text => !parseName(text).error);
@@ -46,7 +45,7 @@ const food = z.object({
 const meal = z.object({
   id,
   date: z.iso.date(),
-  minuteOfDay: z.int().nonnegative().lt(MINUTES_PER_DAY).nullable(),
+  minuteOfDay: z.int().nonnegative().lt(minutesInDay).nullable(),
   period: z.enum(MEAL_PERIODS),
   name: name.nullable(),
   items: z.array(item).min(1),

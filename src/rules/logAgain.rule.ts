@@ -1,3 +1,4 @@
+import { minutesInDay } from 'date-fns/constants';
 import { groupBy, orderBy, sumBy } from 'es-toolkit';
 import { getMinuteOfDay, toDateKey } from '../helpers/date.helper';
 import type { LogAgainSuggestion, Meal } from '../types/meal.type';
@@ -11,8 +12,6 @@ interface Occurrence {
   suggestion: LogAgainSuggestion;
   weight: number;
 }
-
-const MINUTES_PER_DAY = 24 * 60;
 
 /** A meal eaten this many minutes from the current time of day counts half. */
 const HALF_WEIGHT_MINUTES = 90;
@@ -54,7 +53,7 @@ function getMealWeight(meal: Meal, now: Date): number {
     return 0;
   }
   const difference = Math.abs(getMealMinute(meal) - getMinuteOfDay(now));
-  const distanceMinutes = Math.min(difference, MINUTES_PER_DAY - difference);
+  const distanceMinutes = Math.min(difference, minutesInDay - difference);
   return 1 / (1 + (distanceMinutes / HALF_WEIGHT_MINUTES) ** 3);
 }
 

@@ -1,3 +1,4 @@
+import { noop } from 'es-toolkit';
 import type { SqlExecutor } from '../platform/database.interface';
 
 export type Operation<Result> = (sql: SqlExecutor) => Promise<Result>;
@@ -11,7 +12,7 @@ export async function runTransaction<Result>(sql: SqlExecutor, operation: Operat
     return result;
   } catch (error) {
     // After SQLITE_FULL or SQLITE_IOERR, SQLite may have rolled back already, and ROLLBACK fails.
-    await sql.execute('ROLLBACK').catch(() => undefined);
+    await sql.execute('ROLLBACK').catch(noop);
     throw error;
   }
 }

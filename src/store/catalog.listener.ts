@@ -1,3 +1,4 @@
+import { noop } from 'es-toolkit';
 import { draftApi } from './draft.api';
 import type { StartListening } from './root.reducer';
 
@@ -7,7 +8,7 @@ export function startCatalogListener(startListening: StartListening): void {
     matcher: draftApi.endpoints.loadDraft.matchFulfilled,
     effect: async (_action, { extra: { catalog } }) => {
       // After a failure here, the first search tries again and reports it.
-      await catalog.execute('SELECT 1').catch(() => undefined);
+      await catalog.execute('SELECT 1').catch(noop);
     },
   });
 }

@@ -1,3 +1,4 @@
+import { noop } from 'es-toolkit';
 import { removeUnusedCovers } from '../services/cover.service';
 import { draftApi } from './draft.api';
 import type { StartListening } from './root.reducer';
@@ -9,7 +10,7 @@ export function startCoverListener(startListening: StartListening): void {
     effect: async (_action, { extra, unsubscribe }) => {
       unsubscribe();
       // A failure only leaves the files until the next start.
-      await removeUnusedCovers(extra).catch(() => undefined);
+      await removeUnusedCovers(extra).catch(noop);
     },
   });
 }

@@ -1,3 +1,4 @@
+import { noop } from 'es-toolkit';
 import { persistDraft } from '../services/draft.service';
 import { selectUnsavedDraft } from './draft.slice';
 import type { StartListening } from './root.reducer';
@@ -9,7 +10,7 @@ export function startDraftListener(startListening: StartListening): void {
       selectUnsavedDraft(state) !== selectUnsavedDraft(previousState),
     effect: async (_action, { extra, getState }) => {
       // If this write fails, the draft is still in memory, and Save reports the storage failure.
-      await persistDraft(extra, selectUnsavedDraft(getState())).catch(() => undefined);
+      await persistDraft(extra, selectUnsavedDraft(getState())).catch(noop);
     },
   });
 }

@@ -1,3 +1,4 @@
+import { noop } from 'es-toolkit';
 import { sendPurchaseRequest, type PurchaseRequest } from '../services/purchase.service';
 import type { Entitlement, ProductKind, PurchaseResponse } from '../types/purchase.type';
 import { selectEntitlement } from './preference.slice';
@@ -22,7 +23,7 @@ export function requestEntitlement(request: PurchaseRequest<Entitlement>): Entit
       return { status: 'success', value: cachedEntitlement };
     }
     // If this write fails, the entitlement still applies in memory, and the next check stores it.
-    await dispatch(savePreferences({ entitlement: response.value })).catch(() => undefined);
+    await dispatch(savePreferences({ entitlement: response.value })).catch(noop);
     return response;
   };
 }

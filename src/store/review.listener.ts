@@ -1,3 +1,4 @@
+import { noop } from 'es-toolkit';
 import { selectDeviceLocale } from './environment.slice';
 import { startApp } from './lifecycle.action';
 import { selectReviewUnlock } from './preference.slice';
@@ -36,7 +37,7 @@ export function startReviewListener(startListening: StartListening): void {
       if (week && selectPendingRegionCode(getState()) !== null) {
         const reviewUnlock = { weekStart: week.start, unlockedFree: true };
         // If this write fails, the review is open in memory and is recorded at the next start.
-        await dispatch(savePreferences({ reviewUnlock })).catch(() => undefined);
+        await dispatch(savePreferences({ reviewUnlock })).catch(noop);
       }
     },
   });
