@@ -1,5 +1,6 @@
 import { range, round } from 'es-toolkit';
 import { REPORT_CONTENT_WIDTH, REPORT_HEIGHTS } from '../constants/report.constant';
+import { BAR_WIDTH_RATIO, buildGoalPath, getAxisMax, type PlotArea } from '../rules/barChart.rule';
 import { isLowerBound } from '../rules/nutrient.rule';
 import { isPointAtGoal } from '../rules/trend.rule';
 import type { TrendPoint } from '../types/insights.type';
@@ -14,7 +15,6 @@ const TOP = 20;
 const BOTTOM = REPORT_HEIGHTS.chart - 20;
 
 const MAX_BAR_WIDTH = 44;
-const BAR_WIDTH_RATIO = 0.7;
 const MAX_GRID_STEP_COUNT = 4;
 const GRID_STEP_MULTIPLE = 10;
 const MAX_DATE_LABEL_COUNT = 7;
@@ -23,11 +23,11 @@ const DATE_LABEL_WIDTH = 64;
 /** With more bars than this, their figures would overlap. */
 const MAX_FIGURE_COUNT = 14;
 
-interface Plot {
+interface Plot extends PlotArea {
   points: TrendPoint[];
   nutrient: GoalNutrient;
-  slotWidth: number;
-  /** Returns the center of the slot at `index`. */
+  columnWidth: number;
+  /** Returns the center of the column at `index`. */
   getX: (index: number) => number;
   getY: (grams: number) => number;
 }
@@ -39,14 +39,15 @@ export function renderPlot(
   formatter: Formatter,
 ): Markup {
   const gridValues = listGridValues(points, nutrient);
-  const maxGrams = Math.max(...gridValues);
-  const slotWidth = (RIGHT - LEFT) / points.length;
+  const area = { width: RIGHT - LEFT, height: BOTTOM - TOP, maxValue: Math.max(...gridValues) };
+  const columnWidth = area.width / points.length;
   const plot: Plot = {
+    ...area,
     points,
     nutrient,
-    slotWidth,
-    getX: index => round(LEFT + (index + 0.5) * slotWidth, 1),
-    getY: grams => round(BOTTOM - (grams / maxGrams) * (BOTTOM - TOP), 1),
+    columnWidth,
+    getX: index => round(LEFT + (index + 0.5) * columnWidth, 1),
+    getY: grams => round(BOTTOM - (grams / area.maxValue) * area.height, 1),
   };
   const gridlines = gridValues.map(
     grams => markup`
@@ -61,16 +62,16 @@ export function renderPlot(
 
 function listGridValues(points: TrendPoint[], nutrient: GoalNutrient): number[] {
   const values = points.flatMap(({ summary }) => [
-    summary.averages[nutrient] ?? 0,
-    summary.averageGoals[nutrient] ?? 0,
+    summary.averages[nutrient],
+    summary.averageGoals[nutrient],
   ]);
-  const maxValue = Math.max(1, ...values);
-  const step = Math.ceil(maxValue / MAX_GRID_STEP_COUNT / GRID_STEP_MULTIPLE) * GRID_STEP_MULTIPLE;
+  const maxValue = getAxisMax(values);
+  const step = getAxisMax([maxValue / MAX_GRID_STEP_COUNT], GRID_STEP_MULTIPLE);
   return range(0, maxValue + step, step);
 }
 
-function renderBars({ points, nutrient, slotWidth, getX, getY }: Plot): Markup[] {
-  const width = round(Math.min(slotWidth * BAR_WIDTH_RATIO, MAX_BAR_WIDTH), 1);
+function renderBars({ points, nutrient, columnWidth, getX, getY }: Plot): Markup[] {
+  const width = round(Math.min(columnWidth * BAR_WIDTH_RATIO, MAX_BAR_WIDTH), 1);
   return points.flatMap((point, index) => {
     const grams = point.summary.averages[nutrient];
     if (grams === null) {
@@ -85,15 +86,10 @@ function renderBars({ points, nutrient, slotWidth, getX, getY }: Plot): Markup[]
 }
 
 /** The line steps where the goal changed, and has a gap wherever the bars have one. */
-function renderGoalLine({ points, nutrient, getX, getY }: Plot): Markup {
-  const goals = points.map(point => point.summary.averageGoals[nutrient]);
-  const segments = goals.map((goal, index) => {
-    const command = goals[index - 1] === undefined ? 'M' : 'L';
-    return (
-      goal !== undefined && `${command}${getX(index - 0.5)} ${getY(goal)}H${getX(index + 0.5)}`
-    );
-  });
-  return markup`<path class="goal-line" d="${segments}" />`;
+function renderGoalLine(plot: Plot): Markup {
+  const goals = plot.points.map(point => point.summary.averageGoals[plot.nutrient]);
+  const path = buildGoalPath(goals, plot);
+  return markup`<path class="goal-line" transform="translate(${LEFT} ${TOP})" d="${path}" />`;
 }
 
 /** The figures form a row above the bars, where the goal line cannot cross them. */

@@ -10,6 +10,9 @@ export interface PlotArea {
   maxValue: number;
 }
 
+/** The share of its column that a bar fills. */
+export const BAR_WIDTH_RATIO = 0.7;
+
 /** Keeps a logged day of zero grams distinct from an unlogged one. */
 const MIN_BAR_HEIGHT = 3;
 
@@ -26,24 +29,28 @@ export function getColumnIndex(x: number, columnCount: number, { width }: PlotAr
   return clamp(Math.floor((x / width) * columnCount), 0, columnCount - 1);
 }
 
-/** Returns an SVG path that is level while the goal is constant and steps where it changes. */
-export function buildGoalPath(goals: Series, plot: PlotArea): string {
-  const commands = goals.flatMap((goal, index) => {
+/** Returns an SVG path that steps where the goal changes, and breaks at a column without one. */
+export function buildGoalPath(goals: (number | undefined)[], plot: PlotArea): string {
+  // The extra entry ends the line at the right edge.
+  const commands = [...goals, undefined].map((goal, index) => {
     const previousGoal = goals[index - 1];
-    if (!isNotNil(goal) || goal === previousGoal) {
-      return [];
+    if (goal === previousGoal) {
+      return '';
     }
     const x = (index * plot.width) / goals.length;
+    if (goal === undefined) {
+      return `H${x}`;
+    }
     const y = plot.height - getBarHeight(goal, plot);
-    return isNotNil(previousGoal) ? `H${x}V${y}` : `M${x} ${y}`;
+    return previousGoal === undefined ? `M${x} ${y}` : `H${x}V${y}`;
   });
-  return commands.length > 0 ? `${commands.join('')}H${plot.width}` : '';
+  return commands.join('');
 }
 
 /** Returns one SVG path with a round-topped bar for each value. */
 export function buildBarsPath(values: Series, plot: PlotArea): string {
   const columnWidth = plot.width / values.length;
-  const barWidth = columnWidth * 0.7;
+  const barWidth = columnWidth * BAR_WIDTH_RATIO;
   const bars = values.map((value, index) => {
     if (!isNotNil(value)) {
       return '';

@@ -4,6 +4,11 @@ import type { DatedGoals } from '../types/goal.type';
 import type { GoalNutrient } from '../types/nutrient.type';
 import { FLOAT_TOLERANCE } from './nutrient.rule';
 
+interface NutrientGoal {
+  nutrient: GoalNutrient;
+  grams: number;
+}
+
 export function isGoalMet(total: number | null, goal: number): boolean {
   return total !== null && total + FLOAT_TOLERANCE >= goal;
 }
@@ -18,13 +23,7 @@ export function findGoalsForDate(history: DatedGoals[], date: DateKey): DatedGoa
   return history.filter(goals => goals.effectiveFrom <= date).at(-1) ?? history[0] ?? null;
 }
 
-export function isInGoalRange({
-  nutrient,
-  grams,
-}: {
-  nutrient: GoalNutrient;
-  grams: number;
-}): boolean {
+export function isInGoalRange({ nutrient, grams }: NutrientGoal): boolean {
   const { min, max } = GOAL_RANGES[nutrient];
   return grams >= min && grams <= max;
 }

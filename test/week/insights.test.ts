@@ -99,6 +99,10 @@ describe('chart geometry', () => {
     expect(buildGoalPath([60, 60, 60, 80], plot)).toBe('M0 40H300V20H400');
   });
 
+  test('the goal line breaks at a column without a goal', () => {
+    expect(buildGoalPath([60, undefined, 80, undefined], plot)).toBe('M0 40H100M200 20H300');
+  });
+
   test('there is no goal line without goals', () => {
     expect(buildGoalPath([undefined, undefined], plot)).toBe('');
   });
