@@ -5,7 +5,7 @@ import { AppText } from './AppText';
 import { AppTextInput } from './AppTextInput';
 import { Box } from './Box';
 import { IconButton } from './Button';
-import { FieldError } from './TextField';
+import { FieldError } from './FieldError';
 
 interface NumberStepperProps {
   /** The field's name for screen readers. */

@@ -1,10 +1,10 @@
 import { useState, type ReactNode } from 'react';
-import { useAnnouncement } from '../hooks/useAnnouncement';
 import { useIsVeryLargeText } from '../hooks/useIsVeryLargeText';
 import type { IconName } from '../types/icon.type';
 import { AppText } from './AppText';
 import { AppTextInput, type AppTextInputProps } from './AppTextInput';
 import { Box } from './Box';
+import { FieldError } from './FieldError';
 import { Icon } from './Icon';
 
 export interface TextFieldProps extends AppTextInputProps {
@@ -73,16 +73,4 @@ export function TextField({
       )}
     </Box>
   );
-}
-
-export function FieldError({ message }: { message: string | undefined }) {
-  useAnnouncement(message);
-  return message ? (
-    <Box row gap="xs" role="alert">
-      <Icon color="danger" name="alert-circle-outline" size={18} />
-      <AppText color="danger" size="caption" weight="semibold">
-        {message}
-      </AppText>
-    </Box>
-  ) : null;
 }

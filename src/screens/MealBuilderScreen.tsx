@@ -1,12 +1,10 @@
 import { useTranslation } from 'react-i18next';
-import { Card } from '../components/Card';
 import { DraftItemList } from '../components/Draft/DraftItemList';
 import { DraftSaveButton } from '../components/Draft/DraftSaveButton';
+import { TotalsSection } from '../components/Draft/TotalsSection';
 import { MealBuilderHeader } from '../components/Meal/MealBuilderHeader';
 import { MealDateRow } from '../components/Meal/MealDateRow';
-import { NutrientTiles } from '../components/NutrientTiles';
 import { ScrollScreen } from '../components/Screen';
-import { SectionTitle } from '../components/SectionTitle';
 import { useAppSelector } from '../hooks/useStore';
 import type { DraftScreenProps } from '../navigation/route.type';
 import { getTotals } from '../rules/amount.rule';
@@ -28,10 +26,7 @@ export function MealBuilderScreen({ navigation }: DraftScreenProps<'MealBuilder'
       <DraftItemList
         onAddFood={() => navigation.navigate('FoodSearch', undefined, { pop: true })}
       />
-      <SectionTitle title={t('meal.total')} />
-      <Card padding="sm">
-        <NutrientTiles nutrients={getTotals(draft.record.items)} />
-      </Card>
+      <TotalsSection nutrients={getTotals(draft.record.items)} title={t('meal.total')} />
     </ScrollScreen>
   );
 }

@@ -1,4 +1,5 @@
 import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
 import { Header } from '../components/Header';
 import { QueryFallback } from '../components/QueryFallback';
 import { RangeFields } from '../components/Report/RangeFields';
@@ -7,7 +8,6 @@ import { ReportContents } from '../components/Report/ReportContents';
 import { ScrollScreen } from '../components/Screen';
 import { ShareButton } from '../components/ShareButton';
 import { getWeekRange } from '../helpers/date.helper';
-import { useFormatter } from '../hooks/useFormatter';
 import { useAppDispatch, useAppSelector } from '../hooks/useStore';
 import type { RootScreenProps } from '../navigation/route.type';
 import { isRangeTooLong, trimFutureDays } from '../rules/reportRange.rule';
@@ -16,7 +16,7 @@ import { useGetReportSummaryQuery } from '../store/report.api';
 import { createReport } from '../store/report.thunk';
 
 export function ReportScreen({ route }: RootScreenProps<'Report'>) {
-  const { t } = useFormatter();
+  const { t } = useTranslation();
   const dispatch = useAppDispatch();
   const today = useAppSelector(selectToday);
   const { regionCode } = useAppSelector(selectDeviceLocale);

@@ -3,6 +3,7 @@ import { MIN_TOUCH_SIZE, SPACING } from '../../constants/layout.constant';
 import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { AppText } from '../AppText';
 import { Box } from '../Box';
+import { ProgressBar } from '../ProgressBar';
 
 export function RestoreProgress({ fraction }: { fraction: number }) {
   const { t } = useTranslation();
@@ -24,9 +25,7 @@ export function RestoreProgress({ fraction }: { fraction: number }) {
       <AppText align="center" weight="semibold">
         {label}
       </AppText>
-      <Box background="rule" radius="pill" style={{ overflow: 'hidden' }}>
-        <Box background="primary" style={{ height: SPACING.sm, width: `${percent}%` }} />
-      </Box>
+      <ProgressBar color="primary" height={SPACING.sm} progress={fraction} trackColor="rule" />
     </Box>
   );
 }

@@ -6,10 +6,11 @@ import { useIsLargeText } from '../../hooks/useIsLargeText';
 import type { IconName } from '../../types/icon.type';
 import type { ProteinInput, ProteinReference } from '../../types/intake.type';
 import { Box } from '../Box';
+import { FieldError } from '../FieldError';
 import { Icon } from '../Icon';
 import { OptionCard } from '../OptionCard';
 import { PillSwitch } from '../PillSwitch';
-import { FieldError, TextField } from '../TextField';
+import { TextField } from '../TextField';
 import { IconNote } from './IconNote';
 
 const REFERENCE_ICONS: Record<ProteinReference['id'], IconName> = {

@@ -1,12 +1,12 @@
-import { useFormatter } from '../../hooks/useFormatter';
+import { useTranslation } from 'react-i18next';
 import type { DaysSummary } from '../../types/summary.type';
 import { AppText } from '../AppText';
+import { AverageTiles } from '../AverageTiles';
 import { Box } from '../Box';
 import { Card, Panel } from '../Card';
 import { EmptyState } from '../EmptyState';
 import { Icon } from '../Icon';
 import { SectionTitle } from '../SectionTitle';
-import { AverageTiles } from '../ShareCard/AverageTiles';
 
 const CONTENTS = [
   { id: 'goals', icon: 'target' },
@@ -17,7 +17,7 @@ const CONTENTS = [
 
 /** What the PDF will hold for the chosen range. */
 export function ReportContents({ summary }: { summary: DaysSummary }) {
-  const { t } = useFormatter();
+  const { t } = useTranslation();
   if (summary.loggedDayCount === 0) {
     return (
       <EmptyState

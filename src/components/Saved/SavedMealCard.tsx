@@ -1,4 +1,5 @@
 import { memo } from 'react';
+import { useTranslation } from 'react-i18next';
 import { useFormatter } from '../../hooks/useFormatter';
 import { useAppSelector } from '../../hooks/useStore';
 import { getTotals } from '../../rules/amount.rule';
@@ -57,7 +58,7 @@ function BatchPortion({
   savedMeal,
   onPickAmount,
 }: Pick<SavedMealCardProps, 'savedMeal' | 'onPickAmount'>) {
-  const { t } = useFormatter();
+  const { t } = useTranslation();
   const food = convertBatchToFood(savedMeal);
   return (
     <>

@@ -3,12 +3,12 @@ import { useFormatter } from '../../hooks/useFormatter';
 import { getTotals } from '../../rules/amount.rule';
 import type { Day, Meal } from '../../types/meal.type';
 import { Box } from '../Box';
+import { TotalTiles } from '../TotalTiles';
 import { CardFrame } from './CardFrame';
 import { CardSection } from './CardSection';
 import { GoalProgress } from './GoalProgress';
 import { IngredientRow } from './IngredientRow';
 import { PanelNutrientLine } from './PanelNutrientLine';
-import { TotalTiles } from './TotalTiles';
 
 export function DayShareCard({ day: { date, meals, totals, goals } }: { day: Day }) {
   const { t, formatDateTitle } = useFormatter();

@@ -3,12 +3,11 @@ import { getGoalProgress, isGoalMet } from '../../rules/goal.rule';
 import type { GoalNutrient } from '../../types/nutrient.type';
 import { AppText } from '../AppText';
 import { Box } from '../Box';
+import { ProgressBar } from '../ProgressBar';
 import { GoalCheck } from './GoalCheck';
 
-const BAR_HEIGHT = 8;
-
 /** A nearly met goal must still leave a visible gap in the bar. */
-const MAX_UNMET_PERCENT = 95;
+const MAX_UNMET_PROGRESS = 0.95;
 
 interface GoalProgressProps {
   nutrient: GoalNutrient;
@@ -20,7 +19,7 @@ interface GoalProgressProps {
 export function GoalProgress({ nutrient, total, goal }: GoalProgressProps) {
   const { t, formatGramCount } = useFormatter();
   const isMet = isGoalMet(total, goal);
-  const percent = isMet ? 100 : getGoalProgress(total, goal) * MAX_UNMET_PERCENT;
+  const progress = isMet ? 1 : getGoalProgress(total, goal) * MAX_UNMET_PROGRESS;
   return (
     <Box gap="xs">
       <Box row justify="space-between">
@@ -29,13 +28,7 @@ export function GoalProgress({ nutrient, total, goal }: GoalProgressProps) {
         </AppText>
         {isMet && <GoalCheck nutrient={nutrient} size={18} />}
       </Box>
-      <Box background="panel" radius="pill">
-        <Box
-          background={`${nutrient}OnPanel`}
-          radius="pill"
-          style={{ width: `${percent}%`, height: BAR_HEIGHT }}
-        />
-      </Box>
+      <ProgressBar color={`${nutrient}OnPanel`} progress={progress} trackColor="panel" />
     </Box>
   );
 }

@@ -1,10 +1,10 @@
 import { useFormatter } from '../../hooks/useFormatter';
 import { getTotals } from '../../rules/amount.rule';
 import type { Meal } from '../../types/meal.type';
+import { TotalTiles } from '../TotalTiles';
 import { CardFrame } from './CardFrame';
 import { CardSection } from './CardSection';
 import { IngredientRow } from './IngredientRow';
-import { TotalTiles } from './TotalTiles';
 
 export function MealShareCard({ meal }: { meal: Meal }) {
   const { t, formatDateTitle, formatMealName } = useFormatter();

@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
-import type { DaysSummary } from '../../types/summary.type';
-import { AppText } from '../AppText';
-import { Box } from '../Box';
+import type { DaysSummary } from '../types/summary.type';
+import { AppText } from './AppText';
+import { Box } from './Box';
 import { TotalTiles } from './TotalTiles';
 
 export function AverageTiles({ summary }: { summary: DaysSummary }) {

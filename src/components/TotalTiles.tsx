@@ -1,11 +1,11 @@
 import type { ReactNode } from 'react';
-import { GOAL_NUTRIENTS } from '../../constants/food.constant';
-import { useFormatter } from '../../hooks/useFormatter';
-import { useIsLargeText } from '../../hooks/useIsLargeText';
-import type { GoalNutrient, Nutrients } from '../../types/nutrient.type';
-import { AppText } from '../AppText';
-import { Box } from '../Box';
-import { UnknownMarker } from '../UnknownMarker';
+import { GOAL_NUTRIENTS } from '../constants/food.constant';
+import { useFormatter } from '../hooks/useFormatter';
+import { useIsLargeText } from '../hooks/useIsLargeText';
+import type { GoalNutrient, Nutrients } from '../types/nutrient.type';
+import { AppText } from './AppText';
+import { Box } from './Box';
+import { UnknownMarker } from './UnknownMarker';
 
 /** A longer text, such as "104.5 g" or "unknown", does not fit a narrow tile at the full size. */
 const MAX_FULL_SIZE_LENGTH = 6;
