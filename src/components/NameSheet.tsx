@@ -1,9 +1,7 @@
 import { useImperativeHandle, useRef, type PropsWithChildren, type Ref } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useParsedForm } from '../hooks/useParsedForm';
-import { useWriteFeedback } from '../hooks/useWriteFeedback';
+import { useSingleFieldForm } from '../hooks/useSingleFieldForm';
 import { parseName } from '../rules/name.rule';
-import type { ParsedForm } from '../types/input.type';
 import { Button } from './Button';
 import { FormField } from './FormField';
 import type { OverlayControls } from './Overlay';
@@ -39,38 +37,25 @@ export function NameSheet({ title, isVisible, onHidden, ...formProps }: NameShee
   );
 }
 
-function parseNameForm(form: { name: string }): ParsedForm<typeof form, string> {
-  const { value, error } = parseName(form.name);
-  return error ? { errors: { name: error } } : { value };
-}
-
 function NameForm(props: NameFormProps & { ref: Ref<FocusHandle> }) {
   const { ref, initialName, onSubmit, onClose, children } = props;
   const { t } = useTranslation();
-  const { describeFailure } = useWriteFeedback();
-  const form = useParsedForm(parseNameForm, { name: initialName });
-  useImperativeHandle(ref, () => ({ focus: () => form.setFocus('name') }));
-
-  const submitName = form.handleSubmit(async name => {
-    try {
-      await onSubmit(name);
-      onClose();
-    } catch (error) {
-      form.setError('name', { message: describeFailure(error) });
-    }
+  const { control, isBusy, focusField, submitForm } = useSingleFieldForm({
+    initialText: initialName,
+    parseText: parseName,
+    onSubmit,
+    onSuccess: onClose,
   });
-
-  const { isSubmitting, isSubmitSuccessful } = form.formState;
-  const isBusy = isSubmitting || isSubmitSuccessful;
+  useImperativeHandle(ref, () => ({ focus: focusField }));
   return (
-    <SheetBody footer={<Button isBusy={isBusy} label={t('common.save')} onPress={submitName} />}>
+    <SheetBody footer={<Button isBusy={isBusy} label={t('common.save')} onPress={submitForm} />}>
       <FormField
         selectTextOnFocus
-        control={form.control}
+        control={control}
         enterKeyHint="done"
         label={t('common.name')}
-        name="name"
-        onSubmitEditing={() => submitName()}
+        name="text"
+        onSubmitEditing={submitForm}
       />
       {children}
     </SheetBody>

@@ -4,20 +4,20 @@ import { FIBER_REFERENCES, PROTEIN_REFERENCES } from '../data/intake.data';
 import { isInGoalRange } from '../rules/goal.rule';
 import { suggestFiber, suggestProtein } from '../rules/intake.rule';
 import { selectIsUsRegion } from '../store/environment.slice';
+import { selectWeightUnit } from '../store/preference.slice';
 import type { FiberInput, ProteinInput } from '../types/intake.type';
 import { useFormatter } from './useFormatter';
-import { useSettings } from './useSettings';
 import { useAppSelector } from './useStore';
 
 /** Weight, sex and age exist only in this state, and are discarded when the sheet closes. */
 export function useSuggestionForm() {
   const { t, formatGramCount, formatInputError } = useFormatter();
-  const { settings } = useSettings();
+  const foodWeightUnit = useAppSelector(selectWeightUnit);
   const isUsRegion = useAppSelector(selectIsUsRegion);
   const [proteinInput, setProteinInput] = useState<ProteinInput>({
     reference: PROTEIN_REFERENCES[0],
     weightText: '',
-    weightUnit: isUsRegion || settings.unit === 'oz' ? 'lb' : 'kg',
+    weightUnit: isUsRegion || foodWeightUnit === 'oz' ? 'lb' : 'kg',
   });
   const [fiberInput, setFiberInput] = useState<FiberInput>({
     reference: FIBER_REFERENCES[0],

@@ -18,14 +18,14 @@ import { getInitialAmount } from '../rules/amountInput.rule';
 import { parseLabelForm } from '../rules/labelForm.rule';
 import { selectIsUsRegion } from '../store/environment.slice';
 import { useSaveLabelFoodMutation } from '../store/labelFood.api';
-import { selectSettings } from '../store/preference.slice';
+import { selectWeightUnit } from '../store/preference.slice';
 
 export function LabelFoodScreen({ route }: RootScreenProps<'LabelFood'>) {
   const { labelFood, initialName = '', addsToDraft } = route.params;
   const { t, formatInputNumber } = useFormatter();
   const { showToast } = useToast();
   const { describeFailure } = useWriteFeedback();
-  const weightUnit = useAppSelector(state => selectSettings(state).unit);
+  const weightUnit = useAppSelector(selectWeightUnit);
   const isUsRegion = useAppSelector(selectIsUsRegion);
   const [saveLabelFood, { isLoading, error }] = useSaveLabelFoodMutation();
   const [id] = useState(() => labelFood?.id ?? createId());

@@ -13,6 +13,7 @@ export const preferenceSlice = createSlice({
   },
   selectors: {
     selectSettings: state => state.settings,
+    selectWeightUnit: state => state.settings.unit,
     selectEntitlement: state => state.entitlement,
     selectIsPlusActive: state => state.entitlement?.plusActive ?? false,
     selectReviewUnlock: state => state.reviewUnlock,
@@ -21,5 +22,10 @@ export const preferenceSlice = createSlice({
 
 export const { setPreferences } = preferenceSlice.actions;
 
-export const { selectSettings, selectEntitlement, selectIsPlusActive, selectReviewUnlock } =
-  preferenceSlice.selectors;
+export const {
+  selectSettings,
+  selectWeightUnit,
+  selectEntitlement,
+  selectIsPlusActive,
+  selectReviewUnlock,
+} = preferenceSlice.selectors;

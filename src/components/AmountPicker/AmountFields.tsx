@@ -3,7 +3,7 @@ import { useFormatter } from '../../hooks/useFormatter';
 import { useAppSelector } from '../../hooks/useStore';
 import { getGrams, getItemNutrients, listUnits } from '../../rules/amount.rule';
 import { isLikelyMeantAsGrams } from '../../rules/amountInput.rule';
-import { selectSettings } from '../../store/preference.slice';
+import { selectWeightUnit } from '../../store/preference.slice';
 import { Box } from '../Box';
 import { Button } from '../Button';
 import { NumberStepper } from '../NumberStepper';
@@ -13,7 +13,7 @@ import { PillSwitch } from '../PillSwitch';
 /** The quantity, its unit, and the nutrients of that amount. */
 export function AmountFields({ input, onSubmit }: { input: AmountInput; onSubmit: () => void }) {
   const { t, formatAmount, formatInputError, formatUnit, formatWeight } = useFormatter();
-  const weightUnit = useAppSelector(state => selectSettings(state).unit);
+  const weightUnit = useAppSelector(selectWeightUnit);
   const { food, parsed, displayedAmount } = input;
   const units = listUnits(food);
   const grams = parsed.value ? getGrams({ food, amount: parsed.value }) : null;

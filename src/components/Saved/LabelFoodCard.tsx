@@ -4,7 +4,7 @@ import { useAppSelector } from '../../hooks/useStore';
 import { getItemNutrients } from '../../rules/amount.rule';
 import { getInitialAmount } from '../../rules/amountInput.rule';
 import { convertLabelToFood } from '../../rules/labelFood.rule';
-import { selectSettings } from '../../store/preference.slice';
+import { selectWeightUnit } from '../../store/preference.slice';
 import type { Amount, FoodAmount } from '../../types/food.type';
 import type { LabelFood } from '../../types/labelFood.type';
 import { NutrientLine } from '../NutrientLine';
@@ -24,7 +24,7 @@ export const LabelFoodCard = memo(function LabelFoodCard(props: LabelFoodCardPro
   const { labelFood, lastAmount, onEdit, onOpenMenu, onPickAmount } = props;
   const { basis, servingGrams } = labelFood;
   const { t, formatWeight } = useFormatter();
-  const weightUnit = useAppSelector(state => selectSettings(state).unit);
+  const weightUnit = useAppSelector(selectWeightUnit);
   const food = convertLabelToFood(labelFood);
   const basisText = t(`saved.labelBases.${basis}`);
   const hasServingWeight = basis === 'serving' && servingGrams !== null;

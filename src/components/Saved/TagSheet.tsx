@@ -1,12 +1,10 @@
 import { union, xor } from 'es-toolkit';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useParsedForm } from '../../hooks/useParsedForm';
 import type { SheetState } from '../../hooks/useSheet';
-import { useWriteFeedback } from '../../hooks/useWriteFeedback';
+import { useSingleFieldForm } from '../../hooks/useSingleFieldForm';
 import { listTags, parseTags } from '../../rules/tag.rule';
 import { useListSavedMealsQuery } from '../../store/savedMeal.api';
-import type { ParsedForm } from '../../types/input.type';
 import type { SavedMeal } from '../../types/savedMeal.type';
 import { Box } from '../Box';
 import { Button } from '../Button';
@@ -38,38 +36,25 @@ export function TagSheet(props: TagSheetProps) {
 
 function TagForm({ savedMeal, sheet, onSubmit }: TagSheetProps) {
   const { t } = useTranslation();
-  const { describeFailure } = useWriteFeedback();
   const { data: savedMeals = [] } = useListSavedMealsQuery();
   const [knownTags] = useState(() => listTags(savedMeals));
   const [selectedTags, setSelectedTags] = useState(savedMeal.tags);
-  const form = useParsedForm(parseTagForm, { newTags: '' });
-
-  function parseTagForm(fields: { newTags: string }): ParsedForm<typeof fields, string[]> {
-    const { value, error } = parseTags(fields.newTags, knownTags);
-    return error ? { errors: { newTags: error } } : { value };
-  }
-
-  const submitTags = form.handleSubmit(async newTags => {
-    try {
-      await onSubmit(union(selectedTags, newTags));
-      sheet.close();
-    } catch (error) {
-      form.setError('newTags', { message: describeFailure(error) });
-    }
+  const { control, isBusy, submitForm } = useSingleFieldForm({
+    initialText: '',
+    parseText: text => parseTags(text, knownTags),
+    onSubmit: newTags => onSubmit(union(selectedTags, newTags)),
+    onSuccess: sheet.close,
   });
-
-  const { isSubmitting, isSubmitSuccessful } = form.formState;
-  const isBusy = isSubmitting || isSubmitSuccessful;
   return (
-    <SheetBody footer={<Button isBusy={isBusy} label={t('common.save')} onPress={submitTags} />}>
+    <SheetBody footer={<Button isBusy={isBusy} label={t('common.save')} onPress={submitForm} />}>
       <FormField
         autoCapitalize="none"
-        control={form.control}
+        control={control}
         enterKeyHint="done"
         hint={t('saved.tags.hint')}
         label={t('saved.tags.field')}
-        name="newTags"
-        onSubmitEditing={() => submitTags()}
+        name="text"
+        onSubmitEditing={submitForm}
       />
       <Box row wrap gap="xs">
         {knownTags.map(tag => (
