@@ -7,9 +7,9 @@ import type { Language, LocalizedText } from '../../src/types/language.type';
 import type { TermLanguage } from '../../src/types/search.type';
 import type { Alias, CatalogEntry } from '../catalog.type';
 import { splitCompound } from './compound.rule';
+import { findDuplicates, findNearDuplicates } from './duplicate.rule';
 import { DISH_GROUPS } from './everyday.index';
 import { splitContentWords, splitSubjectWords } from './phrase.rule';
-import { findDuplicates, findNearTwins } from './twin.rule';
 
 /** On the scale of `MATCH_COSTS`, which the search adds to these. */
 const COSTS = {
@@ -39,7 +39,7 @@ export interface IndexedRecord {
   entry: CatalogEntry;
   cost: number;
   originalNumber: number;
-  twinNumber: number;
+  nearOriginalNumber: number;
   /** Ordered by cost. A text occurs once for each language that has it. */
   terms: RecordTerm[];
 }
@@ -61,7 +61,7 @@ export function createRecordIndex(
     entries.map(entry => ({ entry, cost: entry.everyday ? 0 : getRecordCost(entry) })),
     ['cost'],
   ).map(({ entry }) => entry);
-  const twins = findNearTwins(rankedEntries);
+  const nearDuplicates = findNearDuplicates(rankedEntries);
   const duplicates = findDuplicates(rankedEntries);
   const entryTerms = entries.map(entry => ({
     entry,
@@ -72,7 +72,7 @@ export function createRecordIndex(
   const records = entryTerms.map(({ entry, terms }) => ({
     entry,
     cost: getRecordCost(entry),
-    twinNumber: twins.get(entry.foodNumber) ?? entry.foodNumber,
+    nearOriginalNumber: nearDuplicates.get(entry.foodNumber) ?? entry.foodNumber,
     originalNumber: duplicates.get(entry.foodNumber) ?? entry.foodNumber,
     terms: addCanonicalTerms(terms, canonicalTerms),
   }));

@@ -70,7 +70,7 @@ function convertEntries(index: IndexName, language: Language, entries: IndexEntr
     text,
     foodNumber,
     encodedPosting: encodePosting(
-      { foodNumber, cost, originalNumber: foodNumber, twinNumber: foodNumber },
+      { foodNumber, cost, originalNumber: foodNumber, nearOriginalNumber: foodNumber },
       LANGUAGES,
     ),
   }));
@@ -80,7 +80,7 @@ function listRecordOccurrences({
   entry,
   cost,
   originalNumber,
-  twinNumber,
+  nearOriginalNumber,
   terms,
 }: IndexedRecord): Occurrence[] {
   const { foodNumber } = entry;
@@ -91,7 +91,7 @@ function listRecordOccurrences({
     text: term.text,
     foodNumber,
     encodedPosting: encodePosting(
-      { foodNumber, cost: cost + term.cost, originalNumber, twinNumber },
+      { foodNumber, cost: cost + term.cost, originalNumber, nearOriginalNumber },
       nameLanguages,
     ),
   }));

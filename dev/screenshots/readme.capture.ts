@@ -16,32 +16,37 @@ async function tourMainScreens(tour: TourDriver): Promise<void> {
   await tour.pressControl(tour.page.getByRole('button', { name: 'Log 1 serving: Chickpea salad' }));
   await tour.pressButton('common.dismiss');
   await tour.openTab('today');
-  await tour.visitStop('today', 'today.logAgain');
+  await tour.visitCheckpoint('today', 'today.logAgain');
 
   await tour.pressButton('meal.add');
   await tour.fillField('search.field', LENTIL_QUERIES.en);
   await tour.pressControl(result.getByRole('button').last());
-  await tour.visitStop('search', 'common.save');
+  await tour.visitCheckpoint('search', 'common.save');
   await tour.pressControl(result.getByRole('button').first());
-  await tour.visitStop('amount-picker', 'amount.unit');
+  await tour.visitCheckpoint('amount-picker', 'amount.unit');
   await tour.closeSheet();
   await tour.pressButton('common.back');
   await tour.closeSheet('common.discard.confirm');
 
   await tour.openTab('week');
   await tour.pressButton('week.previous.week');
-  await tour.visitStop('week', 'week.card.title');
+  await tour.visitCheckpoint('week', 'week.card.title');
 }
 
-/** Writes the README's picture of four screens. Returns its path. */
+/** Writes the README's image of four screens. Returns its path. */
 export async function captureReadmeImage(page: Page): Promise<string> {
   const screenshots: Buffer[] = [];
-  async function onStop(): Promise<void> {
+  async function onCheckpoint(): Promise<void> {
     screenshots.push(await page.screenshot({ style: '::selection { background: none; }' }));
   }
   await page.setViewportSize(SCREEN_SIZE);
   await tourMainScreens(
-    new TourDriver(new AppDriver(page), { language: 'en', theme: 'light', fontScale: 1, onStop }),
+    new TourDriver(new AppDriver(page), {
+      language: 'en',
+      theme: 'light',
+      fontScale: 1,
+      onCheckpoint,
+    }),
   );
 
   await mkdir(path.dirname(OUTPUT_PATH), { recursive: true });

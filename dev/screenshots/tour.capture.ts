@@ -19,7 +19,7 @@ async function capturePages(page: Page, pathPrefix: string): Promise<void> {
   await scrollToPage(page, 0);
 }
 
-/** Writes a picture of each page of each stop. Returns the output directory. */
+/** Writes a screenshot of each page of each checkpoint. Returns the output directory. */
 export async function captureTours(page: Page, options: ScreenshotOptions): Promise<string> {
   const { language, theme, width, 'text-size': textSize, area: areas } = options;
   const variantName = [language, theme, width, textSize].join('-');
@@ -29,14 +29,16 @@ export async function captureTours(page: Page, options: ScreenshotOptions): Prom
   for (const [area, runTour] of Object.entries(TOURS).filter(([name]) => areas.includes(name))) {
     const areaDirectory = path.join(outputDirectory, area);
     await rm(areaDirectory, { recursive: true, force: true });
-    let stopCount = 0;
-    const onStop = (stopName: string) => {
-      const stopNumber = String(++stopCount).padStart(2, '0');
-      return capturePages(page, path.join(areaDirectory, `${stopNumber}-${stopName}`));
+    let checkpointCount = 0;
+    const onCheckpoint = (checkpointName: string) => {
+      const checkpointNumber = String(++checkpointCount).padStart(2, '0');
+      return capturePages(page, path.join(areaDirectory, `${checkpointNumber}-${checkpointName}`));
     };
     const fontScale = textSize / 100;
-    await runTour(new TourDriver(new AppDriver(page), { language, theme, fontScale, onStop }));
-    console.log(`${area}: ${stopCount} stops`);
+    await runTour(
+      new TourDriver(new AppDriver(page), { language, theme, fontScale, onCheckpoint }),
+    );
+    console.log(`${area}: ${checkpointCount} checkpoints`);
   }
   return outputDirectory;
 }

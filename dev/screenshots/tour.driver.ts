@@ -20,8 +20,8 @@ export interface TourOptions {
   language: Language;
   theme: ThemeName;
   fontScale: number;
-  /** Runs at each stop. It must leave the app on the same screen and in the same language. */
-  onStop: (stopName: string) => Promise<void>;
+  /** Runs at each checkpoint. It must leave the app on the same screen and in the same language. */
+  onCheckpoint: (checkpointName: string) => Promise<void>;
 }
 
 type Role = Parameters<Page['getByRole']>[0];
@@ -50,12 +50,12 @@ export class TourDriver {
   }
 
   /** Waits until a text or a control's name starts with the message `expectedKey`. */
-  async visitStop(stopName: string, expectedKey: ParseKeys) {
+  async visitCheckpoint(checkpointName: string, expectedKey: ParseKeys) {
     const pattern = this.createPattern(expectedKey, { isPrefix: true });
     const matches = this.page.getByText(pattern).or(this.page.getByLabel(pattern));
     await matches.filter({ visible: true }).first().waitFor();
     await waitUntilStable(this.page);
-    await this.options.onStop(stopName);
+    await this.options.onCheckpoint(checkpointName);
   }
 
   pressButton(key: ParseKeys) {

@@ -8,7 +8,7 @@ import { useAppDispatch } from './useStore';
 /** Polling also catches a changed clock or time zone, which a timer set for midnight would miss. */
 const POLL_INTERVAL_MS = 5000;
 
-/** Keeps the store's date, hour and locale in step with the device. */
+/** Synchronizes the store's date, hour and locale with the device. */
 export function useEnvironmentSync(): void {
   const dispatch = useAppDispatch();
   const platform = usePlatform();

@@ -6,7 +6,13 @@ import type { Posting } from '../types/search.type';
 // A posting list is text with one character for each field, so that all the foods of a term cross
 // the native bridge as one value, and SQL can merge lists by concatenating them.
 
-const FIELD_OFFSETS = { foodNumber: 0, cost: 1, originalNumber: 2, twinNumber: 3, languageMask: 4 };
+const FIELD_OFFSETS = {
+  foodNumber: 0,
+  cost: 1,
+  originalNumber: 2,
+  nearOriginalNumber: 3,
+  languageMask: 4,
+};
 const POSTING_LENGTH = 5;
 
 /** Field values are stored between the control characters and the surrogates. */
@@ -17,13 +23,13 @@ const MAX_FIELD_VALUE = 0xd7ff - FIRST_CHARACTER_CODE;
 const ENGLISH_FALLBACK_COST = 60;
 
 export function encodePosting(posting: Posting, nameLanguages: readonly Language[]): string {
-  const { foodNumber, cost, originalNumber, twinNumber } = posting;
+  const { foodNumber, cost, originalNumber, nearOriginalNumber } = posting;
   const fields = [
     foodNumber,
     cost,
     // Zero takes one byte in UTF-8, and most foods repeat no other.
     originalNumber === foodNumber ? 0 : originalNumber,
-    twinNumber === foodNumber ? 0 : twinNumber,
+    nearOriginalNumber === foodNumber ? 0 : nearOriginalNumber,
     sumBy(nameLanguages, getLanguageBit),
   ];
   if (fields.some(value => value < 0 || value > MAX_FIELD_VALUE)) {
@@ -51,7 +57,7 @@ export function decodePostings(
       foodNumber,
       cost: readField(start + FIELD_OFFSETS.cost) + (hasName ? 0 : ENGLISH_FALLBACK_COST),
       originalNumber: readField(start + FIELD_OFFSETS.originalNumber) || foodNumber,
-      twinNumber: readField(start + FIELD_OFFSETS.twinNumber) || foodNumber,
+      nearOriginalNumber: readField(start + FIELD_OFFSETS.nearOriginalNumber) || foodNumber,
     });
   }
   return postings;

@@ -4,8 +4,8 @@ import type { Alternative, Posting, TermRange } from '../types/search.type';
 import type { SearchPlan } from './searchPlan.rule';
 import { decodePostings } from './searchPosting.rule';
 
-/** Less than the cost of a name in English, so that a twin in the user's language goes first. */
-const NEAR_TWIN_COST = 50;
+/** Less than the cost of an English name, so that a name in the user's language goes first. */
+const NEAR_DUPLICATE_COST = 50;
 
 /** The best posting of each matching food, by food number. */
 type Matches = Map<number, Posting>;
@@ -34,7 +34,7 @@ export function rankMatches(plan: SearchPlan, context: RankContext): Posting[] {
 
 /**
  * Fills `leadingMatches` up to `limit` from `rankedMatches`. It drops the duplicates of a food that
- * is already listed, and moves its near twins down.
+ * is already listed, and moves its near duplicates down.
  */
 export function appendMatches(
   leadingMatches: Posting[],
@@ -42,21 +42,21 @@ export function appendMatches(
   limit: number,
 ): Posting[] {
   const originalNumbers = new Set(leadingMatches.map(match => match.originalNumber));
-  const twinNumbers = new Set(leadingMatches.map(match => match.twinNumber));
+  const nearOriginalNumbers = new Set(leadingMatches.map(match => match.nearOriginalNumber));
   const distinctMatches: Posting[] = [];
-  const twinMatches: Posting[] = [];
+  const nearDuplicates: Posting[] = [];
 
   for (const match of rankedMatches) {
     if (distinctMatches.length >= limit) break;
     if (originalNumbers.has(match.originalNumber)) continue;
 
-    if (twinNumbers.has(match.twinNumber))
-      twinMatches.push({ ...match, cost: match.cost + NEAR_TWIN_COST });
+    if (nearOriginalNumbers.has(match.nearOriginalNumber))
+      nearDuplicates.push({ ...match, cost: match.cost + NEAR_DUPLICATE_COST });
     else distinctMatches.push(match);
     originalNumbers.add(match.originalNumber);
-    twinNumbers.add(match.twinNumber);
+    nearOriginalNumbers.add(match.nearOriginalNumber);
   }
-  const appendedMatches = [...distinctMatches, ...twinMatches].sort(compareMatches);
+  const appendedMatches = [...distinctMatches, ...nearDuplicates].sort(compareMatches);
   return [...leadingMatches, ...appendedMatches].slice(0, limit);
 }
 

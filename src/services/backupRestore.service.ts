@@ -49,7 +49,7 @@ export async function restoreBackup(
   return mode === 'replace' ? { ...result, receipt } : result;
 }
 
-/** Brings back the diary from before a replace, and keeps what was added or edited since. */
+/** Restores the diary from before a replace, and keeps what was added or edited since. */
 export async function undoReplace(
   context: ServiceContext,
   receipt: ReplaceReceipt,

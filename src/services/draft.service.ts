@@ -9,12 +9,12 @@ export function loadDraft({ diary }: ServiceContext): Promise<Draft | null> {
   return diary.read(findDraft);
 }
 
-/** Keeps `draft` for the next start, or forgets the kept one if `draft` is `null`. */
+/** Stores `draft` for the next start, or deletes the stored one if `draft` is `null`. */
 export function persistDraft({ diary }: ServiceContext, draft: Draft | null): Promise<void> {
   return diary.write(sql => (draft ? upsertDraft(sql, draft) : deleteDraft(sql)));
 }
 
-/** Writes the draft's record and forgets the draft, in one transaction. */
+/** Writes the draft's record and deletes the draft, in one transaction. */
 export function commitDraft({ diary, platform }: ServiceContext, draft: Draft): Promise<void> {
   return diary.write(async sql => {
     const now = platform.clock.getNow();

@@ -15,7 +15,7 @@ import type { DailyTotal, Streaks } from '../types/insights.type';
 import type { Meal } from '../types/meal.type';
 import type { ServiceContext } from './context.service';
 
-/** Each batch is its own transaction, so filling the cache does not hold up other reads or saves. */
+/** Each batch is its own transaction, so filling the cache does not block other reads or saves. */
 const DAYS_PER_BATCH = 200;
 
 /** Covers the whole diary up to `today`. Resolves to `null` if no goals have been set. */

@@ -80,6 +80,6 @@ export interface Posting {
   cost: number;
   /** The number of the food that this one duplicates, or else its own. */
   originalNumber: number;
-  /** The number of the food that this one is a near twin of, or else its own. */
-  twinNumber: number;
+  /** The number of the food that this one is a near duplicate of, or else its own. */
+  nearOriginalNumber: number;
 }

@@ -16,7 +16,7 @@ const NARROW_SIZES = [
   { width: 320, fontScale: 2 },
 ];
 
-/** `FULL_TOUR=1` checks each stop in every theme and language, which takes several minutes. */
+/** `FULL_TOUR=1` checks each checkpoint in every theme and language, which takes several minutes. */
 const isFullTour = Boolean(process.env.FULL_TOUR);
 
 const layouts = isFullTour
@@ -25,22 +25,24 @@ const layouts = isFullTour
     )
   : NARROW_SIZES.map(size => ({ ...size, language: 'de' }));
 
-/** Outside a full tour, the stops take the other themes in turn. */
-async function listOtherThemes(page, stopIndex) {
+/** Outside a full tour, the checkpoints take the other themes in turn. */
+async function listOtherThemes(page, checkpointIndex) {
   const themes = (await readIsPlusActive(page)) ? ['dark', ...PLUS_THEMES] : ['dark'];
-  return isFullTour ? themes : [themes[stopIndex % themes.length]];
+  return isFullTour ? themes : [themes[checkpointIndex % themes.length]];
 }
 
-async function checkThemes(page, stopName, stopIndex) {
-  for (const theme of await listOtherThemes(page, stopIndex)) {
+async function checkThemes(page, checkpointName, checkpointIndex) {
+  for (const theme of await listOtherThemes(page, checkpointIndex)) {
     await applyTheme(page, theme);
-    expect.soft(await findAxeViolations(page, COLOR_RULES), `${stopName}, ${theme}`).toEqual([]);
+    expect
+      .soft(await findAxeViolations(page, COLOR_RULES), `${checkpointName}, ${theme}`)
+      .toEqual([]);
   }
   await applyTheme(page, 'light');
-  expect.soft(await findAxeViolations(page), `${stopName}, light`).toEqual([]);
+  expect.soft(await findAxeViolations(page), `${checkpointName}, light`).toEqual([]);
 }
 
-async function checkLayouts(app, stopName) {
+async function checkLayouts(app, checkpointName) {
   const { page } = app;
   for (const { language, width, fontScale } of [...layouts, DEFAULT_LAYOUT]) {
     await page.setViewportSize(getPhoneViewport(width));
@@ -50,20 +52,23 @@ async function checkLayouts(app, stopName) {
       ...(await page.evaluate(findLayoutFaults)),
       ...(await page.evaluate(findControlFaults)),
     ];
-    expect.soft(faults, `${stopName}, ${language}, ${width} dp, ${fontScale}x`).toEqual([]);
+    expect.soft(faults, `${checkpointName}, ${language}, ${width} dp, ${fontScale}x`).toEqual([]);
   }
 }
 
 for (const [area, runTour] of Object.entries(TOURS)) {
-  test(`each stop of the ${area} tour is accessible and fits the screen`, async ({ app, page }) => {
+  test(`each checkpoint of the ${area} tour is accessible and fits the screen`, async ({
+    app,
+    page,
+  }) => {
     test.slow();
-    let stopCount = 0;
-    async function onStop(stopName) {
-      await checkThemes(page, stopName, stopCount++);
-      await checkLayouts(app, stopName);
+    let checkpointCount = 0;
+    async function onCheckpoint(checkpointName) {
+      await checkThemes(page, checkpointName, checkpointCount++);
+      await checkLayouts(app, checkpointName);
     }
     await connectStore(page);
 
-    await runTour(new TourDriver(app, { ...DEFAULT_LAYOUT, theme: 'light', onStop }));
+    await runTour(new TourDriver(app, { ...DEFAULT_LAYOUT, theme: 'light', onCheckpoint }));
   });
 }

@@ -22,7 +22,7 @@ describe('the order of results', () => {
     ['a whole word before a part of one', 'melon', 'Cantaloupe', 'Watermelon'],
     ['a whole word before a longer one', 'ham', 'Ham sandwich', 'Hamburger'],
     [
-      'a different food before a near twin',
+      'a different food before a near duplicate',
       'lentils',
       'Lentils, sprouted, cooked, stir-fried, with salt',
       'Lentils, boiled, with salt',

@@ -34,7 +34,7 @@ export function PreviewPage() {
 
   function setDiaryDamaged(isDiaryDamaged: boolean): void {
     changeSettings({ isDiaryDamaged });
-    // The running app keeps its connection, so only a new start meets the damage.
+    // The running app keeps its connection, so only a restart detects the corruption.
     if (isDiaryDamaged) {
       restartApp();
     }

@@ -29,22 +29,22 @@ export async function tourFailures(tour: TourDriver): Promise<void> {
   await tour.openApp({ sampleDayCount: 3 });
   await tour.app.changeSettings({ isDiskFull: true });
   await tour.pressButton('today.logAgainChip');
-  await tour.visitStop('write-toast', 'errors.writeFailed');
+  await tour.visitCheckpoint('write-toast', 'errors.writeFailed');
 
   await tour.app.changeSettings({ isDiskFull: false, isDiaryDamaged: true });
   await tour.app.reload();
   await tour.pressButton('common.retry');
-  await tour.visitStop('recovery', 'recovery.retryFailed');
+  await tour.visitCheckpoint('recovery', 'recovery.retryFailed');
   await tour.pressRow('recovery.empty.title');
-  await tour.visitStop('recovery-dialog', 'recovery.empty.message');
+  await tour.visitCheckpoint('recovery-dialog', 'recovery.empty.message');
   await tour.closeSheet('common.cancel');
   await tour.app.changeSettings({ isDiaryDamaged: false });
   await tour.pressButton('common.retry');
 
   await tour.page.evaluate(injectRenderFault);
   await tour.openTab('week');
-  await tour.visitStop('crash', 'errors.crash.title');
+  await tour.visitCheckpoint('crash', 'errors.crash.title');
   await tour.page.evaluate(injectQueryFault);
   await tour.openTab('saved');
-  await tour.visitStop('read', 'errors.readFailed');
+  await tour.visitCheckpoint('read', 'errors.readFailed');
 }

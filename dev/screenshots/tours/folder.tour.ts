@@ -13,16 +13,16 @@ export async function tourFolders(tour: TourDriver): Promise<void> {
   await tour.openTab('saved');
   await tour.selectOption('saved.sections.batch.name');
   await tour.pressButton('saved.folders.title');
-  await tour.visitStop('none', 'saved.folders.emptyTitle');
+  await tour.visitCheckpoint('none', 'saved.folders.emptyTitle');
   await tour.closeSheet('saved.folders.create');
   await tour.fillField('common.name', 'Winter');
-  await tour.visitStop('name', 'common.name');
+  await tour.visitCheckpoint('name', 'common.name');
   await tour.closeSheet('common.save');
-  await tour.visitStop('list', 'saved.folders.note');
+  await tour.visitCheckpoint('list', 'saved.folders.note');
   await tour.closeSheet();
   await tour.pressButton('common.optionsFor');
   await tour.closeSheet('saved.folders.move');
-  await tour.visitStop('picker', 'saved.folders.none');
+  await tour.visitCheckpoint('picker', 'saved.folders.none');
   await tour.closeSheet();
 
   await tour.pressButton('common.optionsFor');
@@ -32,20 +32,20 @@ export async function tourFolders(tour: TourDriver): Promise<void> {
   await tour.pressButton('common.dismiss');
   await tour.pressButton('common.optionsFor');
   await tour.closeSheet('saved.tags.title');
-  await tour.visitStop('tags', 'saved.tags.hint');
+  await tour.visitCheckpoint('tags', 'saved.tags.hint');
   await tour.closeSheet();
 
   await tour.pressButton('common.optionsFor');
   await tour.closeSheet('saved.cover.title');
-  await tour.visitStop('cover-none', 'saved.cover.none');
+  await tour.visitCheckpoint('cover-none', 'saved.cover.none');
   await tour.pressButton('saved.cover.choose');
-  await tour.visitStop('cover-denied', 'saved.cover.denied');
+  await tour.visitCheckpoint('cover-denied', 'saved.cover.denied');
   await tour.app.changeSettings({ photoPermission: 'granted' });
   await tour.pickFile('saved.cover.choose', await createPhoto());
   await tour.pressButton('common.dismiss');
   await tour.page.getByRole('dialog').waitFor({ state: 'detached' });
-  await tour.visitStop('tagged-card', 'saved.cover.image');
+  await tour.visitCheckpoint('tagged-card', 'saved.cover.image');
   await tour.pressButton('common.optionsFor');
   await tour.closeSheet('saved.cover.title');
-  await tour.visitStop('cover', 'saved.cover.remove');
+  await tour.visitCheckpoint('cover', 'saved.cover.remove');
 }

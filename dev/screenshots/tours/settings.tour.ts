@@ -4,22 +4,22 @@ import type { TourDriver } from '../tour.driver';
 export async function tourSettings(tour: TourDriver): Promise<void> {
   await tour.openApp({ entitlement: 'annual' });
   await tour.openTab('settings');
-  await tour.visitStop('list', 'paywall.active');
+  await tour.visitCheckpoint('list', 'paywall.active');
   for (const setting of ['language', 'units', 'theme'] as const) {
     await tour.pressRow(`settings.${setting}`);
-    await tour.visitStop(setting, 'common.close');
+    await tour.visitCheckpoint(setting, 'common.close');
     await tour.closeSheet();
   }
   await tour.pressRow('sources.title');
-  await tour.visitStop('sources', 'sources.tables.title');
+  await tour.visitCheckpoint('sources', 'sources.tables.title');
   await tour.pressButton('common.back');
 
   await tour.pickFile('backup.restore.title', INVALID_BACKUP_PATH);
-  await tour.visitStop('backup-invalid', 'backup.invalid.title');
+  await tour.visitCheckpoint('backup-invalid', 'backup.invalid.title');
   await tour.pickFile('backup.invalid.pickAnother', BACKUP_PATH);
-  await tour.visitStop('restore', 'backup.restore.sheetTitle');
+  await tour.visitCheckpoint('restore', 'backup.restore.sheetTitle');
   await tour.app.changeSettings({ isDiskFull: true });
   await tour.selectOption('backup.modes.replace.title');
   await tour.pressButton('backup.restore.confirmReplace');
-  await tour.visitStop('restore-failed', 'backup.restore.failed');
+  await tour.visitCheckpoint('restore-failed', 'backup.restore.failed');
 }

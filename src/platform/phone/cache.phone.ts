@@ -20,13 +20,13 @@ export interface FileCache {
  * `createFile` and the document picker name their directories with a UUID. The PDF library and the
  * photo picker write to the top level. Other entries belong to the system and may be in use.
  */
-function isLeftover(name: string): boolean {
+function isTemporaryEntry(name: string): boolean {
   return isUuid(name) || name.endsWith('.pdf') || name.startsWith('rn_image_picker_lib_temp_');
 }
 
 /** Never rejects: what cannot be removed now is removed at a later start. */
-async function removeLeftovers(): Promise<void> {
-  const removals = [removeEntries(fs.dirs.CacheDir, isLeftover)];
+async function removeTemporaryEntries(): Promise<void> {
+  const removals = [removeEntries(fs.dirs.CacheDir, isTemporaryEntry)];
   if (Platform.OS === 'ios') {
     // On iOS the libraries write to the container's tmp directory, which blob-util does not name.
     removals.push(removeEntries(`${fs.dirs.DocumentDir}/../tmp`, () => true));
@@ -39,7 +39,7 @@ async function removeLeftovers(): Promise<void> {
  * and is the only private directory that react-native-share can serve on Android.
  */
 export function openFileCache(): FileCache {
-  const cleanup = removeLeftovers();
+  const cleanup = removeTemporaryEntries();
 
   return {
     async createFile(fileName, mimeType, writeFile) {

@@ -48,7 +48,7 @@ function findNameCollisions(entries: CatalogEntry[]): Map<number, number> {
 }
 
 /** Maps each record to an earlier entry with its name, or with close figures and a variant name. */
-export function findNearTwins(entries: CatalogEntry[]): Map<number, number> {
+export function findNearDuplicates(entries: CatalogEntry[]): Map<number, number> {
   return new Map([
     ...mapToOriginals(entries, isInvariantWord, hasCloseFigures),
     ...mapToOriginals(entries, isNameWord, () => true),
