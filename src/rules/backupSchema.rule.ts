@@ -78,9 +78,7 @@ const labelFood = z.object({
   updatedAt: timestamp,
 });
 
-const reviewUnlock = z.object({ weekStart: z.iso.date(), unlockedFree: z.boolean() });
-
-export const recordSchemas = { food, amount, meal, savedMeal, reviewUnlock };
+export const recordSchemas = { food, amount, meal, savedMeal };
 
 export const backupHeaderSchema = z.object({ schemaVersion: z.int().positive() });
 
@@ -95,7 +93,7 @@ export const backupFileSchema = z.object({
     unit: z.enum(WEIGHT_UNITS),
     theme: z.enum(THEME_CHOICES),
   }),
-  reviewUnlock: reviewUnlock.nullable(),
+  reviewUnlock: z.object({ weekStart: z.iso.date(), unlockedFree: z.boolean() }).nullable(),
   meals: z.array(meal),
   savedMeals: z.array(savedMeal),
   labelFoods: z.array(labelFood),

@@ -4,7 +4,6 @@ import { LANGUAGES } from '../constants/language.constant';
 import { THEME_CHOICES } from '../constants/theme.constant';
 import { WEIGHT_UNITS } from '../constants/unit.constant';
 import type { KeyValueStore } from '../platform/platform.interface';
-import { recordSchemas } from '../rules/backupSchema.rule';
 import type { BackupPreferences } from '../types/backup.type';
 import type { Preferences } from '../types/preference.type';
 
@@ -23,6 +22,8 @@ const entitlementSchema = z.object({
   checkedAt: z.string(),
 });
 
+const reviewUnlockSchema = z.object({ weekStart: z.iso.date(), unlockedFree: z.boolean() });
+
 async function readJson(store: KeyValueStore, key: keyof Preferences): Promise<unknown> {
   const text = await store.getItem(key).catch(() => null);
   const [, value] = attempt((): unknown => JSON.parse(text ?? 'null'));
@@ -39,7 +40,7 @@ export async function readPreferences(store: KeyValueStore): Promise<Preferences
   return {
     settings: settingsSchema.safeParse(settings).data ?? settingsSchema.parse({}),
     entitlement: entitlementSchema.safeParse(entitlement).data ?? null,
-    reviewUnlock: recordSchemas.reviewUnlock.safeParse(reviewUnlock).data ?? null,
+    reviewUnlock: reviewUnlockSchema.safeParse(reviewUnlock).data ?? null,
   };
 }
 
