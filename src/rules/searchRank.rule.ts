@@ -4,7 +4,7 @@ import type { Alternative, Posting, TermRange } from '../types/search.type';
 import type { SearchPlan } from './searchPlan.rule';
 import { decodePostings } from './searchPosting.rule';
 
-/** Less than the cost of an English name, so that a name in the user's language goes first. */
+/** Less than an English name's cost, so that a near duplicate in the user's language goes first. */
 const NEAR_DUPLICATE_COST = 50;
 
 /** The best posting of each matching food, by food number. */

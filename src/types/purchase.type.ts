@@ -13,7 +13,7 @@ export interface Entitlement {
   checkedAt: string;
 }
 
-export type PurchaseFailure = 'offline' | 'refused' | 'cancelled';
+type PurchaseFailure = 'offline' | 'refused' | 'cancelled';
 
 export type PurchaseResult<Value> =
   { status: 'success'; value: Value } | { status: PurchaseFailure };
