@@ -11,10 +11,14 @@ export async function updateCatalog(): Promise<CatalogManifest> {
   const tablesDirectory = findTablesDirectory();
   const isStarter = tablesDirectory === null;
   const inputHash = computeInputHash(isStarter);
-  if (!isStarter) verifyTableFiles(tablesDirectory);
+  if (!isStarter) {
+    verifyTableFiles(tablesDirectory);
+  }
 
   const currentManifest = readCurrentManifest(inputHash);
-  if (currentManifest) return currentManifest;
+  if (currentManifest) {
+    return currentManifest;
+  }
 
   const everydayFoods = readEverydayFoods(FOODS_DIRECTORY);
   const catalog = await buildCatalog(everydayFoods, await readTables(tablesDirectory));

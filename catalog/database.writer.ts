@@ -12,8 +12,12 @@ export type TableRows = Record<string, SqlValue[][]>;
 export async function writeDatabase(tableRows: TableRows): Promise<Uint8Array> {
   const database = await openNodeDatabase();
   try {
-    for (const statement of SCHEMA) await database.execute(statement);
-    for (const [table, rows] of Object.entries(tableRows)) await insertRows(database, table, rows);
+    for (const statement of SCHEMA) {
+      await database.execute(statement);
+    }
+    for (const [table, rows] of Object.entries(tableRows)) {
+      await insertRows(database, table, rows);
+    }
     await database.execute('VACUUM');
     return database.exportBytes();
   } finally {

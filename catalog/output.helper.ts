@@ -10,8 +10,12 @@ const VERSION_LENGTH = 16;
 
 /** Returns the manifest of the built catalog if that is intact and was built from `inputHash`. */
 export function readCurrentManifest(inputHash: string): CatalogManifest | null {
-  if (![INPUT_HASH_PATH, MANIFEST_PATH, DATABASE_PATH].every(existsSync)) return null;
-  if (readFileSync(INPUT_HASH_PATH, 'utf8') !== inputHash) return null;
+  if (![INPUT_HASH_PATH, MANIFEST_PATH, DATABASE_PATH].every(existsSync)) {
+    return null;
+  }
+  if (readFileSync(INPUT_HASH_PATH, 'utf8') !== inputHash) {
+    return null;
+  }
 
   const manifest: CatalogManifest = JSON.parse(readFileSync(MANIFEST_PATH, 'utf8'));
   return manifest.sha256 === computeSha256(readFileSync(DATABASE_PATH)) ? manifest : null;

@@ -15,7 +15,9 @@ runCommand(async () => {
   const catalog = await openBuiltCatalog();
 
   for await (const line of createInterface({ input: process.stdin })) {
-    if (line === '') continue;
+    if (line === '') {
+      continue;
+    }
     const { language, query } = parseLine(line);
     const foods = await searchCatalog(catalog, { query, language, limit: RESULT_COUNT });
     console.log(JSON.stringify({ results: foods.map(food => formatResult(food, language)) }));

@@ -30,6 +30,8 @@ export async function downloadTableFile(
 
 async function fetchBytes(url: string): Promise<Uint8Array> {
   const response = await fetch(url, { signal: AbortSignal.timeout(DOWNLOAD_TIMEOUT_MS) });
-  if (!response.ok) throw new Error(`HTTP status ${response.status}`);
+  if (!response.ok) {
+    throw new Error(`HTTP status ${response.status}`);
+  }
   return new Uint8Array(await response.arrayBuffer());
 }

@@ -28,7 +28,9 @@ export function readEverydayFoods(directory: string): EverydayFood[] {
     const rows = fileSchema.parse(parse(readFileSync(path.join(directory, fileName), 'utf8')));
     for (const row of rows) {
       const result = everydayRowSchema.safeParse(row);
-      if (result.success) foods.push(createEverydayFood(result.data, group));
+      if (result.success) {
+        foods.push(createEverydayFood(result.data, group));
+      }
       for (const issue of result.error?.issues ?? []) {
         problems.push(`${[fileName, row.source, ...issue.path].join(' ')}: ${issue.message}`);
       }
@@ -61,6 +63,8 @@ function createEverydayFood(row: EverydayRow, group: CatalogGroup): EverydayFood
 }
 
 function getBaseUnit(row: EverydayRow): BaseUnit {
-  if (row.per100g) return 'g';
+  if (row.per100g) {
+    return 'g';
+  }
   return row.per100ml ? 'ml' : 'serving';
 }

@@ -26,7 +26,9 @@ export function validateEverydayFoods(everydayFoods: EverydayFood[], records: Ta
 }
 
 export function assertNoProblems(problems: string[]): void {
-  if (problems.length > 0) throw new Error(['Invalid everyday foods:', ...problems].join('\n  '));
+  if (problems.length > 0) {
+    throw new Error(['Invalid everyday foods:', ...problems].join('\n  '));
+  }
 }
 
 function findDuplicates(foods: Food[], field: string, getValue: (food: Food) => string): string[] {
@@ -40,7 +42,9 @@ function findDuplicates(foods: Food[], field: string, getValue: (food: Food) => 
 
 function compareWithRecord(food: Food, record: TableRecord | undefined): string[] {
   const location = formatLocation(food);
-  if (!record) return [`${location}: the table has no such record`];
+  if (!record) {
+    return [`${location}: the table has no such record`];
+  }
   if (record.nutrients.lowerBounds.length > 0) {
     return [`${location}: the record's fiber is only a lower bound (NSP)`];
   }

@@ -22,13 +22,19 @@ export function splitCompound(
   language: TermLanguage,
   vocabulary: Set<string>,
 ): string[] {
-  if (language !== 'en' && language !== 'de') return [];
-  if (OPAQUE_COMPOUNDS.includes(word.replace(/s$/, ''))) return [];
+  if (language !== 'en' && language !== 'de') {
+    return [];
+  }
+  if (OPAQUE_COMPOUNDS.includes(word.replace(/s$/, ''))) {
+    return [];
+  }
 
   for (let index = MIN_PART_LENGTH; index < word.length - 1; index++) {
     const start = word.slice(0, index);
     const end = word.slice(index);
-    if (!vocabulary.has(end) || /\d/.test(end)) continue;
+    if (!vocabulary.has(end) || /\d/.test(end)) {
+      continue;
+    }
 
     const isCompound =
       language === 'de'
@@ -42,7 +48,9 @@ export function splitCompound(
 }
 
 function isGermanCompound(start: string, end: string, vocabulary: Set<string>): boolean {
-  if (end.length >= MIN_DISTINCT_PART_LENGTH) return /[aeiouy]/.test(start);
+  if (end.length >= MIN_DISTINCT_PART_LENGTH) {
+    return /[aeiouy]/.test(start);
+  }
   const baseForms = GERMAN_LINKING_LETTERS.filter(letters => start.endsWith(letters)).map(letters =>
     start.slice(0, -letters.length),
   );

@@ -79,13 +79,18 @@ function mapToOriginals(
   const originalNumbers = new Map<number, number>();
   const originalsByKey = new Map<string, CatalogEntry[]>();
   for (const { key, entry } of keyedEntries) {
-    if (originalNumbers.has(entry.foodNumber)) continue;
+    if (originalNumbers.has(entry.foodNumber)) {
+      continue;
+    }
     const originals = originalsByKey.get(key) ?? [];
     const original = originals.find(({ food }) =>
       isRepetition(entry.food.nutrients, food.nutrients),
     );
-    if (original && !entry.everyday) originalNumbers.set(entry.foodNumber, original.foodNumber);
-    else originalsByKey.set(key, [...originals, entry]);
+    if (original && !entry.everyday) {
+      originalNumbers.set(entry.foodNumber, original.foodNumber);
+    } else {
+      originalsByKey.set(key, [...originals, entry]);
+    }
   }
   return originalNumbers;
 }
@@ -98,7 +103,9 @@ function hasCloseFigures(candidate: Nutrients, original: Nutrients): boolean {
   return NUTRIENTS.every(nutrient => {
     const value = candidate[nutrient];
     const originalValue = original[nutrient];
-    if (value === null || originalValue === null) return value === null;
+    if (value === null || originalValue === null) {
+      return value === null;
+    }
     const tolerance = Math.max(ABSOLUTE_TOLERANCES[nutrient], RELATIVE_TOLERANCE * originalValue);
     return Math.abs(value - originalValue) <= tolerance;
   });

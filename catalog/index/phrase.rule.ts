@@ -18,7 +18,9 @@ export interface Phrase {
 
 export function listEverydayPhrases(entries: CatalogEntry[], language: Language): Phrase[] {
   return entries.flatMap(({ foodNumber, everyday, record }) => {
-    if (!everyday) return [];
+    if (!everyday) {
+      return [];
+    }
     return everyday.phrases[language].flatMap((text, index) =>
       listSpellings(text).map(spelling => ({
         foodNumber,

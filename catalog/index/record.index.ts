@@ -118,7 +118,9 @@ function listTerms({ text, language }: Alias, vocabulary = new Set<string>()): R
 function chooseCanonicalTerms(terms: RecordTerm[]): Map<string, string> {
   const counts = new Map<string, number>();
   for (const { text, language } of terms) {
-    if (language === 'en') counts.set(text, (counts.get(text) ?? 0) + 1);
+    if (language === 'en') {
+      counts.set(text, (counts.get(text) ?? 0) + 1);
+    }
   }
   const countsByStem = groupBy([...counts], ([text]) => stemWord(text, 'en'));
   return new Map(

@@ -47,9 +47,13 @@ export function createTranslations(
   for (const { stemKey, foodNumber } of listSubjects(phrases, language)) {
     const foodNumbers = findFoodNumbers(stemKey.split(' '), source.foodNumbersByStem);
     const stemLists = translateSubject(foodNumber, foodNumbers, english);
-    if (stemLists.length > 0) stemListsByKey.set(stemKey, stemLists);
+    if (stemLists.length > 0) {
+      stemListsByKey.set(stemKey, stemLists);
+    }
   }
-  for (const [stemKey, stemLists] of readGlossary(language)) stemListsByKey.set(stemKey, stemLists);
+  for (const [stemKey, stemLists] of readGlossary(language)) {
+    stemListsByKey.set(stemKey, stemLists);
+  }
 
   return [...stemListsByKey].flatMap(([stemKey, stemLists]) => {
     const translations = stemLists

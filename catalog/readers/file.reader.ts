@@ -27,7 +27,9 @@ export function selectColumns<Key extends string>(
 ): Record<Key, string>[] {
   const expectedTitles = Object.values<string>(titles);
   const header = rows.find(row => expectedTitles.every(title => findColumn(row, title) >= 0));
-  if (!header) throw new Error(`No header row has the columns: ${expectedTitles.join('; ')}`);
+  if (!header) {
+    throw new Error(`No header row has the columns: ${expectedTitles.join('; ')}`);
+  }
 
   const columnIndexes = mapValues(titles, title => findColumn(header, title));
   return pickColumns(rows.slice(rows.indexOf(header) + 1), columnIndexes);

@@ -46,7 +46,9 @@ export async function readFndds(tablesDirectory: string): Promise<TableRecord[]>
 /** Keeps descriptions that start with a quantity, which excludes the "Guideline amount" rows. */
 function parsePortion(weight: { description: string; grams: string }): TablePortion[] {
   const match = /^(\d+(?:\.\d+)?)(?:\/(\d+))? (.+)$/.exec(weight.description);
-  if (!match) return [];
+  if (!match) {
+    return [];
+  }
   const [, numerator, denominator = '1', description = ''] = match;
   return [{ description, grams: (Number(weight.grams) * Number(denominator)) / Number(numerator) }];
 }

@@ -29,7 +29,9 @@ export async function readSr28(tablesDirectory: string | null): Promise<TableRec
 
   return rows.map(row => {
     const description = descriptionsByCode[row.code];
-    if (!description) throw new Error(`FOOD_DES.txt has no row for code ${row.code}`);
+    if (!description) {
+      throw new Error(`FOOD_DES.txt has no row for code ${row.code}`);
+    }
     const measures = weightsByCode[row.code] ?? [
       { measure: row.firstMeasure, grams: row.firstGrams },
       { measure: row.secondMeasure, grams: row.secondGrams },

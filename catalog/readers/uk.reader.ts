@@ -41,6 +41,8 @@ export async function readUk(tablesDirectory: string): Promise<TableRecord[]> {
 
 /** Non-starch polysaccharides (NSP) are a part of AOAC fiber, so they give its lower bound. */
 function applyNspFallback(nutrients: Nutrients, nsp: number | null): Nutrients {
-  if (nutrients.fiber !== null || nsp === null) return nutrients;
+  if (nutrients.fiber !== null || nsp === null) {
+    return nutrients;
+  }
   return { ...nutrients, fiber: nsp, lowerBounds: nsp > 0 ? ['fiber'] : [] };
 }

@@ -9,15 +9,23 @@ const MAX_TRACE_LIMIT = 0.5;
 /** Parses a nutrient cell of any table. Returns `null` for an unknown value. */
 export function parseValue(cell: string): number | null {
   const text = cell.trim().toLowerCase();
-  if (MISSING_MARKERS.has(text)) return null;
-  if (TRACE_MARKERS.has(text)) return 0;
-  if (text.startsWith('<')) return parseDecimal(text.slice(1)) <= MAX_TRACE_LIMIT ? 0 : null;
+  if (MISSING_MARKERS.has(text)) {
+    return null;
+  }
+  if (TRACE_MARKERS.has(text)) {
+    return 0;
+  }
+  if (text.startsWith('<')) {
+    return parseDecimal(text.slice(1)) <= MAX_TRACE_LIMIT ? 0 : null;
+  }
   return parseDecimal(text);
 }
 
 export function parseDecimal(text: string): number {
   const value = Number(text.replace(',', '.'));
-  if (!Number.isFinite(value)) throw new Error(`Invalid number in a food table: "${text}"`);
+  if (!Number.isFinite(value)) {
+    throw new Error(`Invalid number in a food table: "${text}"`);
+  }
   return value;
 }
 

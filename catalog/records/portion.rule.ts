@@ -90,8 +90,12 @@ export function convertPortions(
 
 function convertPortion({ description, grams }: TablePortion): Portion[] {
   const text = description.toLowerCase();
-  if (grams < 0.1 || grams > MAX_PORTION_GRAMS || IGNORED_PORTION_PATTERN.test(text)) return [];
-  if (text === 'decilitre') return [{ unit: 'cup', size: (grams * ML_PER_CUP) / 100 }];
+  if (grams < 0.1 || grams > MAX_PORTION_GRAMS || IGNORED_PORTION_PATTERN.test(text)) {
+    return [];
+  }
+  if (text === 'decilitre') {
+    return [{ unit: 'cup', size: (grams * ML_PER_CUP) / 100 }];
+  }
 
   const firstClause = text.replace(/ ?[,(].*/, '');
   const unit = PORTION_PATTERNS.find(([pattern]) => pattern.test(firstClause))?.[1];
@@ -100,7 +104,9 @@ function convertPortion({ description, grams }: TablePortion): Portion[] {
 
 /** Expresses `usualGrams` as a simple quantity of one of the `portions`, to within 5%. */
 function findUsualAmount(portions: Portion[], usualGrams?: number): Amount | undefined {
-  if (usualGrams === undefined) return undefined;
+  if (usualGrams === undefined) {
+    return undefined;
+  }
   const [amount] = [1, 2, 0.5, 3].flatMap(quantity =>
     portions
       .filter(({ size }) => Math.abs(quantity * size - usualGrams) <= 0.05 * usualGrams)
@@ -135,7 +141,9 @@ function chooseDefaultAmount(portions: Portion[], group: CatalogGroup): Amount {
     portions.filter(({ unit, size }) => units.includes(unit) && size <= MAX_DEFAULT_GRAMS),
     ({ unit }) => units.indexOf(unit),
   );
-  if (portion) return { quantity: 1, unit: portion.unit };
+  if (portion) {
+    return { quantity: 1, unit: portion.unit };
+  }
 
   const hasVolume = portions.some(({ unit }) => unit === 'ml');
   return { quantity: smallGrams ?? 100, unit: hasVolume ? 'ml' : 'g' };

@@ -10,7 +10,9 @@ export function convertRecord(record: TableRecord): Food {
   const names = { ...record.names };
   for (const language of LANGUAGES) {
     const name = names[language];
-    if (name) names[language] = formatRecordName(name, record.table);
+    if (name) {
+      names[language] = formatRecordName(name, record.table);
+    }
   }
   const group = getRecordGroup(record);
   return {

@@ -85,7 +85,9 @@ export function listTypoCorrections(word: string, candidates: Term[], language: 
 
 /** Lists the `candidates` that `word` is the misspelled start of, the most likely first. */
 export function listTypoCompletions(word: string, candidates: Term[], language: Language) {
-  if (word.length <= MIN_CORRECTED_WORD_LENGTH) return [];
+  if (word.length <= MIN_CORRECTED_WORD_LENGTH) {
+    return [];
+  }
   const terms = candidates.filter(
     ({ text, popularity, language: termLanguage }) =>
       popularity > 0 &&

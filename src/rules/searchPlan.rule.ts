@@ -145,7 +145,9 @@ function listEverydayWords(query: ResolvedQuery): Alternative[][] {
     const isKnownWord = word.matches.some(match => match.kind === 'exact');
     const isForeignPrefix = word.isPrefix && !isKnownWord && allowsForeignPrefix(query);
     return (isOwnLanguage ? [language] : LANGUAGES).flatMap(termLanguage => {
-      if (termLanguage === language) return listWordAlternatives(word, 'everyday', language);
+      if (termLanguage === language) {
+        return listWordAlternatives(word, 'everyday', language);
+      }
 
       const foreignWord = { ...word, isPrefix: isForeignPrefix };
       return listWordAlternatives(foreignWord, 'everyday', termLanguage).map(alternative => ({

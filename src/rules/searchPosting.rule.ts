@@ -50,7 +50,9 @@ export function decodePostings(
 
   for (let start = 0; start < list.length; start += POSTING_LENGTH) {
     const foodNumber = readField(start + FIELD_OFFSETS.foodNumber);
-    if (allowedFoods && !allowedFoods.has(foodNumber)) continue;
+    if (allowedFoods && !allowedFoods.has(foodNumber)) {
+      continue;
+    }
 
     const hasName = (readField(start + FIELD_OFFSETS.languageMask) & languageBit) !== 0;
     postings.push({

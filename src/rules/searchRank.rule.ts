@@ -47,12 +47,18 @@ export function appendMatches(
   const nearDuplicates: Posting[] = [];
 
   for (const match of rankedMatches) {
-    if (distinctMatches.length >= limit) break;
-    if (originalNumbers.has(match.originalNumber)) continue;
+    if (distinctMatches.length >= limit) {
+      break;
+    }
+    if (originalNumbers.has(match.originalNumber)) {
+      continue;
+    }
 
-    if (nearOriginalNumbers.has(match.nearOriginalNumber))
+    if (nearOriginalNumbers.has(match.nearOriginalNumber)) {
       nearDuplicates.push({ ...match, cost: match.cost + NEAR_DUPLICATE_COST });
-    else distinctMatches.push(match);
+    } else {
+      distinctMatches.push(match);
+    }
     originalNumbers.add(match.originalNumber);
     nearOriginalNumbers.add(match.nearOriginalNumber);
   }
@@ -77,7 +83,9 @@ function matchAllWords(words: Alternative[][], context: RankContext): Matches {
     const previousMatches = matches;
     const allowedFoods = previousMatches ?? context.allowedFoods;
     matches = matchAnyAlternative(alternatives, { ...context, allowedFoods });
-    if (matches.size === 0) break;
+    if (matches.size === 0) {
+      break;
+    }
     matches.forEach((posting, foodNumber) => {
       posting.cost = posting.cost / words.length + (previousMatches?.get(foodNumber)?.cost ?? 0);
     });
@@ -98,9 +106,13 @@ function matchAnyAlternative(alternatives: Alternative[], context: RankContext):
 
 /** Returns the postings, from all of `ranges`, of the foods that have a term in each. */
 function matchAllRanges([range, ...otherRanges]: TermRange[], context: RankContext): Posting[] {
-  if (!range) return [];
+  if (!range) {
+    return [];
+  }
   const postings = decodePostings(context.getList(range), context.language, context.allowedFoods);
-  if (otherRanges.length === 0) return postings;
+  if (otherRanges.length === 0) {
+    return postings;
+  }
 
   const allowedFoods = collectFoodNumbers(postings);
   const otherPostings = matchAllRanges(otherRanges, { ...context, allowedFoods });
@@ -114,5 +126,7 @@ function collectFoodNumbers(postings: Posting[]): Set<number> {
 
 function keepLowerCost(matches: Matches, posting: Posting): void {
   const current = matches.get(posting.foodNumber);
-  if (!current || posting.cost < current.cost) matches.set(posting.foodNumber, posting);
+  if (!current || posting.cost < current.cost) {
+    matches.set(posting.foodNumber, posting);
+  }
 }

@@ -54,7 +54,9 @@ function hasFoodWord(words: string[], language: Language): boolean {
 
 /** Lists `words` and the phrases that remain as one modifier after another is removed. */
 function listHeadPhrases(words: string[], language: Language): string[][] {
-  if (words.length === 0) return [];
+  if (words.length === 0) {
+    return [];
+  }
   const connectiveIndex = words.map(word => isConnective(word, language)).lastIndexOf(true);
   const unmodifiedWords = isHeadFinal(language) ? words.slice(1) : words.slice(0, -1);
   const headWords = connectiveIndex >= 0 ? words.slice(0, connectiveIndex) : unmodifiedWords;

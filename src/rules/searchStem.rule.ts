@@ -60,7 +60,9 @@ const VERB_SUFFIX_PATTERNS: Partial<Record<Language, RegExp[]>> = {
 /** `word` must be folded. */
 export function stemWord(word: string, language: Language): string {
   const suffixPattern = VERB_SUFFIX_PATTERNS[language]?.find(pattern => pattern.test(word));
-  if (suffixPattern) return word.replace(suffixPattern, '$1');
+  if (suffixPattern) {
+    return word.replace(suffixPattern, '$1');
+  }
 
   const rule = ENDING_REPLACEMENTS[language].find(([ending]) => ending.test(word));
   return STEMMERS[language](rule ? word.replace(rule[0], rule[1]) : word);

@@ -29,7 +29,9 @@ export async function searchCatalog(
   catalog: SqlExecutor,
   { query, language, limit }: CatalogQuery & { limit: number },
 ): Promise<Food[]> {
-  if (splitQuery(query).length === 0) return [];
+  if (splitQuery(query).length === 0) {
+    return [];
+  }
   const matches = await findMatches({ catalog, language, limit }, query);
   const foodNumbers = matches.map(match => match.foodNumber);
   return selectFoodsByNumbers(catalog, foodNumbers);
@@ -46,7 +48,9 @@ export async function filterCatalogIds(
   { query, language, ids, keepsDerivedFoods }: IdFilter,
 ): Promise<string[]> {
   const words = splitQuery(query);
-  if (words.length === 0 || ids.length === 0) return [];
+  if (words.length === 0 || ids.length === 0) {
+    return [];
+  }
 
   const resolvedQuery = await resolveQuery(catalog, words, language);
   const matchingIds = await filterMatchingIds(catalog, resolvedQuery, ids);

@@ -29,7 +29,9 @@ export async function filterMatchingIds(
 ): Promise<string[]> {
   const foodKeys = await selectFoodKeys(catalog, ids);
   const filterIds = async (keys: typeof foodKeys, plan: SearchPlan) => {
-    if (keys.length === 0) return [];
+    if (keys.length === 0) {
+      return [];
+    }
     const idsByNumber = new Map(keys.map(key => [key.foodNumber, key.id]));
     const allowedFoods = new Set(idsByNumber.keys());
     const matches = await executePlan(catalog, plan, { language: query.language, allowedFoods });
@@ -52,14 +54,18 @@ export async function removeDerivedFoods(
   query: ResolvedQuery,
   matchingIds: string[],
 ): Promise<string[]> {
-  if (matchingIds.length === 0) return [];
+  if (matchingIds.length === 0) {
+    return [];
+  }
   const { language } = query;
   const [[spellingMatch], [stemMatch]] = await Promise.all([
     executePlan(catalog, createNamePlan(query, 'spelling'), { language }),
     executePlan(catalog, createNamePlan(query, 'stem'), { language }),
   ]);
   const nameMatch = spellingMatch ?? stemMatch;
-  if (!nameMatch) return matchingIds;
+  if (!nameMatch) {
+    return matchingIds;
+  }
 
   const [[namedFood], foods, wholeWordIds] = await Promise.all([
     selectFoodsByNumbers(catalog, [nameMatch.foodNumber]),
@@ -67,7 +73,9 @@ export async function removeDerivedFoods(
     filterMatchingIds(catalog, disablePrefixes(query), matchingIds),
   ]);
   const isGoodMatch = (food: Food) => {
-    if (!wholeWordIds.includes(food.ref.id)) return startsWithQuery(food, query);
+    if (!wholeWordIds.includes(food.ref.id)) {
+      return startsWithQuery(food, query);
+    }
     return food.group === namedFood?.group || (!spellingMatch && startsWithQuery(food, query));
   };
   return foods.filter(isGoodMatch).map(food => food.ref.id);

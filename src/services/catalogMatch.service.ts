@@ -35,7 +35,9 @@ export async function findMatches(context: SearchContext, text: string): Promise
     ({ query, everydayMatches } = await matchEverydayFoods(context, words));
   }
 
-  if (everydayMatches.length > 0) return appendRecordMatches(context, query, everydayMatches);
+  if (everydayMatches.length > 0) {
+    return appendRecordMatches(context, query, everydayMatches);
+  }
 
   const recordMatches = await executePlan(catalog, createRecordPlan(query), { language });
   const unpreparedQueries = listUnpreparedQueries(words, language);
@@ -53,7 +55,9 @@ export async function findMatches(context: SearchContext, text: string): Promise
   const respelledMatches = await matchFirstVariant(context, respelledQueries);
   const matches = appendMatches(respelledMatches, recordMatches, limit);
   // Relaxing "apple with skin" would add the peeled apples.
-  if (matches.length >= limit || query.words.some(word => word.isIncluded)) return matches;
+  if (matches.length >= limit || query.words.some(word => word.isIncluded)) {
+    return matches;
+  }
 
   const relaxedMatches = await matchFirstVariant(context, [
     ...unpreparedQueries,
@@ -82,7 +86,9 @@ async function appendRecordMatches(
   query: ResolvedQuery,
   everydayMatches: Posting[],
 ): Promise<Posting[]> {
-  if (everydayMatches.length >= limit) return everydayMatches.slice(0, limit);
+  if (everydayMatches.length >= limit) {
+    return everydayMatches.slice(0, limit);
+  }
   const recordMatches = await executePlan(catalog, createRecordPlan(query), { language });
   return appendMatches(everydayMatches, recordMatches, limit);
 }
@@ -91,10 +97,14 @@ async function appendRecordMatches(
 async function matchFirstVariant(context: SearchContext, variants: string[][]): Promise<Posting[]> {
   for (const words of variants) {
     const { query, everydayMatches } = await matchEverydayFoods(context, words);
-    if (isAmbiguous(query) && !(await isFoodName(context, query))) continue;
+    if (isAmbiguous(query) && !(await isFoodName(context, query))) {
+      continue;
+    }
 
     const matches = await appendRecordMatches(context, query, everydayMatches);
-    if (matches.length > 0) return matches;
+    if (matches.length > 0) {
+      return matches;
+    }
   }
   return [];
 }

@@ -41,7 +41,9 @@ export async function listRespelledQueries(
   query: ResolvedQuery,
 ): Promise<string[][]> {
   const variant = query.words.find(word => isPossibleVariant(word, query.words.length))?.text;
-  if (variant === undefined) return [];
+  if (variant === undefined) {
+    return [];
+  }
 
   const similarTerms = await selectSimilarTerms(catalog, variant, query.language);
   const everydayTerms = similarTerms.filter(term => term.popularity > 0);
@@ -57,7 +59,9 @@ export async function listCorrectedQueries(
   query: ResolvedQuery,
 ): Promise<string[][]> {
   const unknownWords = query.words.filter(word => word.matches.length === 0);
-  if (unknownWords.length > 1) return [];
+  if (unknownWords.length > 1) {
+    return [];
+  }
 
   const rareWords = query.words.filter(
     word => !word.matches.some(match => isCompleteWord(match, query.language)),

@@ -26,7 +26,9 @@ async function measureHitRate(language, resultCount) {
   let hitCount = 0;
   for (const { row, query } of cases) {
     const foods = await searchFoods(language, query, resultCount);
-    if (foods.some(food => isExpectedFood(food, row))) hitCount++;
+    if (foods.some(food => isExpectedFood(food, row))) {
+      hitCount++;
+    }
   }
   return hitCount / cases.length;
 }
