@@ -1,5 +1,7 @@
+import { memo } from 'react';
 import { Text, type TextProps, type TextStyle } from 'react-native';
 import { FONT_FAMILIES, TEXT_SIZES } from '../constants/typography.constant';
+import { internStyle } from '../helpers/style.helper';
 import { useTheme } from '../hooks/useTheme';
 import type { ColorToken } from '../types/theme.type';
 
@@ -25,12 +27,12 @@ export function useTextAppearance({
   const { colors } = useTheme();
   const { fontSize, lineHeight, maxFontSizeMultiplier } = TEXT_SIZES[size];
   const fontFamily = FONT_FAMILIES[weight ?? (REGULAR_SIZES.includes(size) ? 'regular' : 'bold')];
-  const textStyle: TextStyle = { fontFamily, fontSize, color: colors[color], textAlign: align };
+  const textStyle = internStyle({ fontFamily, fontSize, color: colors[color], textAlign: align });
   return { textStyle, lineHeight, maxFontSizeMultiplier };
 }
 
 /** All text in the app. Nested text repeats its parent's `size`. */
-export function AppText({
+export const AppText = memo(function AppText({
   size,
   weight,
   color,
@@ -44,10 +46,10 @@ export function AppText({
       maxFontSizeMultiplier={appearance.maxFontSizeMultiplier}
       style={[
         appearance.textStyle,
-        { lineHeight: appearance.lineHeight, flexShrink: 1, minWidth: 0 },
+        internStyle({ lineHeight: appearance.lineHeight, flexShrink: 1, minWidth: 0 }),
         style,
       ]}
       {...props}
     />
   );
-}
+});

@@ -1,6 +1,7 @@
 import type { Ref } from 'react';
 import { View, type ViewProps, type ViewStyle } from 'react-native';
 import { RADII, SPACING } from '../constants/layout.constant';
+import { internStyle } from '../helpers/style.helper';
 import { useTheme } from '../hooks/useTheme';
 import type { ColorToken } from '../types/theme.type';
 
@@ -41,7 +42,7 @@ export function Box({
   ...props
 }: BoxProps) {
   const { colors } = useTheme();
-  const boxStyle: ViewStyle = {
+  const boxStyle = internStyle({
     flex: fill ? 1 : undefined,
     flexDirection: row ? 'row' : undefined,
     flexWrap: wrap ? 'wrap' : undefined,
@@ -55,6 +56,6 @@ export function Box({
     borderColor: border && colors[border],
     borderWidth: border && 1,
     borderRadius: radius && RADII[radius],
-  };
+  });
   return <View style={[boxStyle, style]} {...props} />;
 }

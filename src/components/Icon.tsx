@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import { MaterialDesignIcons } from '@react-native-vector-icons/material-design-icons/static';
 import { useTheme } from '../hooks/useTheme';
 import type { IconName } from '../types/icon.type';
@@ -11,10 +12,10 @@ interface IconProps {
 }
 
 /** Icons are decorative. The control or text beside one carries its meaning. */
-export function Icon({ name, size = 24, color = 'primary' }: IconProps) {
+export const Icon = memo(function Icon({ name, size = 24, color = 'primary' }: IconProps) {
   const { colors } = useTheme();
   return <MaterialDesignIcons aria-hidden color={colors[color]} name={name} size={size} />;
-}
+});
 
 interface IconDiscProps {
   icon: IconName;
@@ -23,7 +24,7 @@ interface IconDiscProps {
   size?: number;
 }
 
-export function IconDisc({ icon, hue, size = 44 }: IconDiscProps) {
+export const IconDisc = memo(function IconDisc({ icon, hue, size = 44 }: IconDiscProps) {
   const { colors, hues } = useTheme();
   const palette = hue ? hues[hue] : { disc: colors.tint, icon: colors.primary };
   return (
@@ -37,4 +38,4 @@ export function IconDisc({ icon, hue, size = 44 }: IconDiscProps) {
       <MaterialDesignIcons color={palette.icon} name={icon} size={Math.round(size * 0.55)} />
     </Box>
   );
-}
+});

@@ -14,7 +14,7 @@ interface NutrientLineProps {
 
 /** "17 g protein  9 g fiber  ≈ 380 kcal", wrapping where it must. */
 export function NutrientLine({ nutrients, isTotal }: NutrientLineProps) {
-  const { t, formatGrams, formatKcal } = useFormatter();
+  const { t, formatGrams, formatKcal, formatNameAfterValue } = useFormatter();
   return (
     <Box row wrap style={{ columnGap: SPACING.sm }}>
       {GOAL_NUTRIENTS.map(nutrient =>
@@ -27,7 +27,7 @@ export function NutrientLine({ nutrients, isTotal }: NutrientLineProps) {
             <AppText color={nutrient} size="caption" weight="bold">
               {formatGrams(nutrients, nutrient)}
             </AppText>
-            {` ${t(`nutrients.${nutrient}.afterValue`)}`}
+            {` ${formatNameAfterValue(nutrient)}`}
           </AppText>
         ),
       )}

@@ -1,8 +1,9 @@
+import { memo } from 'react';
 import { SPACING } from '../constants/layout.constant';
 import { AppText } from './AppText';
 import { Box } from './Box';
 
-export function SectionTitle({ title }: { title: string }) {
+export const SectionTitle = memo(function SectionTitle({ title }: { title: string }) {
   return (
     <Box row gap="sm" style={{ marginTop: SPACING.xs }}>
       <Box background="accent" style={{ width: 4, height: 20 }} />
@@ -11,4 +12,4 @@ export function SectionTitle({ title }: { title: string }) {
       </AppText>
     </Box>
   );
-}
+});

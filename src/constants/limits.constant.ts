@@ -12,3 +12,6 @@ export const GOAL_RANGES = {
 } as const;
 
 export const BATCH_PORTION_RANGE = { min: 1, max: 50 } as const;
+
+/** The number of search results before the user scrolls: about one screen. */
+export const FIRST_PAGE_SIZE = 8;

@@ -1,7 +1,8 @@
+import { memoize } from 'es-toolkit';
 import type { TFunction } from 'i18next';
 import { GRAMS_PER_OUNCE } from '../constants/unit.constant';
 import { isMeasuredUnit } from '../rules/amount.rule';
-import type { Amount, Food, FoodAmount, Unit, WeightUnit } from '../types/food.type';
+import type { Amount, Food, FoodAmount, FoodSource, Unit, WeightUnit } from '../types/food.type';
 import type { Language } from '../types/language.type';
 import type { MealTitle } from '../types/meal.type';
 import type { NumberFormatter } from './numberFormat.helper';
@@ -25,9 +26,12 @@ export function createFoodFormatter(
   }
 
   /** The unit alone, inflected for `quantity`. A fraction of one takes the singular: "½ cup". */
-  function formatUnit({ quantity, unit }: Amount): string {
-    return t(`units.${unit}`, { count: Math.max(quantity, 1) });
-  }
+  const formatUnit = memoize(
+    ({ quantity, unit }: Amount): string => t(`units.${unit}`, { count: Math.max(quantity, 1) }),
+    { getCacheKey: ({ quantity, unit }) => `${quantity} ${unit}` },
+  );
+
+  const formatSource = memoize((source: FoodSource): string => t(`search.sources.${source}`));
 
   /** The singular and the plural, for reading a typed unit. */
   function getUnitNames(unit: Unit): string[] {
@@ -53,6 +57,7 @@ export function createFoodFormatter(
     formatFoodName,
     formatFoodNames,
     formatMealName,
+    formatSource,
     formatUnit,
     getUnitNames,
     formatAmount,

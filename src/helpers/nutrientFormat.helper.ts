@@ -1,3 +1,4 @@
+import { memoize } from 'es-toolkit';
 import type { TFunction } from 'i18next';
 import { isGoalMet } from '../rules/goal.rule';
 import { isExact, isLowerBound } from '../rules/nutrient.rule';
@@ -37,11 +38,16 @@ export function createNutrientFormatter(t: TFunction, { formatNumber }: NumberFo
       : `${formatFigure(nutrients, 'kcal')}\u00A0kcal`;
   }
 
+  /** The nutrient's name as it follows a value. Cached, because every row of a list asks for it. */
+  const formatNameAfterValue = memoize((nutrient: GoalNutrient): string =>
+    t(`nutrients.${nutrient}.afterValue`),
+  );
+
   /** "17.9 g protein" or "protein unknown". */
   function formatNamedGrams(nutrients: Nutrients, nutrient: GoalNutrient): string {
     return nutrients[nutrient] === null
       ? t(`nutrients.${nutrient}.unknown`)
-      : `${formatGrams(nutrients, nutrient)} ${t(`nutrients.${nutrient}.afterValue`)}`;
+      : `${formatGrams(nutrients, nutrient)} ${formatNameAfterValue(nutrient)}`;
   }
 
   /** "23 g to go", "at most 8 g to go" or "Goal reached". */
@@ -61,6 +67,7 @@ export function createNutrientFormatter(t: TFunction, { formatNumber }: NumberFo
     formatGrams,
     formatGramCount,
     formatKcal,
+    formatNameAfterValue,
     formatNamedGrams,
     formatRemaining,
   };

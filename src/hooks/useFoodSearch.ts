@@ -1,5 +1,6 @@
 import { skipToken } from '@reduxjs/toolkit/query';
-import { useMemo, useState } from 'react';
+import { useCallback, useMemo, useState } from 'react';
+import { FIRST_PAGE_SIZE } from '../constants/limits.constant';
 import { listFoodIds } from '../rules/food.rule';
 import { createUserEntries, listEntries } from '../rules/foodList.rule';
 import { useListLabelFoodsQuery } from '../store/labelFood.api';
@@ -17,8 +18,8 @@ const PAGE_SIZE = 20;
  */
 export function useFoodSearch(query: string, scope: SearchScope) {
   const language = useAppSelector(selectLanguage);
-  const [paging, setPaging] = useState({ query, limit: PAGE_SIZE });
-  const limit = paging.query === query ? paging.limit : PAGE_SIZE;
+  const [paging, setPaging] = useState({ query, limit: FIRST_PAGE_SIZE });
+  const limit = paging.query === query ? paging.limit : FIRST_PAGE_SIZE;
 
   const recents = useGetRecentFoodsQuery();
   const savedMeals = useListSavedMealsQuery();
@@ -37,15 +38,17 @@ export function useFoodSearch(query: string, scope: SearchScope) {
     [recents.data, savedMeals.data, labelFoods.data],
   );
   const entries = useMemo(
-    () => matches.data && listEntries(scope, userEntries, matches.data),
+    () =>
+      matches.data && listEntries(scope, userEntries, matches.data).slice(0, matches.data.limit),
     [scope, userEntries, matches.data],
   );
 
-  function loadNextPage(): void {
-    if (scope === 'all' && matches.currentData?.foods.length === limit) {
-      setPaging({ query, limit: limit + PAGE_SIZE });
+  const answer = matches.data;
+  const loadNextPage = useCallback(() => {
+    if (answer && entries?.length === answer.limit) {
+      setPaging({ query: answer.query, limit: answer.limit + PAGE_SIZE });
     }
-  }
+  }, [answer, entries]);
 
   return {
     entries: failedQueries.length === 0 ? entries : undefined,

@@ -34,12 +34,15 @@ export function scaleNutrients(nutrients: Nutrients, factor: number): Nutrients 
 export function sumNutrients(parts: Nutrients[]): Nutrients {
   const total: Nutrients = { protein: 0, fiber: 0, kcal: 0, lowerBounds: [] };
   for (const nutrient of NUTRIENTS) {
-    if (parts.length > 0 && parts.every(part => part[nutrient] === null)) {
-      total[nutrient] = null;
-      continue;
+    let sum: number | null = parts.length === 0 ? 0 : null;
+    let isEveryPartExact = true;
+    for (const part of parts) {
+      const value = part[nutrient];
+      sum = value === null ? sum : (sum ?? 0) + value;
+      isEveryPartExact &&= isExact(part, nutrient);
     }
-    total[nutrient] = parts.reduce((sum, part) => sum + (part[nutrient] ?? 0), 0);
-    if (parts.some(part => !isExact(part, nutrient))) {
+    total[nutrient] = sum;
+    if (sum !== null && !isEveryPartExact) {
       total.lowerBounds.push(nutrient);
     }
   }

@@ -1,4 +1,4 @@
-import { uniq } from 'es-toolkit';
+import { memoize, uniq } from 'es-toolkit';
 import { LANGUAGES } from '../constants/language.constant';
 import { isWithinOneTypo, splitAroundMiddle } from './searchCorrection.rule';
 import { createSpellingKey, stemWord } from './searchStem.rule';
@@ -52,10 +52,13 @@ export function filterByName<T>(items: T[], query: string, getName: (item: T) =>
 function createLiteralMatcher(word: string): NameMatcher {
   const stems = LANGUAGES.map(language => ({ language, stem: stemWord(word, language) }));
   const root = word.slice(0, Math.max(2, word.length - MAX_ENDING_LENGTH));
+  const hasSameStem = memoize((nameWord: string) =>
+    stems.some(({ language, stem }) => stemWord(nameWord, language) === stem),
+  );
   const isInflection = (nameWord: string) =>
     nameWord.startsWith(root) &&
     Math.abs(nameWord.length - word.length) <= MAX_ENDING_LENGTH &&
-    stems.some(({ language, stem }) => stemWord(nameWord, language) === stem);
+    hasSameStem(nameWord);
 
   return name =>
     (word.length >= MIN_INFIX_LENGTH && name.spellingKeys.some(key => key.includes(word))) ||

@@ -1,11 +1,10 @@
-import { useCallback, useState } from 'react';
+import { useCallback } from 'react';
 import { useTranslation } from 'react-i18next';
 import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Box } from '../components/Box';
 import { DraftBar } from '../components/FoodSearch/DraftBar';
-import { ResultList } from '../components/FoodSearch/ResultList';
-import { ScopeSwitch } from '../components/FoodSearch/ScopeSwitch';
+import { SearchResults } from '../components/FoodSearch/SearchResults';
 import { SearchHeader } from '../components/FoodSearch/SearchHeader';
 import { Screen } from '../components/Screen';
 import { SearchField } from '../components/SearchField';
@@ -14,13 +13,11 @@ import { useAppSelector } from '../hooks/useStore';
 import { EDITOR_SCREENS } from '../navigation/draft.route';
 import type { DraftScreenProps } from '../navigation/route.type';
 import { selectDraft } from '../store/draft.slice';
-import type { SearchScope } from '../types/foodList.type';
 
 export function FoodSearchScreen({ navigation }: DraftScreenProps<'FoodSearch'>) {
   const { t } = useTranslation();
   const { bottom } = useSafeAreaInsets();
   const { query, fieldProps, selectText } = useQueryField();
-  const [scope, setScope] = useState<SearchScope>('all');
   const draftKind = useAppSelector(state => selectDraft(state).kind);
 
   const openEditor = useCallback(
@@ -34,13 +31,7 @@ export function FoodSearchScreen({ navigation }: DraftScreenProps<'FoodSearch'>)
         <Box paddingX="md" paddingY="sm">
           <SearchField autoFocus label={t('search.field')} {...fieldProps} />
         </Box>
-        <ResultList
-          header={<ScopeSwitch scope={scope} onChange={setScope} />}
-          query={query}
-          scope={scope}
-          onAdded={selectText}
-          onSearchAll={() => setScope('all')}
-        />
+        <SearchResults query={query} onAdded={selectText} />
         <DraftBar onOpenItems={openEditor} />
       </KeyboardAvoidingView>
     </Screen>

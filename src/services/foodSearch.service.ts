@@ -25,5 +25,5 @@ export async function searchFoods(
       keepsDerivedFoods: scope === 'recent',
     }),
   ]);
-  return { query, foods, recentIds: matchingIds };
+  return { query, limit, foods, recentIds: matchingIds };
 }

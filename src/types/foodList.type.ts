@@ -10,6 +10,8 @@ export type FoodListEntry =
 
 export interface CatalogMatches {
   query: string;
+  /** The number of rows that was requested. */
+  limit: number;
   foods: Food[];
   /** The ids of the user's recent catalog foods that match, best first. */
   recentIds: string[];

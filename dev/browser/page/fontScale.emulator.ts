@@ -1,19 +1,28 @@
-import { Dimensions } from 'react-native';
-import { TEXT_SIZES } from '../../../src/constants/typography.constant';
+import { Dimensions, StyleSheet, type TextStyle } from 'react-native';
+import { FONT_FAMILIES, TEXT_SIZES } from '../../../src/constants/typography.constant';
 import { previewSettings } from '../state/settings.state';
 import { appendStyleElement } from './root.page';
 
-/** App text is selected by its inline style: a Literata family and a size from `TEXT_SIZES`. */
+/** On the web, `StyleSheet` is also the function that resolves styles to class names. */
+const resolveStyles = StyleSheet as unknown as (styles: TextStyle[]) => [className: string];
+
+function getClassSelector(style: TextStyle): string {
+  const [className] = resolveStyles([StyleSheet.create({ style }).style]);
+  return `.${className}`;
+}
+
+/** App text is selected by its style: a Literata family and a size from `TEXT_SIZES`. */
 function createFontScaleCss(fontScale: number): string {
   if (fontScale === 1) {
     return '';
   }
+  const families = Object.values(FONT_FAMILIES).map(fontFamily => getClassSelector({ fontFamily }));
   const rules = Object.values(TEXT_SIZES).map(({ fontSize, lineHeight, maxFontSizeMultiplier }) => {
     const multiplier = Math.min(fontScale, maxFontSizeMultiplier);
-    const selector = `[style*="Literata"][style*="font-size: ${fontSize}px"]`;
+    const selector = `:is(${families.join(', ')})${getClassSelector({ fontSize })}`;
     return `
       ${selector} { font-size: ${fontSize * multiplier}px !important; }
-      ${selector}[style*="line-height"] { line-height: ${lineHeight * multiplier}px !important; }`;
+      ${selector}${getClassSelector({ lineHeight })} { line-height: ${lineHeight * multiplier}px !important; }`;
   });
   return rules.join('');
 }

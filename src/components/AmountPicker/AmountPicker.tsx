@@ -24,12 +24,12 @@ interface AmountPickerProps {
 
 /** Adds a food to the open draft, or changes or removes one of its items. */
 export function AmountPicker({ sheet, onHidden }: AmountPickerProps) {
-  const { t, formatAmount, formatFoodName } = useFormatter();
+  const { t, formatAmount, formatFoodName, formatSource } = useFormatter();
   if (!sheet.value) {
     return null;
   }
   const { item, lastAmount } = sheet.value;
-  const source = t(`search.sources.${item.food.source}`);
+  const source = formatSource(item.food.source);
   return (
     <Sheet
       isVisible={sheet.isVisible}

@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import { useFormatter } from '../../hooks/useFormatter';
 import { useQuickLog } from '../../hooks/useQuickLog';
 import { useAppSelector } from '../../hooks/useStore';
@@ -11,13 +12,16 @@ import { Box } from '../Box';
 import { Chip, ChipRow } from '../Chip';
 import { SectionTitle } from '../SectionTitle';
 
-export function LogAgainSection({ date }: { date: DateKey }) {
+export const LogAgainSection = memo(function LogAgainSection({ date }: { date: DateKey }) {
   const formatter = useFormatter();
   const { t } = formatter;
   const today = useAppSelector(selectToday);
   const hour = useAppSelector(selectHour);
   const quickLog = useQuickLog();
-  const { data: suggestions = [] } = useGetLogAgainSuggestionsQuery({ today, hour });
+  const { suggestions = [] } = useGetLogAgainSuggestionsQuery(
+    { today, hour },
+    { selectFromResult: ({ data }) => ({ suggestions: data }) },
+  );
 
   if (suggestions.length === 0) {
     return null;
@@ -42,7 +46,7 @@ export function LogAgainSection({ date }: { date: DateKey }) {
       </ChipRow>
     </Box>
   );
-}
+});
 
 function describeSuggestion(
   suggestion: LogAgainSuggestion,

@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { useOpenDraft } from '../../hooks/useOpenDraft';
@@ -13,7 +14,7 @@ import { MealMenu } from '../Meal/MealMenu';
 import { SectionTitle } from '../SectionTitle';
 import { MealCard } from './MealCard';
 
-export function MealSection({ day: { date, meals } }: { day: Day }) {
+export const MealSection = memo(function MealSection({ day: { date, meals } }: { day: Day }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const requirePlus = usePlusGate();
@@ -53,4 +54,4 @@ export function MealSection({ day: { date, meals } }: { day: Day }) {
       )}
     </>
   );
-}
+});

@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import { useNavigation } from '@react-navigation/native';
 import { useFormatter } from '../../hooks/useFormatter';
 import { usePlusGate } from '../../hooks/usePlusGate';
@@ -12,7 +13,11 @@ import { PanelDivider } from '../Divider';
 import { UnknownMarker } from '../UnknownMarker';
 import { GoalRings } from './GoalRings';
 
-export function SummaryCard({ day: { date, meals, totals, goals } }: { day: Day }) {
+export const SummaryCard = memo(function SummaryCard({
+  day: { date, meals, totals, goals },
+}: {
+  day: Day;
+}) {
   const { t, formatKcal, formatRelativeDate } = useFormatter();
   const navigation = useNavigation();
   const requirePlus = usePlusGate();
@@ -61,4 +66,4 @@ export function SummaryCard({ day: { date, meals, totals, goals } }: { day: Day 
       </Box>
     </Panel>
   );
-}
+});

@@ -23,7 +23,7 @@ interface FoodResultProps {
 /** Once the food is in the draft, the row shows that item and opens it for editing. */
 export const FoodResult = memo(function FoodResult(props: FoodResultProps) {
   const { food, lastAmount, queryAmount, onPickAmount, onAdded } = props;
-  const { t, formatAmount, formatFoodName } = useFormatter();
+  const { t, formatAmount, formatFoodName, formatSource } = useFormatter();
   const { addItems } = useDraftItemActions();
   const weightUnit = useAppSelector(state => selectSettings(state).unit);
   const draftItem = useAppSelector(state =>
@@ -50,7 +50,7 @@ export const FoodResult = memo(function FoodResult(props: FoodResultProps) {
       amountText={formatAmount(amount)}
       caption={t('search.basis', {
         amount: formatAmount(referenceAmount),
-        source: t(`search.sources.${food.source}`),
+        source: formatSource(food.source),
       })}
       group={food.group}
       isAdded={draftItem !== undefined}

@@ -1,57 +1,52 @@
-import { useCallback, useEffect, useRef, type ReactElement } from 'react';
+import { memo, useEffect, useRef, type ReactElement } from 'react';
 import { FlatList, Keyboard, StyleSheet } from 'react-native';
 import { SPACING } from '../../constants/layout.constant';
-import { useFoodSearch } from '../../hooks/useFoodSearch';
+import { FIRST_PAGE_SIZE } from '../../constants/limits.constant';
 import { useFormatter } from '../../hooks/useFormatter';
-import { useSheet } from '../../hooks/useSheet';
 import { findQueryAmount } from '../../rules/queryAmount.rule';
-import type { FoodListEntry, SearchScope } from '../../types/foodList.type';
-import { AmountPicker, type AmountRequest } from '../AmountPicker/AmountPicker';
+import type { LastAmounts } from '../../services/recent.service';
+import type { FoodListEntry } from '../../types/foodList.type';
+import type { AmountRequest } from '../AmountPicker/AmountPicker';
 import { CardSegment } from '../CardSegment';
-import { QueryFallback } from '../QueryFallback';
 import { FavoriteResult } from './FavoriteResult';
 import { FoodResult } from './FoodResult';
-import { NoResults } from './NoResults';
 
 interface ResultListProps {
-  header: ReactElement;
+  /** The query that `entries` answer. */
   query: string;
-  scope: SearchScope;
-  /** Called when the user has finished with a row and may type the next query. */
+  entries: FoodListEntry[] | undefined;
+  lastAmounts: LastAmounts | undefined;
+  header: ReactElement;
+  emptyState: ReactElement | null;
   onAdded: () => void;
-  onSearchAll: () => void;
+  onPickAmount: (request: AmountRequest) => void;
+  onEndReached: () => void;
 }
 
-export function ResultList({ header, query, scope, onAdded, onSearchAll }: ResultListProps) {
+export const ResultList = memo(function ResultList(props: ResultListProps) {
+  const { query, entries, lastAmounts, header, emptyState, onAdded, onPickAmount, onEndReached } =
+    props;
   const { getUnitNames } = useFormatter();
   const listRef = useRef<FlatList<FoodListEntry>>(null);
-  const search = useFoodSearch(query, scope);
-  const { entries, answeredQuery, lastAmounts } = search;
-  const picker = useSheet<AmountRequest>();
-  const { open: openPicker } = picker;
-
-  const pickAmount = useCallback(
-    (request: AmountRequest) => {
-      Keyboard.dismiss();
-      openPicker(request);
-    },
-    [openPicker],
-  );
+  const scrollOffsetRef = useRef(0);
+  const rowCount = entries?.length ?? 0;
 
   useEffect(() => {
-    listRef.current?.scrollToOffset({ offset: 0, animated: false });
-  }, [answeredQuery]);
+    if (scrollOffsetRef.current > 0) {
+      listRef.current?.scrollToOffset({ offset: 0, animated: false });
+    }
+  }, [query]);
 
   function renderEntry({ item: entry, index }: { item: FoodListEntry; index: number }) {
     return (
-      <CardSegment isFirst={index === 0} isLast={entry === entries?.at(-1)}>
+      <CardSegment isFirst={index === 0} isLast={index === rowCount - 1}>
         {entry.kind === 'food' ? (
           <FoodResult
             food={entry.food}
             lastAmount={lastAmounts?.[entry.key]}
-            queryAmount={findQueryAmount(answeredQuery, entry.food, getUnitNames)}
+            queryAmount={findQueryAmount(query, entry.food, getUnitNames)}
             onAdded={onAdded}
-            onPickAmount={pickAmount}
+            onPickAmount={onPickAmount}
           />
         ) : (
           <FavoriteResult favorite={entry.favorite} onAdded={onAdded} />
@@ -61,33 +56,27 @@ export function ResultList({ header, query, scope, onAdded, onSearchAll }: Resul
   }
 
   return (
-    <>
-      <FlatList
-        ref={listRef}
-        ListEmptyComponent={
-          entries ? (
-            <NoResults query={answeredQuery} scope={scope} onSearchAll={onSearchAll} />
-          ) : (
-            <QueryFallback query={search} />
-          )
-        }
-        ListHeaderComponent={header}
-        ListHeaderComponentStyle={styles.header}
-        contentContainerStyle={styles.content}
-        data={entries}
-        initialNumToRender={7}
-        keyExtractor={entry => entry.key}
-        keyboardShouldPersistTaps="handled"
-        renderItem={renderEntry}
-        windowSize={3}
-        onEndReached={search.loadNextPage}
-        onEndReachedThreshold={0.5}
-        onScrollBeginDrag={Keyboard.dismiss}
-      />
-      <AmountPicker sheet={picker} onHidden={onAdded} />
-    </>
+    <FlatList
+      ref={listRef}
+      ListEmptyComponent={emptyState}
+      ListHeaderComponent={header}
+      ListHeaderComponentStyle={styles.header}
+      contentContainerStyle={styles.content}
+      data={entries}
+      initialNumToRender={FIRST_PAGE_SIZE}
+      // Rows hold no state, so a keystroke reuses their views instead of mounting new ones.
+      keyExtractor={(_entry, index) => String(index)}
+      keyboardShouldPersistTaps="handled"
+      renderItem={renderEntry}
+      windowSize={5}
+      onEndReached={onEndReached}
+      // The first page just fills the screen, and must not load the second while the user types.
+      onEndReachedThreshold={rowCount > FIRST_PAGE_SIZE ? 1 : 0.05}
+      onScroll={event => (scrollOffsetRef.current = event.nativeEvent.contentOffset.y)}
+      onScrollBeginDrag={Keyboard.dismiss}
+    />
   );
-}
+});
 
 const styles = StyleSheet.create({
   header: { marginBottom: SPACING.sm },

@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import { useNavigation } from '@react-navigation/native';
 import { useFormatter } from '../../hooks/useFormatter';
 import { useIsLargeText } from '../../hooks/useIsLargeText';
@@ -12,7 +13,7 @@ import { SectionTitle } from '../SectionTitle';
 import { Touchable } from '../Touchable';
 
 /** The charts' values as text that scales, with each day's kcal. */
-export function DayList({ days }: { days: Day[] }) {
+export const DayList = memo(function DayList({ days }: { days: Day[] }) {
   const { t, formatDateTitle } = useFormatter();
   const navigation = useNavigation();
   const dateStyle = useIsLargeText() ? 'medium' : 'long';
@@ -44,4 +45,4 @@ export function DayList({ days }: { days: Day[] }) {
       </RuledCard>
     </>
   );
-}
+});

@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { usePlusGate } from '../../hooks/usePlusGate';
@@ -34,7 +35,7 @@ export function ReportRow({ range }: { range: DateRange }) {
   );
 }
 
-export function WeekShareSection({ week }: { week: DateRange }) {
+export const WeekShareSection = memo(function WeekShareSection({ week }: { week: DateRange }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   return (
@@ -51,4 +52,4 @@ export function WeekShareSection({ week }: { week: DateRange }) {
       </RuledCard>
     </>
   );
-}
+});
