@@ -1,4 +1,3 @@
-import { skipToken } from '@reduxjs/toolkit/query';
 import { useCallback, useMemo, useState } from 'react';
 import { FIRST_PAGE_SIZE } from '../constants/limits.constant';
 import { listFoodIds } from '../rules/food.rule';
@@ -6,16 +5,14 @@ import { createUserEntries, listEntries } from '../rules/foodList.rule';
 import { useListLabelFoodsQuery } from '../store/labelFood.api';
 import { selectLanguage } from '../store/language.selector';
 import { useListSavedMealsQuery } from '../store/savedMeal.api';
-import { useGetRecentFoodsQuery, useSearchFoodsQuery } from '../store/search.api';
+import { useGetRecentFoodsQuery } from '../store/search.api';
 import type { SearchScope } from '../types/foodList.type';
+import { useCatalogMatches } from './useCatalogMatches';
 import { useAppSelector } from './useStore';
 
 const PAGE_SIZE = 20;
 
-/**
- * The rows for a query. They stay on screen until the next query's rows arrive, and a slow answer
- * to an older query is ignored. `entries` is `undefined` before the first answer and on failure.
- */
+/** The rows for a query. `entries` is `undefined` before the first answer and on failure. */
 export function useFoodSearch(query: string, scope: SearchScope) {
   const language = useAppSelector(selectLanguage);
   const [paging, setPaging] = useState({ query, limit: FIRST_PAGE_SIZE });
@@ -24,12 +21,14 @@ export function useFoodSearch(query: string, scope: SearchScope) {
   const recents = useGetRecentFoodsQuery();
   const savedMeals = useListSavedMealsQuery();
   const labelFoods = useListLabelFoodsQuery();
-  const recentRefs = recents.data?.foods.map(food => food.ref);
-  const matches = useSearchFoodsQuery(
-    recentRefs
-      ? { query, scope, language, limit, recentIds: listFoodIds(recentRefs, 'catalog') }
-      : skipToken,
-  );
+  const request = useMemo(() => {
+    const recentRefs = recents.data?.foods.map(food => food.ref);
+    return (
+      recentRefs && { query, scope, language, limit, recentIds: listFoodIds(recentRefs, 'catalog') }
+    );
+  }, [query, scope, language, limit, recents.data]);
+  const matches = useCatalogMatches(request);
+  const answer = matches.data;
   const failedQueries = [recents, savedMeals, labelFoods, matches].filter(({ isError }) => isError);
 
   const userEntries = useMemo(
@@ -38,12 +37,10 @@ export function useFoodSearch(query: string, scope: SearchScope) {
     [recents.data, savedMeals.data, labelFoods.data],
   );
   const entries = useMemo(
-    () =>
-      matches.data && listEntries(scope, userEntries, matches.data).slice(0, matches.data.limit),
-    [scope, userEntries, matches.data],
+    () => answer && listEntries(scope, userEntries, answer).slice(0, answer.limit),
+    [scope, userEntries, answer],
   );
 
-  const answer = matches.data;
   const loadNextPage = useCallback(() => {
     if (answer && entries?.length === answer.limit) {
       setPaging({ query: answer.query, limit: answer.limit + PAGE_SIZE });

@@ -1,4 +1,5 @@
 import type { BottomTabBarProps } from '@react-navigation/bottom-tabs';
+import { memo, useCallback } from 'react';
 import { useTranslation } from 'react-i18next';
 import { AppText } from '../components/AppText';
 import { Box } from '../components/Box';
@@ -30,6 +31,11 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps) {
   const today = useAppSelector(selectToday);
   const activeRoute = state.routes[state.index];
 
+  const selectTab = useCallback(
+    (name: keyof TabParams) => navigation.navigate(name, {}),
+    [navigation],
+  );
+
   /** A new meal goes to the day on screen, and saving it returns to that day's rings. */
   function addMeal(): void {
     const params: TabParams['Today'] = activeRoute?.name === 'Today' ? activeRoute.params : {};
@@ -46,7 +52,7 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps) {
             key={name}
             isSelected={activeRoute?.name === name}
             name={name}
-            onPress={() => navigation.navigate(name, {})}
+            onSelect={selectTab}
           />
         ))}
       </Box>
@@ -82,10 +88,10 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps) {
 interface TabButtonProps {
   name: keyof TabParams;
   isSelected: boolean;
-  onPress: () => void;
+  onSelect: (name: keyof TabParams) => void;
 }
 
-function TabButton({ name, isSelected, onPress }: TabButtonProps) {
+const TabButton = memo(function TabButton({ name, isSelected, onSelect }: TabButtonProps) {
   const { t } = useTranslation();
   const { icon, labelKey } = TABS[name];
   const color = isSelected ? 'primary' : 'muted';
@@ -94,7 +100,7 @@ function TabButton({ name, isSelected, onPress }: TabButtonProps) {
       aria-selected={isSelected}
       role="tab"
       style={{ flexGrow: 1, alignItems: 'center', minHeight: 54 }}
-      onPress={onPress}
+      onPress={() => onSelect(name)}
     >
       <Icon color={color} name={icon} size={26} />
       <AppText color={color} size="tab" weight={isSelected ? 'bold' : 'regular'}>
@@ -102,4 +108,4 @@ function TabButton({ name, isSelected, onPress }: TabButtonProps) {
       </AppText>
     </Touchable>
   );
-}
+});

@@ -3,11 +3,14 @@ import { clamp, isNotNil } from 'es-toolkit';
 /** Grams for each column of a chart, from left to right. A column without a value is a gap. */
 type Series = (number | null | undefined)[];
 
-export interface PlotArea {
-  width: number;
+export interface ValueAxis {
   height: number;
   /** The grams at the top edge. */
   maxValue: number;
+}
+
+export interface PlotArea extends ValueAxis {
+  width: number;
 }
 
 /** The share of its column that a bar fills. */
@@ -21,7 +24,7 @@ export function getAxisMax(values: Series, step = 1): number {
   return Math.ceil(Math.max(step, ...values.filter(isNotNil)) / step) * step;
 }
 
-export function getBarHeight(value: number, { height, maxValue }: PlotArea): number {
+export function getBarHeight(value: number, { height, maxValue }: ValueAxis): number {
   return Math.max(MIN_BAR_HEIGHT, (value / maxValue) * height);
 }
 

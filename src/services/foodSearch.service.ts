@@ -3,7 +3,7 @@ import type { Language } from '../types/language.type';
 import { filterCatalogIds, searchCatalog } from './catalog.service';
 import type { ServiceContext } from './context.service';
 
-interface FoodSearchRequest {
+export interface FoodSearchRequest {
   query: string;
   scope: SearchScope;
   language: Language;

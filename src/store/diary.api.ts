@@ -1,10 +1,12 @@
+import { current } from '@reduxjs/toolkit';
+import { upsertMealInDay } from '../rules/day.rule';
 import { getDay, getDays } from '../services/day.service';
 import { saveGoals } from '../services/goal.service';
 import { getLogAgainSuggestions } from '../services/logAgain.service';
 import { removeMeal, restoreMeal, saveMeal } from '../services/meal.service';
 import { quickLog, undoQuickLog } from '../services/quickLog.service';
 import type { DateKey } from '../types/date.type';
-import type { LogAgainSuggestion } from '../types/meal.type';
+import type { LogAgainSuggestion, Meal } from '../types/meal.type';
 import { baseApi, callService } from './base.api';
 
 const diaryApi = baseApi.injectEndpoints({
@@ -33,6 +35,12 @@ const diaryApi = baseApi.injectEndpoints({
     saveGoals: build.mutation({ queryFn: callService(saveGoals), invalidatesTags: ['Goals'] }),
   }),
 });
+
+export function updateCachedDay(meal: Meal) {
+  return diaryApi.util.updateQueryData('getDay', meal.date, day =>
+    upsertMealInDay(current(day), meal),
+  );
+}
 
 export const {
   useGetDayQuery,

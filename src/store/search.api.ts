@@ -1,6 +1,8 @@
-import { searchFoods } from '../services/foodSearch.service';
+import { searchFoods, type FoodSearchRequest } from '../services/foodSearch.service';
 import { getRecentFoods, type RecentFoods } from '../services/recent.service';
+import type { CatalogMatches } from '../types/foodList.type';
 import { baseApi, callService } from './base.api';
+import type { AppThunk } from './root.reducer';
 
 const searchApi = baseApi.injectEndpoints({
   endpoints: build => ({
@@ -8,8 +10,12 @@ const searchApi = baseApi.injectEndpoints({
       queryFn: callService(getRecentFoods),
       providesTags: ['Recents', 'LabelFoods', 'SavedMeals'],
     }),
-    searchFoods: build.query({ queryFn: callService(searchFoods), keepUnusedDataFor: 0 }),
   }),
 });
 
-export const { useGetRecentFoodsQuery, useSearchFoodsQuery } = searchApi;
+export const { useGetRecentFoodsQuery } = searchApi;
+
+/** Not an endpoint: nothing is worth caching, and each keystroke would notify the whole store. */
+export function runFoodSearch(request: FoodSearchRequest): AppThunk<Promise<CatalogMatches>> {
+  return (_dispatch, _getState, context) => searchFoods(context, request);
+}

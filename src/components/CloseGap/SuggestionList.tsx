@@ -1,10 +1,14 @@
+import { Fragment } from 'react';
 import { useTranslation } from 'react-i18next';
 import { getFoodKey } from '../../rules/food.rule';
 import type { GapSuggestion, OpenGap } from '../../types/gap.type';
 import type { GoalNutrient } from '../../types/nutrient.type';
 import { Banner } from '../Banner';
+import { DeferredContent } from '../DeferredContent';
 import { SectionTitle } from '../SectionTitle';
 import { SuggestionCard } from './SuggestionCard';
+
+const FIRST_SCREEN_COUNT = 4;
 
 interface SuggestionListProps {
   gap: OpenGap;
@@ -16,15 +20,17 @@ export function SuggestionList({ gap, nutrient, onLog }: SuggestionListProps) {
   const { matches, partialMatches, remainingGrams } = gap;
   const { t } = useTranslation();
 
-  function renderSuggestion(suggestion: GapSuggestion) {
+  function renderSuggestion(suggestion: GapSuggestion, index: number) {
+    const Wrapper = index < FIRST_SCREEN_COUNT ? Fragment : DeferredContent;
     return (
-      <SuggestionCard
-        key={getFoodKey(suggestion.food.ref)}
-        nutrient={nutrient}
-        remainingGrams={remainingGrams}
-        suggestion={suggestion}
-        onLog={() => onLog(suggestion)}
-      />
+      <Wrapper key={getFoodKey(suggestion.food.ref)}>
+        <SuggestionCard
+          nutrient={nutrient}
+          remainingGrams={remainingGrams}
+          suggestion={suggestion}
+          onLog={() => onLog(suggestion)}
+        />
+      </Wrapper>
     );
   }
 

@@ -2,9 +2,11 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { TREND_DAY_COUNTS } from '../../constants/insights.constant';
 import { useInsights } from '../../hooks/useInsights';
+import { DeferredContent } from '../DeferredContent';
 import { PillSwitch } from '../PillSwitch';
 import { QueryFallback } from '../QueryFallback';
 import { SectionTitle } from '../SectionTitle';
+import { InsightsPreloader } from './InsightsPreloader';
 import { RangeInsights } from './RangeInsights';
 import { StreakPanel } from './StreakPanel';
 
@@ -35,6 +37,10 @@ export function InsightsContent() {
       ) : (
         <QueryFallback query={insightsQuery} />
       )}
+      <DeferredContent>
+        {streaksQuery.isSuccess &&
+          TREND_DAY_COUNTS.map(count => <InsightsPreloader key={count} dayCount={count} />)}
+      </DeferredContent>
     </>
   );
 }

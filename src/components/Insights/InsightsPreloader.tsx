@@ -1,8 +1,7 @@
-import { TREND_DAY_COUNTS } from '../../constants/insights.constant';
 import { useInsights } from '../../hooks/useInsights';
 
-/** Caches what Insights opens with. As a component, its queries do not re-render its parent. */
-export function InsightsPreloader() {
-  useInsights(TREND_DAY_COUNTS[0]);
+/** Caches a range before it is chosen. As a component, its queries do not re-render its parent. */
+export function InsightsPreloader({ dayCount }: { dayCount: number }) {
+  useInsights(dayCount);
   return null;
 }

@@ -8,7 +8,7 @@ import { EmptyState } from '../EmptyState';
 import { RuledCard } from '../RuledCard';
 import { SectionTitle } from '../SectionTitle';
 import { AverageNote } from '../Week/AverageNote';
-import { DeferredContent } from '../Week/DeferredContent';
+import { DeferredContent } from '../DeferredContent';
 import { ReportRow } from '../Week/ShareRows';
 import { RankingsSection } from './RankingsSection';
 import { TrendCard } from './TrendCard';

@@ -5,7 +5,7 @@ import { TEXT_SIZES } from '../../constants/typography.constant';
 import { useAnimatedProgress } from '../../hooks/useAnimatedProgress';
 import { useFormatter } from '../../hooks/useFormatter';
 import { useTheme } from '../../hooks/useTheme';
-import { getBarHeight, type PlotArea } from '../../rules/barChart.rule';
+import { getBarHeight, type ValueAxis } from '../../rules/barChart.rule';
 import { isLowerBound } from '../../rules/nutrient.rule';
 import { isDayAtGoal } from '../../rules/summary.rule';
 import type { Day } from '../../types/meal.type';
@@ -22,7 +22,7 @@ const MAX_LINE_HEIGHT = TEXT_SIZES.tab.lineHeight * TEXT_SIZES.tab.maxFontSizeMu
 interface DayBarProps {
   day: Day;
   nutrient: GoalNutrient;
-  plot: PlotArea;
+  plot: ValueAxis;
 }
 
 /** A logged day's bar. It is solid and has a tick if the goal is met. */

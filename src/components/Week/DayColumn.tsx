@@ -3,7 +3,7 @@ import { compact } from 'es-toolkit';
 import type { Formatter } from '../../helpers/format.helper';
 import { useFormatter } from '../../hooks/useFormatter';
 import { useAppSelector } from '../../hooks/useStore';
-import type { PlotArea } from '../../rules/barChart.rule';
+import type { ValueAxis } from '../../rules/barChart.rule';
 import { isLowerBound } from '../../rules/nutrient.rule';
 import { isDayAtGoal, isDayLogged } from '../../rules/summary.rule';
 import { selectToday } from '../../store/environment.slice';
@@ -17,7 +17,7 @@ import { DayBar, DayGap, MARKER_HEIGHT } from './DayBar';
 interface DayColumnProps {
   day: Day;
   nutrient: GoalNutrient;
-  plot: PlotArea;
+  plot: ValueAxis;
 }
 
 function describeTotal(formatter: Formatter, day: Day, nutrient: GoalNutrient): string {

@@ -1,4 +1,4 @@
-import { memo, useState } from 'react';
+import { memo } from 'react';
 import { getAxisMax } from '../../rules/barChart.rule';
 import type { GoalNutrient } from '../../types/nutrient.type';
 import type { Week } from '../../types/week.type';
@@ -16,10 +16,9 @@ interface WeekChartProps {
 }
 
 export const WeekChart = memo(function WeekChart({ week, nutrient }: WeekChartProps) {
-  const [width, setWidth] = useState(0);
   const dailyGoals = week.days.map(day => day.goals?.[nutrient]);
   const totals = week.days.map(day => day.totals[nutrient]);
-  const plot = { width, height: PLOT_HEIGHT, maxValue: getAxisMax([...totals, ...dailyGoals]) };
+  const plot = { height: PLOT_HEIGHT, maxValue: getAxisMax([...totals, ...dailyGoals]) };
 
   return (
     <ChartCard
@@ -28,9 +27,9 @@ export const WeekChart = memo(function WeekChart({ week, nutrient }: WeekChartPr
       summary={week.summary}
       testID={`${nutrient}-week-chart`}
     >
-      <Box onLayout={event => setWidth(event.nativeEvent.layout.width)}>
+      <Box>
         <Box style={{ top: MARKER_HEIGHT }}>
-          {width > 0 && <GoalLine color="muted" dailyGoals={dailyGoals} plot={plot} />}
+          <GoalLine color="muted" dailyGoals={dailyGoals} plot={plot} />
         </Box>
         <Box row align="flex-start">
           {week.days.map((day, weekdayIndex) => (

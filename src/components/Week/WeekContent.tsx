@@ -1,5 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { GOAL_NUTRIENTS } from '../../constants/food.constant';
+import { TREND_DAY_COUNTS } from '../../constants/insights.constant';
 import { useWeek } from '../../hooks/useWeek';
 import type { DateRange } from '../../types/date.type';
 import { Banner } from '../Banner';
@@ -7,7 +8,7 @@ import { InsightsPreloader } from '../Insights/InsightsPreloader';
 import { QueryFallback } from '../QueryFallback';
 import { AverageNote } from './AverageNote';
 import { DayList } from './DayList';
-import { DeferredContent } from './DeferredContent';
+import { DeferredContent } from '../DeferredContent';
 import { ReviewCard } from './ReviewCard';
 import { WeekShareSection } from './ShareRows';
 import { WeekChart } from './WeekChart';
@@ -32,8 +33,8 @@ export function WeekContent({ range }: { range: DateRange }) {
       <DeferredContent>
         <DayList days={week.days} />
         {hasMeals && <WeekShareSection week={week.range} />}
+        {!query.isFetching && <InsightsPreloader dayCount={TREND_DAY_COUNTS[0]} />}
       </DeferredContent>
-      {!query.isFetching && <InsightsPreloader />}
     </>
   );
 }
