@@ -19,3 +19,7 @@ export function Card({ style, ...props }: BoxProps) {
 export function Panel(props: BoxProps) {
   return <Box background="panel" padding="md" radius="card" {...props} />;
 }
+
+export function PanelTile(props: BoxProps) {
+  return <Box background="panelTile" border="panelLine" radius="control" {...props} />;
+}

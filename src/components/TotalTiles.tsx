@@ -5,6 +5,7 @@ import { useIsLargeText } from '../hooks/useIsLargeText';
 import type { GoalNutrient, Nutrients } from '../types/nutrient.type';
 import { AppText } from './AppText';
 import { Box } from './Box';
+import { PanelTile } from './Card';
 import { UnknownMarker } from './UnknownMarker';
 
 /** A longer text, such as "104.5 g" or "unknown", does not fit a narrow tile at the full size. */
@@ -31,15 +32,7 @@ export function TotalTiles({ totals, goals, renderGoalDetail }: TotalTilesProps)
     <Box gap="sm">
       <Box align="stretch" gap="sm" row={!isLargeText}>
         {GOAL_NUTRIENTS.map(nutrient => (
-          <Box
-            key={nutrient}
-            accessible
-            background="panelTile"
-            border="panelLine"
-            fill={!isLargeText}
-            padding="sm"
-            radius="control"
-          >
+          <PanelTile key={nutrient} accessible fill={!isLargeText} padding="sm">
             <AppText color={`${nutrient}OnPanel`} size="caption" weight="bold">
               {t(`nutrients.${nutrient}.name`)}
             </AppText>
@@ -47,7 +40,7 @@ export function TotalTiles({ totals, goals, renderGoalDetail }: TotalTilesProps)
               {formatTotal(nutrient)}
             </AppText>
             {goals?.[nutrient] !== undefined && renderGoalDetail?.(nutrient, goals[nutrient])}
-          </Box>
+          </PanelTile>
         ))}
       </Box>
       <Box row wrap gap="xs" justify="space-between">

@@ -1,5 +1,5 @@
 import { useIsFocused } from '@react-navigation/native';
-import { shiftDate } from '../helpers/date.helper';
+import { getRecentRange } from '../helpers/date.helper';
 import { selectDeviceLocale, selectToday } from '../store/environment.slice';
 import { useGetInsightsQuery, useGetStreaksQuery } from '../store/insights.api';
 import { selectIsPlusActive } from '../store/preference.slice';
@@ -11,7 +11,7 @@ export function useInsights(dayCount: number) {
   const { regionCode } = useAppSelector(selectDeviceLocale);
   const isPlusActive = useAppSelector(selectIsPlusActive);
   const skip = !useIsFocused() || !isPlusActive;
-  const range = { start: shiftDate(today, 1 - dayCount), end: today };
+  const range = getRecentRange(today, dayCount);
   // Reads run in this order, so the trends never wait for the streaks of the whole diary.
   const insightsQuery = useGetInsightsQuery({ range, regionCode }, { skip });
   const streaksQuery = useGetStreaksQuery(today, { skip });

@@ -1,5 +1,5 @@
 import { useEffect, useState } from 'react';
-import { getWeekRange } from '../helpers/date.helper';
+import { getWeekRange, isDateInRange } from '../helpers/date.helper';
 import { selectDeviceLocale, selectToday } from '../store/environment.slice';
 import type { DateKey } from '../types/date.type';
 import { useAppSelector } from './useStore';
@@ -14,7 +14,7 @@ export function useSelectedWeek() {
   useEffect(() => setSelectedDate(null), [today]);
 
   function selectDate(date: DateKey): void {
-    setSelectedDate(currentWeek.start <= date && date <= currentWeek.end ? null : date);
+    setSelectedDate(isDateInRange(date, currentWeek) ? null : date);
   }
 
   return { week: getWeekRange(selectedDate ?? today, regionCode), currentWeek, selectDate };

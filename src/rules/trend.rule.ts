@@ -1,6 +1,6 @@
 import { chunk, partition } from 'es-toolkit';
 import { MAX_DAILY_TREND_LENGTH } from '../constants/insights.constant';
-import { getWeekRange } from '../helpers/date.helper';
+import { getWeekRange, isDateInRange } from '../helpers/date.helper';
 import type { DateKey, DateRange } from '../types/date.type';
 import type { Trend, TrendPoint } from '../types/insights.type';
 import type { Day } from '../types/meal.type';
@@ -24,9 +24,7 @@ export function buildTrend(range: DateRange, days: Day[], regionCode: string): T
 
 /** Returns the index of the point that contains `date`, or else of the last logged point. */
 export function findPointIndex(points: TrendPoint[], date: DateKey | undefined): number {
-  const index = points.findIndex(
-    ({ range }) => date !== undefined && range.start <= date && date <= range.end,
-  );
+  const index = points.findIndex(({ range }) => date !== undefined && isDateInRange(date, range));
   return index >= 0
     ? index
     : points.map(({ summary }) => summary.loggedDayCount > 0).lastIndexOf(true);

@@ -9,12 +9,12 @@ import { useAppSelector } from '../hooks/useStore';
 import type { RootScreenProps } from '../navigation/route.type';
 import { selectToday } from '../store/environment.slice';
 import { useGetDayGapsQuery } from '../store/gap.api';
-import { selectSettings } from '../store/preference.slice';
+import { selectWeightUnit } from '../store/preference.slice';
 
 export function CloseGapScreen({ navigation }: RootScreenProps<'CloseGap'>) {
   const { t } = useTranslation();
   const date = useAppSelector(selectToday);
-  const weightUnit = useAppSelector(state => selectSettings(state).unit);
+  const weightUnit = useAppSelector(selectWeightUnit);
   const query = useGetDayGapsQuery({ date, weightUnit });
   const dayGaps = query.isError ? undefined : query.currentData;
 

@@ -4,8 +4,7 @@ import type { GapSuggestion } from '../../types/gap.type';
 import type { GoalNutrient } from '../../types/nutrient.type';
 import { AppText } from '../AppText';
 import { Box } from '../Box';
-
-const BAR_HEIGHT = 8;
+import { ProgressBar } from '../ProgressBar';
 
 interface CoverageBarProps {
   suggestion: GapSuggestion;
@@ -25,13 +24,7 @@ export function CoverageBar({ suggestion, nutrient, remainingGrams }: CoverageBa
 
   return (
     <Box gap="xs">
-      <Box background={`${nutrient}Soft`} radius="pill">
-        <Box
-          background={nutrient}
-          radius="pill"
-          style={{ height: BAR_HEIGHT, width: `${progress * 100}%` }}
-        />
-      </Box>
+      <ProgressBar color={nutrient} progress={progress} trackColor={`${nutrient}Soft`} />
       <AppText
         size="caption"
 

@@ -4,7 +4,7 @@ import { GOAL_NUTRIENTS } from '../../constants/food.constant';
 import { useLogGapSuggestion } from '../../hooks/useLogGapSuggestion';
 import type { DateKey } from '../../types/date.type';
 import type { DayGaps } from '../../types/gap.type';
-import { PillSwitch } from '../PillSwitch';
+import { NutrientSwitch } from '../NutrientSwitch';
 import { ClosedGapState } from './ClosedGapState';
 import { GapSummary } from './GapSummary';
 import { SuggestionList } from './SuggestionList';
@@ -19,12 +19,7 @@ export function GapContent({ date, dayGaps }: { date: DateKey; dayGaps: DayGaps 
 
   return (
     <>
-      <PillSwitch
-        label={t('gap.nutrient')}
-        options={GOAL_NUTRIENTS.map(value => ({ value, label: t(`nutrients.${value}.name`) }))}
-        value={nutrient}
-        onChange={setNutrient}
-      />
+      <NutrientSwitch label={t('gap.nutrient')} value={nutrient} onChange={setNutrient} />
       <GapSummary goal={goals[nutrient]} nutrient={nutrient} totals={totals} />
       {gap.status === 'open' ? (
         <SuggestionList gap={gap} nutrient={nutrient} onLog={logSuggestion} />

@@ -3,7 +3,7 @@ import { useFormatter } from '../../hooks/useFormatter';
 import { useIsLargeText } from '../../hooks/useIsLargeText';
 import { useAppSelector } from '../../hooks/useStore';
 import { getGrams, isMeasuredUnit } from '../../rules/amount.rule';
-import { selectSettings } from '../../store/preference.slice';
+import { selectWeightUnit } from '../../store/preference.slice';
 import type { GapSuggestion } from '../../types/gap.type';
 import type { GoalNutrient } from '../../types/nutrient.type';
 import { AppText } from '../AppText';
@@ -30,7 +30,7 @@ export function SuggestionCard({
   const { food, amount, nutrients, origin } = suggestion;
   const { t, formatAmount, formatFoodName, formatWeight } = useFormatter();
   const isLargeText = useIsLargeText();
-  const weightUnit = useAppSelector(state => selectSettings(state).unit);
+  const weightUnit = useAppSelector(selectWeightUnit);
   const name = formatFoodName(food);
   const amountText = formatAmount(amount);
   const grams = isMeasuredUnit(amount.unit) ? null : getGrams(suggestion);

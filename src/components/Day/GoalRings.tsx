@@ -7,6 +7,7 @@ import type { Day } from '../../types/meal.type';
 import type { GoalNutrient } from '../../types/nutrient.type';
 import { AppText } from '../AppText';
 import { Box } from '../Box';
+import { PanelTile } from '../Card';
 import { ProgressRing } from '../ProgressRing';
 
 const RING_SIZE = 132;
@@ -80,13 +81,10 @@ function GoalRing({ nutrient, progress, figure, caption }: RingDescription) {
 
 function GoalTile({ nutrient, label, remainingText }: RingDescription) {
   return (
-    <Box
+    <PanelTile
       align="center"
-      background="panelTile"
-      border="panelLine"
       justify="center"
       padding="xs"
-      radius="control"
       style={{ alignSelf: 'stretch', flexGrow: 1 }}
     >
       <AppText color={`${nutrient}OnPanel`} size="caption" weight="bold">
@@ -97,6 +95,6 @@ function GoalTile({ nutrient, label, remainingText }: RingDescription) {
           {remainingText}
         </AppText>
       )}
-    </Box>
+    </PanelTile>
   );
 }

@@ -6,7 +6,7 @@ import { useAppSelector } from '../../hooks/useStore';
 import { getItemNutrients, getReferenceAmount } from '../../rules/amount.rule';
 import { getInitialAmount } from '../../rules/amountInput.rule';
 import { selectDraft } from '../../store/draft.slice';
-import { selectSettings } from '../../store/preference.slice';
+import { selectWeightUnit } from '../../store/preference.slice';
 import type { Amount, Food } from '../../types/food.type';
 import type { AmountRequest } from '../AmountPicker/AmountPicker';
 import { ResultRow } from './ResultRow';
@@ -25,7 +25,7 @@ export const FoodResult = memo(function FoodResult(props: FoodResultProps) {
   const { food, lastAmount, queryAmount, onPickAmount, onAdded } = props;
   const { t, formatAmount, formatFoodName, formatSource } = useFormatter();
   const { addItems } = useDraftItemActions();
-  const weightUnit = useAppSelector(state => selectSettings(state).unit);
+  const weightUnit = useAppSelector(selectWeightUnit);
   const draftItem = useAppSelector(state =>
     selectDraft(state).record.items.find(item => isEqual(item.food.ref, food.ref)),
   );

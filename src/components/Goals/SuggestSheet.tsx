@@ -1,7 +1,6 @@
 import { useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { TextInput } from 'react-native';
-import { GOAL_NUTRIENTS } from '../../constants/food.constant';
 import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { useFormatter } from '../../hooks/useFormatter';
 import type { SuggestionRequest } from '../../hooks/useGoalEditor';
@@ -13,7 +12,7 @@ import type { GoalSuggestion } from '../../types/intake.type';
 import type { GoalNutrient } from '../../types/nutrient.type';
 import { Banner } from '../Banner';
 import { Button } from '../Button';
-import { PillSwitch } from '../PillSwitch';
+import { NutrientSwitch } from '../NutrientSwitch';
 import { Sheet, SheetBody } from '../Sheet';
 import { FiberFields } from './FiberFields';
 import { IconNote } from './IconNote';
@@ -92,12 +91,7 @@ function SuggestForm({
     // The key resets the scroll offset when the sheet continues with the other goal.
     <SheetBody key={previousSuggestion?.nutrient} footer={footer}>
       {!isKeyboardCrowding && (
-        <PillSwitch
-          label={t('goals.title')}
-          options={GOAL_NUTRIENTS.map(value => ({ value, label: t(`nutrients.${value}.name`) }))}
-          value={nutrient}
-          onChange={onChangeNutrient}
-        />
+        <NutrientSwitch label={t('goals.title')} value={nutrient} onChange={onChangeNutrient} />
       )}
       {nextStepMessage !== undefined && <Banner icon="check" message={nextStepMessage} />}
       {nutrient === 'protein' ? (

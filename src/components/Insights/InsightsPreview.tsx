@@ -1,5 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import { PlusPreview } from '../Week/PlusPreview';
+import { PlusPreview } from '../PlusPreview';
 
 export function InsightsPreview() {
   const { t } = useTranslation();

@@ -4,12 +4,12 @@ import { GOAL_NUTRIENTS } from '../../constants/food.constant';
 import { useOpenDraft } from '../../hooks/useOpenDraft';
 import type { Insights } from '../../types/insights.type';
 import { Button } from '../Button';
+import { AverageNote } from '../Chart/AverageNote';
 import { EmptyState } from '../EmptyState';
 import { RuledCard } from '../RuledCard';
 import { SectionTitle } from '../SectionTitle';
-import { AverageNote } from '../Week/AverageNote';
 import { DeferredContent } from '../DeferredContent';
-import { ReportRow } from '../Week/ShareRows';
+import { ReportRow } from '../ShareRows';
 import { RankingsSection } from './RankingsSection';
 import { TrendCard } from './TrendCard';
 

@@ -3,9 +3,9 @@ import { useIsLargeText } from '../../hooks/useIsLargeText';
 import type { Streaks } from '../../types/insights.type';
 import { AppText } from '../AppText';
 import { Box } from '../Box';
-import { Panel } from '../Card';
+import { Panel, PanelTile } from '../Card';
 import { Icon } from '../Icon';
-import { SetGoalsPrompt } from '../Week/SetGoalsPrompt';
+import { SetGoalsPrompt } from '../SetGoalsPrompt';
 
 const STREAK_ICONS = { current: 'fire', best: 'trophy-outline' } as const;
 
@@ -13,16 +13,13 @@ function StreakTile({ kind, streaks }: { kind: keyof Streaks; streaks: Streaks |
   const { t } = useTranslation();
   const isLargeText = useIsLargeText();
   return (
-    <Box
+    <PanelTile
       accessible
       align="center"
       aria-busy={!streaks}
-      background="panelTile"
-      border="panelLine"
       fill={!isLargeText}
       paddingX="xs"
       paddingY="sm"
-      radius="control"
       testID={`${kind}-streak`}
     >
       <Box row gap="xs">
@@ -34,7 +31,7 @@ function StreakTile({ kind, streaks }: { kind: keyof Streaks; streaks: Streaks |
       <AppText align="center" color="onPanel" size="heading">
         {streaks ? t('insights.dayCount', { count: streaks[kind] }) : '…'}
       </AppText>
-    </Box>
+    </PanelTile>
   );
 }
 

@@ -7,7 +7,7 @@ import type { Trend } from '../../types/insights.type';
 import type { GoalNutrient } from '../../types/nutrient.type';
 import { Box } from '../Box';
 import { IconButton } from '../Button';
-import { ChartCard } from '../Week/ChartCard';
+import { ChartCard } from '../Chart/ChartCard';
 import { TrendChart } from './TrendChart';
 import { TrendReadout } from './TrendReadout';
 

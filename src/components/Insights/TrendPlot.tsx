@@ -7,7 +7,7 @@ import { isPointAtGoal } from '../../rules/trend.rule';
 import type { Trend } from '../../types/insights.type';
 import type { GoalNutrient } from '../../types/nutrient.type';
 import { Box } from '../Box';
-import { GoalLine } from '../Week/GoalLine';
+import { GoalLine } from '../Chart/GoalLine';
 
 export const TREND_PLOT_HEIGHT = 120;
 

@@ -3,10 +3,10 @@ import { getAxisMax } from '../../rules/barChart.rule';
 import type { GoalNutrient } from '../../types/nutrient.type';
 import type { Week } from '../../types/week.type';
 import { Box } from '../Box';
-import { ChartCard } from './ChartCard';
+import { ChartCard } from '../Chart/ChartCard';
+import { GoalLine } from '../Chart/GoalLine';
 import { MARKER_HEIGHT } from './DayBar';
 import { DayColumn } from './DayColumn';
-import { GoalLine } from './GoalLine';
 
 const PLOT_HEIGHT = 96;
 

@@ -4,13 +4,13 @@ import { TREND_DAY_COUNTS } from '../../constants/insights.constant';
 import { useWeek } from '../../hooks/useWeek';
 import type { DateRange } from '../../types/date.type';
 import { Banner } from '../Banner';
+import { AverageNote } from '../Chart/AverageNote';
+import { DayList } from '../DayList';
 import { InsightsPreloader } from '../Insights/InsightsPreloader';
 import { QueryFallback } from '../QueryFallback';
-import { AverageNote } from './AverageNote';
-import { DayList } from './DayList';
+import { WeekShareSection } from '../ShareRows';
 import { DeferredContent } from '../DeferredContent';
 import { ReviewCard } from './ReviewCard';
-import { WeekShareSection } from './ShareRows';
 import { WeekChart } from './WeekChart';
 
 export function WeekContent({ range }: { range: DateRange }) {

@@ -2,7 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { GOAL_NUTRIENTS } from '../../constants/food.constant';
 import { listTopTallies, tallyFoods } from '../../rules/ranking.rule';
 import type { Day } from '../../types/meal.type';
-import { FoodRanking } from '../Insights/Ranking';
+import { FoodRanking } from '../Ranking/Ranking';
 
 export function BestFoodsSection({ days }: { days: Day[] }) {
   const { t } = useTranslation();

@@ -4,7 +4,7 @@ import type { Week } from '../../types/week.type';
 import { AppText } from '../AppText';
 import { Panel } from '../Card';
 import { PanelDivider } from '../Divider';
-import { SetGoalsPrompt } from '../Week/SetGoalsPrompt';
+import { SetGoalsPrompt } from '../SetGoalsPrompt';
 import { GoalDaysTile } from './GoalDaysTile';
 
 export function GoalDaysPanel({ week }: { week: Week }) {

@@ -7,6 +7,7 @@ import type { GoalNutrient } from '../../types/nutrient.type';
 import type { Week } from '../../types/week.type';
 import { AppText } from '../AppText';
 import { Box } from '../Box';
+import { PanelTile } from '../Card';
 import { Icon } from '../Icon';
 
 function DayMarker({ day, nutrient }: { day: Day; nutrient: GoalNutrient }) {
@@ -30,14 +31,11 @@ export function GoalDaysTile({ week, nutrient }: { week: Week; nutrient: GoalNut
     .map(day => formatDate(day.date, 'long'));
 
   return (
-    <Box
+    <PanelTile
       accessible
       aria-label={[`${name}, ${countText}`, ...metDates].join('; ')}
-      background="panelTile"
-      border="panelLine"
       gap="xs"
       padding="sm"
-      radius="control"
       role="img"
     >
       <Box row wrap justify="space-between" style={{ columnGap: SPACING.sm }}>
@@ -58,6 +56,6 @@ export function GoalDaysTile({ week, nutrient }: { week: Week; nutrient: GoalNut
           </Box>
         ))}
       </Box>
-    </Box>
+    </PanelTile>
   );
 }

@@ -5,8 +5,8 @@ import { getFreeReviewRange } from '../../rules/review.rule';
 import { selectReviewUnlock } from '../../store/preference.slice';
 import type { DateRange } from '../../types/date.type';
 import { ListRow } from '../ListRow';
+import { PlusPreview } from '../PlusPreview';
 import { RuledCard } from '../RuledCard';
-import { PlusPreview } from '../Week/PlusPreview';
 
 export function ReviewPreview({ onOpenWeek }: { onOpenWeek: (week: DateRange) => void }) {
   const { t } = useTranslation();

@@ -1,16 +1,16 @@
-import { memo } from 'react';
 import { useNavigation } from '@react-navigation/native';
-import { useFormatter } from '../../hooks/useFormatter';
-import { useIsLargeText } from '../../hooks/useIsLargeText';
-import { isDayLogged, roundAgainstGoals } from '../../rules/summary.rule';
-import type { Day } from '../../types/meal.type';
-import { AppText } from '../AppText';
-import { Box } from '../Box';
-import { Icon } from '../Icon';
-import { NutrientLine } from '../NutrientLine';
-import { RuledCard } from '../RuledCard';
-import { SectionTitle } from '../SectionTitle';
-import { Touchable } from '../Touchable';
+import { memo } from 'react';
+import { useFormatter } from '../hooks/useFormatter';
+import { useIsLargeText } from '../hooks/useIsLargeText';
+import { isDayLogged, roundAgainstGoals } from '../rules/summary.rule';
+import type { Day } from '../types/meal.type';
+import { AppText } from './AppText';
+import { Box } from './Box';
+import { Icon } from './Icon';
+import { NutrientLine } from './NutrientLine';
+import { RuledCard } from './RuledCard';
+import { SectionTitle } from './SectionTitle';
+import { Touchable } from './Touchable';
 
 /** The charts' values as text that scales, with each day's kcal. */
 export const DayList = memo(function DayList({ days }: { days: Day[] }) {

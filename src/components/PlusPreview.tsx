@@ -1,13 +1,13 @@
 import { useTranslation } from 'react-i18next';
-import { SPACING } from '../../constants/layout.constant';
-import { usePlusGate } from '../../hooks/usePlusGate';
-import { AppText } from '../AppText';
-import { Box } from '../Box';
-import { Button } from '../Button';
-import { Panel } from '../Card';
-import { Icon } from '../Icon';
-import { ListRow, type ListRowProps } from '../ListRow';
-import { RuledCard } from '../RuledCard';
+import { SPACING } from '../constants/layout.constant';
+import { usePlusGate } from '../hooks/usePlusGate';
+import { AppText } from './AppText';
+import { Box } from './Box';
+import { Button } from './Button';
+import { Panel } from './Card';
+import { Icon } from './Icon';
+import { ListRow, type ListRowProps } from './ListRow';
+import { RuledCard } from './RuledCard';
 
 /** A fixed drawing: a preview reads nothing from the diary. */
 const ILLUSTRATION_BAR_HEIGHTS = [26, 38, 32, 50, 44, 60, 68];

@@ -1,8 +1,8 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
-import { SPACING } from '../../constants/layout.constant';
-import { AppText } from '../AppText';
-import { Button } from '../Button';
+import { SPACING } from '../constants/layout.constant';
+import { AppText } from './AppText';
+import { Button } from './Button';
 
 /** Shows on the dark card in place of figures that need goals. */
 export function SetGoalsPrompt() {

@@ -1,14 +1,14 @@
-import { memo } from 'react';
 import { useNavigation } from '@react-navigation/native';
+import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
-import { usePlusGate } from '../../hooks/usePlusGate';
-import { useAppSelector } from '../../hooks/useStore';
-import { selectIsPlusActive } from '../../store/preference.slice';
-import type { DateRange } from '../../types/date.type';
-import { ListRow, type ListRowProps } from '../ListRow';
-import { PlusBadge } from '../PlusBadge';
-import { RuledCard } from '../RuledCard';
-import { SectionTitle } from '../SectionTitle';
+import { usePlusGate } from '../hooks/usePlusGate';
+import { useAppSelector } from '../hooks/useStore';
+import { selectIsPlusActive } from '../store/preference.slice';
+import type { DateRange } from '../types/date.type';
+import { ListRow, type ListRowProps } from './ListRow';
+import { PlusBadge } from './PlusBadge';
+import { RuledCard } from './RuledCard';
+import { SectionTitle } from './SectionTitle';
 
 function PlusRow({ onPress, ...props }: ListRowProps) {
   const requirePlus = usePlusGate();
