@@ -4,8 +4,8 @@
   per100g: { protein: 24.9, fiber: 0, kcal: 411 }
   rank: 1
   readyToEat: true
-  portions: { slice: 28, thinSlice: 21, cube: 17, cup: 113 }
-  default: 1 slice
+  portions: { deliSlice: 28, thinDeliSlice: 21, cube: 17, cup: 113 }
+  default: 1 deliSlice
   en: Cheese, hard or semi-hard | cheese | hard cheese | sliced cheese
   de: Käse (Schnitt- oder Hartkäse) | Käse | Schnittkäse | Hartkäse | Käsescheibe
   fr: Fromage à pâte pressée | fromage | fromage à pâte dure | fromage en tranches
@@ -17,8 +17,8 @@
   per100g: { protein: 22.87, fiber: 0, kcal: 404 }
   rank: 1
   readyToEat: true
-  portions: { slice: 28, thinSlice: 21, cube: 17, cup: 113 }
-  default: 1 slice
+  portions: { deliSlice: 28, thinDeliSlice: 21, cube: 17, cup: 113 }
+  default: 1 deliSlice
   en: Cheddar | cheddar cheese | sharp cheddar | mature cheddar | mild cheddar
   de: Cheddar | Cheddarkäse
   fr: Cheddar | fromage cheddar
@@ -30,8 +30,8 @@
   per100g: { protein: 27.35, fiber: 0, kcal: 309 }
   rank: 3
   readyToEat: true
-  portions: { slice: 28, thinSlice: 21, cube: 17, cup: 113 }
-  default: 1 slice
+  portions: { deliSlice: 28, thinDeliSlice: 21, cube: 17, cup: 113 }
+  default: 1 deliSlice
   en: Cheddar, reduced-fat | reduced-fat cheese | light cheddar
   de: Cheddar, fettreduziert
   fr: Cheddar allégé
@@ -43,8 +43,8 @@
   per100g: { protein: 24.94, fiber: 0, kcal: 356 }
   rank: 1
   readyToEat: true
-  portions: { slice: 28, thinSlice: 21, cube: 17, cup: 113 }
-  default: 1 slice
+  portions: { deliSlice: 28, thinDeliSlice: 21, cube: 17, cup: 113 }
+  default: 1 deliSlice
   en: Gouda | gouda cheese
   de: Gouda | Goudakäse | junger Gouda
   fr: Gouda
@@ -56,8 +56,8 @@
   per100g: { protein: 26.7, fiber: 0, kcal: 341 }
   rank: 2
   readyToEat: true
-  portions: { slice: 28, thinSlice: 21, cube: 17, cup: 113 }
-  default: 1 slice
+  portions: { deliSlice: 28, thinDeliSlice: 21, cube: 17, cup: 113 }
+  default: 1 deliSlice
   en: Edam | edam cheese
   de: Edamer
   fr: Édam
@@ -69,8 +69,8 @@
   per100g: { protein: 27.9, fiber: 0, kcal: 373 }
   rank: 1
   readyToEat: true
-  portions: { slice: 28, thinSlice: 21, cube: 17, cup: 113 }
-  default: 1 slice
+  portions: { deliSlice: 28, thinDeliSlice: 21, cube: 17, cup: 113 }
+  default: 1 deliSlice
   en: Swiss cheese (Emmental) | Swiss cheese | Emmental
   de: Emmentaler | Schweizer Käse
   fr: Emmental | emmenthal | fromage suisse
@@ -95,8 +95,8 @@
   per100g: { protein: 25.5, fiber: 0, kcal: 359 }
   rank: 3
   readyToEat: true
-  portions: { slice: 28, thinSlice: 21, cube: 17, cup: 113 }
-  default: 1 slice
+  portions: { deliSlice: 28, thinDeliSlice: 21, cube: 17, cup: 113 }
+  default: 1 deliSlice
   en: Maasdam | Leerdammer
   de: Maasdamer | Leerdammer
   fr: Maasdam | Leerdammer
@@ -108,8 +108,8 @@
   per100g: { protein: 30, fiber: 0, kcal: 260 }
   rank: 3
   readyToEat: true
-  portions: { slice: 28, thinSlice: 21, cube: 17, cup: 113 }
-  default: 1 slice
+  portions: { deliSlice: 28, thinDeliSlice: 21, cube: 17, cup: 113 }
+  default: 1 deliSlice
   en: Light cheese, semi-hard | light cheese | low-fat cheese
   de: Schnittkäse, fettreduziert | Käse light | fettarmer Käse | Käse 30 %
   fr: Fromage allégé à pâte pressée | fromage allégé
@@ -199,8 +199,8 @@
   per100g: { protein: 24.1, fiber: 0, kcal: 351 }
   rank: 4
   readyToEat: true
-  portions: { slice: 28, thinSlice: 21, cube: 17, cup: 113 }
-  default: 1 slice
+  portions: { deliSlice: 28, thinDeliSlice: 21, cube: 17, cup: 113 }
+  default: 1 deliSlice
   en: Tilsit | havarti
   de: Tilsiter | Havarti
   fr: Tilsit | havarti
@@ -212,8 +212,8 @@
   per100g: { protein: 23.4, fiber: 0, kcal: 342 }
   rank: 3
   readyToEat: true
-  portions: { slice: 28 }
-  default: 3 slice
+  portions: { deliSlice: 28 }
+  default: 3 deliSlice
   en: Raclette cheese | raclette
   de: Raclettekäse | Raclette
   fr: Fromage à raclette | raclette
@@ -277,8 +277,8 @@
   per100g: { protein: 22.3, fiber: 0, kcal: 327 }
   rank: 3
   readyToEat: true
-  portions: { slice: 28, thinSlice: 21, cube: 17, cup: 113 }
-  default: 1 slice
+  portions: { deliSlice: 28, thinDeliSlice: 21, cube: 17, cup: 113 }
+  default: 1 deliSlice
   en: Semi-soft cheese (Saint-Paulin) | Port Salut | Saint-Paulin
   de: Halbfester Schnittkäse (Saint-Paulin) | Butterkäse
   fr: Saint-paulin | Port-Salut
@@ -368,7 +368,7 @@
   per100g: { protein: 22.1, fiber: 0, kcal: 344 }
   rank: 4
   readyToEat: true
-  portions: { serving: 30, slice: 28 }
+  portions: { serving: 30, deliSlice: 28 }
   default: 1 serving
   en: Goat cheese, firm | goat gouda
   de: Ziegenschnittkäse | Ziegengouda
@@ -381,8 +381,8 @@
   per100g: { protein: 25.58, fiber: 0, kcal: 351 }
   rank: 3
   readyToEat: true
-  portions: { slice: 28, thinSlice: 21, cube: 17, cup: 113 }
-  default: 1 slice
+  portions: { deliSlice: 28, thinDeliSlice: 21, cube: 17, cup: 113 }
+  default: 1 deliSlice
   en: Provolone | provolone cheese
   de: Provolone
   fr: Provolone
@@ -420,8 +420,8 @@
   per100g: { protein: 24.48, fiber: 0, kcal: 373 }
   rank: 3
   readyToEat: true
-  portions: { slice: 28, thinSlice: 21, cube: 17, cup: 113 }
-  default: 1 slice
+  portions: { deliSlice: 28, thinDeliSlice: 21, cube: 17, cup: 113 }
+  default: 1 deliSlice
   en: Monterey Jack | pepper jack | jack cheese
   de: Monterey Jack
   fr: Monterey Jack
@@ -433,8 +433,8 @@
   per100g: { protein: 23.19, fiber: 0, kcal: 393 }
   rank: 3
   readyToEat: true
-  portions: { slice: 28, thinSlice: 21, cube: 17, cup: 113 }
-  default: 1 slice
+  portions: { deliSlice: 28, thinDeliSlice: 21, cube: 17, cup: 113 }
+  default: 1 deliSlice
   en: Colby Jack | colby | marble cheese
   de: Colby Jack
   fr: Colby Jack | fromage marbré
@@ -446,8 +446,8 @@
   per100g: { protein: 23.41, fiber: 0, kcal: 368 }
   rank: 4
   readyToEat: true
-  portions: { slice: 28, thinSlice: 21, cube: 17, cup: 113 }
-  default: 1 slice
+  portions: { deliSlice: 28, thinDeliSlice: 21, cube: 17, cup: 113 }
+  default: 1 deliSlice
   en: Muenster, American | muenster cheese | muenster
   de: Muenster (US-Schnittkäse)
   fr: Muenster américain
@@ -459,8 +459,8 @@
   per100g: { protein: 25, fiber: 0, kcal: 403 }
   rank: 4
   readyToEat: true
-  portions: { slice: 28, thinSlice: 21, cube: 17, cup: 113 }
-  default: 1 slice
+  portions: { deliSlice: 28, thinDeliSlice: 21, cube: 17, cup: 113 }
+  default: 1 deliSlice
   en: Red Leicester
   de: Red Leicester
   fr: Red Leicester
@@ -498,8 +498,8 @@
   per100g: { protein: 21.56, fiber: 0, kcal: 374 }
   rank: 4
   readyToEat: true
-  portions: { slice: 28, thinSlice: 21, cube: 17, cup: 113 }
-  default: 1 slice
+  portions: { deliSlice: 28, thinDeliSlice: 21, cube: 17, cup: 113 }
+  default: 1 deliSlice
   en: Chihuahua cheese
   de: Chihuahua-Käse
   fr: Fromage chihuahua
@@ -511,8 +511,8 @@
   per100g: { protein: 22.6, fiber: 0, kcal: 356 }
   rank: 4
   readyToEat: true
-  portions: { slice: 28, thinSlice: 21, cube: 17, cup: 113 }
-  default: 1 slice
+  portions: { deliSlice: 28, thinDeliSlice: 21, cube: 17, cup: 113 }
+  default: 1 deliSlice
   en: Asadero cheese | Oaxaca cheese
   de: Asadero-Käse
   fr: Fromage asadero
@@ -539,7 +539,7 @@
   per100g: { protein: 18.6, fiber: 0, kcal: 257 }
   rank: 1
   readyToEat: true
-  portions: { ball: 125, slice: 28 }
+  portions: { ball: 125, deliSlice: 28 }
   default: 0.5 ball
   en: Mozzarella, fresh | mozzarella | mozzarella cheese | bocconcini
   de: Mozzarella
@@ -552,7 +552,7 @@
   per100g: { protein: 14.5, fiber: 0.063, kcal: 260 }
   rank: 3
   readyToEat: true
-  portions: { ball: 125, slice: 28 }
+  portions: { ball: 125, deliSlice: 28 }
   default: 0.5 ball
   en: Buffalo mozzarella
   de: Büffelmozzarella
@@ -565,8 +565,8 @@
   per100g: { protein: 21.6, fiber: 0, kcal: 318 }
   rank: 2
   readyToEat: true
-  portions: { slice: 28, thinSlice: 21, cube: 17, cup: 113 }
-  default: 1 slice
+  portions: { deliSlice: 28, thinDeliSlice: 21, cube: 17, cup: 113 }
+  default: 1 deliSlice
   en: Mozzarella, low-moisture | pizza cheese | whole milk mozzarella
   de: Pizza-Mozzarella | Pizzakäse | geriebener Mozzarella
   fr: Mozzarella à pizza | mozzarella râpée
@@ -578,7 +578,7 @@
   per100g: { protein: 23.75, fiber: 0, kcal: 295 }
   rank: 2
   readyToEat: true
-  portions: { cup: 113, slice: 28 }
+  portions: { cup: 113, deliSlice: 28 }
   default: 0.25 cup
   en: Mozzarella, part-skim | shredded mozzarella | grated mozzarella
   de: Pizza-Mozzarella, teilentrahmt
@@ -656,8 +656,8 @@
   per100g: { protein: 23.9, fiber: 0, kcal: 313 }
   rank: 3
   readyToEat: false
-  portions: { slice: 28, package: 225 }
-  default: 2 slice
+  portions: { deliSlice: 28, package: 225 }
+  default: 2 deliSlice
   en: Halloumi | grilling cheese
   de: Halloumi | Grillkäse
   fr: Halloumi | fromage à griller
@@ -760,7 +760,7 @@
   per100g: { protein: 20.2, fiber: 0, kcal: 199 }
   rank: 3
   readyToEat: true
-  portions: { slice: 28, serving: 40 }
+  portions: { deliSlice: 28, serving: 40 }
   default: 1 serving
   en: Fresh white cheese, firm | farmer cheese
   de: Schnittfester Frischkäse
@@ -931,8 +931,8 @@
   per100g: { protein: 18.8, fiber: 0, kcal: 285 }
   rank: 2
   readyToEat: true
-  portions: { slice: 28, cube: 17 }
-  default: 1 slice
+  portions: { deliSlice: 28, cube: 17 }
+  default: 1 deliSlice
   en: Goat cheese log | goat cheese | goat's cheese | chèvre
   de: Ziegenkäserolle | Ziegenkäse | Geisskäse
   fr: Bûche de chèvre | fromage de chèvre | chèvre
@@ -1102,8 +1102,8 @@
   per100g: { protein: 16.79, fiber: 0, kcal: 340 }
   rank: 2
   readyToEat: true
-  portions: { slice: 21, cup: 113 }
-  default: 1 slice
+  portions: { deliSlice: 21, cup: 113 }
+  default: 1 deliSlice
   en: American cheese | processed cheese | cheese singles | burger cheese | Kraft Singles
   de: Schmelzkäsescheiben | Scheibletten | Toastkäse
   fr: Fromage fondu en tranches | Toastinette | fromage à burger
@@ -1167,8 +1167,8 @@
   per100g: { protein: 0.25, fiber: 2.3, kcal: 271 }
   rank: 4
   readyToEat: true
-  portions: { slice: 21, cup: 113 }
-  default: 1 slice
+  portions: { deliSlice: 21, cup: 113 }
+  default: 1 deliSlice
   en: Vegan cheese | dairy-free cheese | plant-based cheese
   de: Veganer Käse | Käseersatz
   fr: Fromage végétal | fromage végan | fauxmage

@@ -781,8 +781,8 @@
   per100g: { protein: 37.41, fiber: 0, kcal: 484 }
   rank: 1
   readyToEat: true
-  portions: { slice: 8, thinSlice: 5, thickSlice: 12 }
-  default: 3 slice
+  portions: { deliSlice: 8, thinDeliSlice: 5, thickDeliSlice: 12 }
+  default: 3 deliSlice
   en: Bacon, cooked | bacon | streaky bacon | crispy bacon
   de: Bacon, gebraten | Bacon | Speck | Frühstücksspeck
   fr: Bacon, grillé | bacon | lard | poitrine fumée
@@ -794,8 +794,8 @@
   per100g: { protein: 23.2, fiber: 0, kcal: 287 }
   rank: 3
   readyToEat: true
-  portions: { slice: 25 }
-  default: 2 slice
+  portions: { deliSlice: 25 }
+  default: 2 deliSlice
   en: Back bacon, grilled | back bacon | bacon rasher | rashers
   de: Rückenspeck-Bacon, gegrillt | englischer Bacon
   fr: Bacon anglais, grillé
@@ -807,8 +807,8 @@
   per100g: { protein: 15.8, fiber: 0, kcal: 276 }
   rank: 4
   readyToEat: false
-  portions: { slice: 28 }
-  default: 2 slice
+  portions: { deliSlice: 28 }
+  default: 2 deliSlice
   en: Bacon, raw
   de: Bauchspeck, roh | Speckwürfel | durchwachsener Speck
   fr: Poitrine fumée, crue | lard cru
@@ -820,8 +820,8 @@
   per100g: { protein: 28.31, fiber: 0, kcal: 146 }
   rank: 4
   readyToEat: true
-  portions: { slice: 23 }
-  default: 2 slice
+  portions: { deliSlice: 23 }
+  default: 2 deliSlice
   en: Canadian bacon, cooked | smoked pork loin
   de: Kasseler, mager, gebraten | Kassler | Selchkarree
   fr: Filet de bacon, cuit | bacon de dos
@@ -846,8 +846,8 @@
   per100g: { protein: 20.2, fiber: 0, kcal: 349 }
   rank: 3
   readyToEat: true
-  portions: { slice: 8, serving: 40 }
-  default: 4 slice
+  portions: { deliSlice: 8, serving: 40 }
+  default: 4 deliSlice
   en: Pancetta
   de: Pancetta
   fr: Pancetta
@@ -859,8 +859,8 @@
   per100g: { protein: 19.5, fiber: 0.08, kcal: 125 }
   rank: 1
   readyToEat: true
-  portions: { slice: 28, thinSlice: 15, thickSlice: 45 }
-  default: 2 slice
+  portions: { deliSlice: 28, thinDeliSlice: 15, thickDeliSlice: 45 }
+  default: 2 deliSlice
   en: Ham, cooked | ham | sliced ham | deli ham | lunch meat | cold cuts
   de: Kochschinken | Schinken | gekochter Schinken | Hinterschinken
   fr: Jambon blanc | jambon | jambon cuit | jambon de Paris
@@ -885,8 +885,8 @@
   per100g: { protein: 27.2, fiber: 0, kcal: 248 }
   rank: 2
   readyToEat: true
-  portions: { slice: 15, thinSlice: 9 }
-  default: 3 slice
+  portions: { deliSlice: 15, thinDeliSlice: 9 }
+  default: 3 deliSlice
   en: Prosciutto | Parma ham | cured ham | dry-cured ham
   de: Rohschinken | Parmaschinken | roher Schinken | Prosciutto
   fr: Jambon cru | jambon de Parme | jambon sec
@@ -898,8 +898,8 @@
   per100g: { protein: 30.4, fiber: 0, kcal: 235 }
   rank: 2
   readyToEat: true
-  portions: { slice: 15, thinSlice: 9 }
-  default: 3 slice
+  portions: { deliSlice: 15, thinDeliSlice: 9 }
+  default: 3 deliSlice
   en: Serrano ham
   de: Serranoschinken
   fr: Jambon serrano
@@ -911,8 +911,8 @@
   per100g: { protein: 24.2, fiber: 0, kcal: 246 }
   rank: 3
   readyToEat: true
-  portions: { slice: 15, thinSlice: 9 }
-  default: 3 slice
+  portions: { deliSlice: 15, thinDeliSlice: 9 }
+  default: 3 deliSlice
   en: Smoked cured ham | speck
   de: Räucherschinken | Schwarzwälder Schinken | Schinkenspeck | Tiroler Speck | Katenschinken
   fr: Jambon cru fumé | speck | jambon de la Forêt-Noire
@@ -924,8 +924,8 @@
   per100g: { protein: 25, fiber: 0, kcal: 284 }
   rank: 4
   readyToEat: true
-  portions: { slice: 8 }
-  default: 4 slice
+  portions: { deliSlice: 8 }
+  default: 4 deliSlice
   en: Coppa | capicola
   de: Coppa
   fr: Coppa
@@ -937,8 +937,8 @@
   per100g: { protein: 32.8, fiber: 0, kcal: 172 }
   rank: 3
   readyToEat: true
-  portions: { slice: 8 }
-  default: 6 slice
+  portions: { deliSlice: 8 }
+  default: 6 deliSlice
   en: Bresaola
   de: Bresaola
   fr: Bresaola
@@ -950,8 +950,8 @@
   per100g: { protein: 39.3, fiber: 0, kcal: 190 }
   rank: 4
   readyToEat: true
-  portions: { slice: 5 }
-  default: 6 slice
+  portions: { deliSlice: 5 }
+  default: 6 deliSlice
   en: Air-dried beef
   de: Bündnerfleisch | Trockenfleisch
   fr: Viande des Grisons | viande séchée
@@ -1214,8 +1214,8 @@
   per100g: { protein: 24.1, fiber: 0, kcal: 367 }
   rank: 2
   readyToEat: true
-  portions: { slice: 10, thinSlice: 5 }
-  default: 3 slice
+  portions: { deliSlice: 10, thinDeliSlice: 5 }
+  default: 3 deliSlice
   en: Salami | hard salami | Genoa salami
   de: Salami | Dauerwurst
   fr: Salami
@@ -1227,8 +1227,8 @@
   per100g: { protein: 24.2, fiber: 0.73, kcal: 418 }
   rank: 3
   readyToEat: true
-  portions: { slice: 6 }
-  default: 5 slice
+  portions: { deliSlice: 6 }
+  default: 5 deliSlice
   en: Dry-cured sausage | saucisson
   de: Luftgetrocknete Salami | Hartwurst
   fr: Saucisson sec | saucisson | saucisse sèche | rosette
@@ -1240,8 +1240,8 @@
   per100g: { protein: 24, fiber: 1, kcal: 395 }
   rank: 2
   readyToEat: true
-  portions: { slice: 5, thickSlice: 15 }
-  default: 6 slice
+  portions: { deliSlice: 5, thickDeliSlice: 15 }
+  default: 6 deliSlice
   en: Chorizo, cured | chorizo | Spanish chorizo
   de: Chorizo | Paprikasalami
   fr: Chorizo
@@ -1253,7 +1253,7 @@
   per100g: { protein: 19.25, fiber: 0, kcal: 504 }
   rank: 3
   readyToEat: true
-  portions: { slice: 2, serving: 28 }
+  portions: { deliSlice: 2, serving: 28 }
   default: 1 serving
   en: Pepperoni
   de: Peperoni-Salami | scharfe Salami
@@ -1279,8 +1279,8 @@
   per100g: { protein: 14.8, fiber: 0, kcal: 310 }
   rank: 2
   readyToEat: true
-  portions: { slice: 15 }
-  default: 3 slice
+  portions: { deliSlice: 15 }
+  default: 3 deliSlice
   en: Mortadella
   de: Mortadella
   fr: Mortadelle
@@ -1292,8 +1292,8 @@
   per100g: { protein: 11.5, fiber: 0, kcal: 244 }
   rank: 2
   readyToEat: true
-  portions: { slice: 15, thickSlice: 28 }
-  default: 2 slice
+  portions: { deliSlice: 15, thickDeliSlice: 28 }
+  default: 2 deliSlice
   en: Bologna | baloney | polony
   de: Fleischwurst | Lyoner | Extrawurst | Aufschnitt | Schinkenwurst | Wurstaufschnitt
   fr: Saucisse de Lyon | saucisson de Bologne | baloney
@@ -1318,8 +1318,8 @@
   per100g: { protein: 21.8, fiber: 0, kcal: 147 }
   rank: 4
   readyToEat: true
-  portions: { slice: 28 }
-  default: 2 slice
+  portions: { deliSlice: 28 }
+  default: 2 deliSlice
   en: Pastrami
   de: Pastrami
   fr: Pastrami | smoked meat
@@ -1331,8 +1331,8 @@
   per100g: { protein: 18.62, fiber: 0, kcal: 115 }
   rank: 3
   readyToEat: true
-  portions: { slice: 28 }
-  default: 2 slice
+  portions: { deliSlice: 28 }
+  default: 2 deliSlice
   en: Deli roast beef | sliced beef
   de: Roastbeef-Aufschnitt | Bratenaufschnitt
   fr: Rosbif en tranches
@@ -1344,8 +1344,8 @@
   per100g: { protein: 25.9, fiber: 0, kcal: 205 }
   rank: 4
   readyToEat: true
-  portions: { slice: 30 }
-  default: 2 slice
+  portions: { deliSlice: 30 }
+  default: 2 deliSlice
   en: Corned beef, canned | corned beef
   de: Corned Beef
   fr: Corned-beef
@@ -1357,8 +1357,8 @@
   per100g: { protein: 13.4, fiber: 0, kcal: 315 }
   rank: 4
   readyToEat: true
-  portions: { slice: 56 }
-  default: 1 slice
+  portions: { deliSlice: 56 }
+  default: 1 deliSlice
   en: Luncheon meat, canned | Spam
   de: Frühstücksfleisch | Dosenfleisch
   fr: Viande de porc en conserve | Spam

@@ -265,8 +265,8 @@
   per100g: { protein: 17.78, fiber: 1.1, kcal: 189 }
   rank: 4
   readyToEat: true
-  portions: { slice: 14 }
-  default: 3 slice
+  portions: { deliSlice: 14 }
+  default: 3 deliSlice
   en: Vegetarian deli slices | vegan ham | meatless lunch meat | Tofurky
   de: Vegetarischer Aufschnitt | veganer Aufschnitt | veganer Schinken
   fr: Tranches végétales | jambon végétal
@@ -278,8 +278,8 @@
   per100g: { protein: 11.69, fiber: 2.6, kcal: 309 }
   rank: 5
   readyToEat: true
-  portions: { slice: 5 }
-  default: 3 slice
+  portions: { deliSlice: 5 }
+  default: 3 deliSlice
   en: Vegetarian bacon | vegan bacon | veggie bacon | facon
   de: Vegetarischer Bacon | veganer Speck
   fr: Bacon végétal | lardons végétaux

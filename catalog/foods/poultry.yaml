@@ -251,8 +251,8 @@
   per100g: { protein: 20.7, fiber: 0.53, kcal: 105 }
   rank: 2
   readyToEat: true
-  portions: { slice: 28, thinSlice: 12 }
-  default: 2 slice
+  portions: { deliSlice: 28, thinDeliSlice: 12 }
+  default: 2 deliSlice
   en: Deli chicken | sliced chicken | chicken lunch meat
   de: Hähnchenbrust-Aufschnitt | Geflügelaufschnitt
   fr: Blanc de poulet en tranches | jambon de poulet
@@ -370,8 +370,8 @@
   per100g: { protein: 14.81, fiber: 0, kcal: 106 }
   rank: 2
   readyToEat: true
-  portions: { slice: 28, thinSlice: 12 }
-  default: 2 slice
+  portions: { deliSlice: 28, thinDeliSlice: 12 }
+  default: 2 deliSlice
   en: Deli turkey | sliced turkey | turkey lunch meat | turkey ham
   de: Putenaufschnitt
   fr: Charcuterie de dinde | dinde tranchée
@@ -383,8 +383,8 @@
   per100g: { protein: 20.9, fiber: 0.39, kcal: 99.3 }
   rank: 3
   readyToEat: true
-  portions: { slice: 28, thinSlice: 12 }
-  default: 2 slice
+  portions: { deliSlice: 28, thinDeliSlice: 12 }
+  default: 2 deliSlice
   en: Turkey breast slices, lean
   de: Putenbrust-Aufschnitt | Putenschinken
   fr: Blanc de dinde en tranches | blanc de dinde | jambon de dinde
@@ -396,8 +396,8 @@
   per100g: { protein: 29.5, fiber: 0, kcal: 368 }
   rank: 3
   readyToEat: true
-  portions: { slice: 11 }
-  default: 3 slice
+  portions: { deliSlice: 11 }
+  default: 3 deliSlice
   en: Turkey bacon, cooked
   de: Puten-Bacon, gebraten
   fr: Bacon de dinde, grillé
@@ -435,8 +435,8 @@
   per100g: { protein: 13.5, fiber: 0, kcal: 205 }
   rank: 4
   readyToEat: true
-  portions: { slice: 15, thickSlice: 28 }
-  default: 2 slice
+  portions: { deliSlice: 15, thickDeliSlice: 28 }
+  default: 2 deliSlice
   en: Poultry bologna | turkey bologna
   de: Geflügelfleischwurst | Geflügelwurst | Geflügellyoner | Putenwurst
   fr: Saucisse de Lyon de volaille

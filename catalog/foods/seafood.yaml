@@ -43,8 +43,8 @@
   per100g: { protein: 22.2, fiber: 0.26, kcal: 184 }
   rank: 2
   readyToEat: true
-  portions: { slice: 25 }
-  default: 2 slice
+  portions: { deliSlice: 25 }
+  default: 2 deliSlice
   en: Smoked salmon | lox
   de: Räucherlachs | geräucherter Lachs | Rauchlachs
   fr: Saumon fumé
@@ -82,7 +82,7 @@
   per100g: { protein: 22.3, fiber: 0.28, kcal: 171 }
   rank: 4
   readyToEat: true
-  portions: { fillet: 62, slice: 25 }
+  portions: { fillet: 62, deliSlice: 25 }
   default: 1 fillet
   en: Smoked trout
   de: Räucherforelle | Forellenfilet geräuchert

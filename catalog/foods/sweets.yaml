@@ -348,8 +348,8 @@
   per100g: { protein: 3.5, fiber: 0.7, kcal: 207 }
   rank: 2
   readyToEat: true
-  portions: { ball: 66, cup: 132 }
-  default: 2 ball
+  portions: { iceCreamScoop: 66, cup: 132 }
+  default: 2 iceCreamScoop
   en: Vanilla ice cream | ice cream | gelato
   de: Vanilleeis | Eis | Eiscreme | Speiseeis | Glace
   fr: Glace à la vanille | glace | crème glacée
@@ -361,8 +361,8 @@
   per100g: { protein: 3.8, fiber: 1.2, kcal: 216 }
   rank: 3
   readyToEat: true
-  portions: { ball: 66, cup: 132 }
-  default: 2 ball
+  portions: { iceCreamScoop: 66, cup: 132 }
+  default: 2 iceCreamScoop
   en: Chocolate ice cream
   de: Schokoladeneis | Schokoeis
   fr: Glace au chocolat
@@ -374,8 +374,8 @@
   per100g: { protein: 3.2, fiber: 0.9, kcal: 192 }
   rank: 4
   readyToEat: true
-  portions: { ball: 66, cup: 132 }
-  default: 2 ball
+  portions: { iceCreamScoop: 66, cup: 132 }
+  default: 2 iceCreamScoop
   en: Strawberry ice cream
   de: Erdbeereis
   fr: Glace à la fraise
@@ -413,8 +413,8 @@
   per100g: { protein: 0.2, fiber: 1, kcal: 97 }
   rank: 4
   readyToEat: true
-  portions: { ball: 66, cup: 132 }
-  default: 2 ball
+  portions: { iceCreamScoop: 66, cup: 132 }
+  default: 2 iceCreamScoop
   en: Fruit sorbet | sorbet
   de: Fruchtsorbet | Sorbet | Fruchteis
   fr: Sorbet aux fruits | sorbet

@@ -7,7 +7,17 @@ const LEADING_MEASURE_PATTERN = /^([\d.,/½¼¾]+) ?([^\d\s%]+)( \S)?/;
 const PERCENT_WORD_PATTERN = /^(per ?cent|prozent|pour|por|per)$/i;
 
 /** The units that a bare number counts: "3 eggs". */
-const PIECE_UNITS: Unit[] = ['piece', 'small', 'medium', 'large', 'slice', 'pot', 'bar', 'fillet'];
+const PIECE_UNITS: Unit[] = [
+  'piece',
+  'small',
+  'medium',
+  'large',
+  'slice',
+  'deliSlice',
+  'pot',
+  'bar',
+  'fillet',
+];
 
 const MAX_PIECE_COUNT = 12;
 
