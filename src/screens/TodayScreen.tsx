@@ -1,6 +1,7 @@
 import { useEffect } from 'react';
 import { DayContent } from '../components/Day/DayContent';
 import { TodayHeader } from '../components/Day/TodayHeader';
+import { TodayPreloader } from '../components/Day/TodayPreloader';
 import { ScrollScreen } from '../components/Screen';
 import { useAppSelector } from '../hooks/useStore';
 import type { TabScreenProps } from '../navigation/route.type';
@@ -24,6 +25,7 @@ export function TodayScreen({ navigation, route }: TabScreenProps<'Today'>) {
       testID="today-screen"
     >
       <DayContent date={date} />
+      <TodayPreloader />
     </ScrollScreen>
   );
 }

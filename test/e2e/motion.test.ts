@@ -41,7 +41,7 @@ async function isButtonAnimated(page) {
   await expect(tab).toHaveCSS('opacity', '0.75');
   const transform = await tab.evaluate(({ style }) => style.transform);
   await page.mouse.up();
-  return transform !== 'scale(1)';
+  return transform === 'scale(0.95)';
 }
 
 async function isSheetAnimated(page) {

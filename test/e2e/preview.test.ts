@@ -30,3 +30,10 @@ test('a wide window shows the app in a phone-sized frame', async ({ app, page })
 
   expect(await todayScreen.evaluate(() => [innerWidth, innerHeight])).toEqual([390, 844]);
 });
+
+test('the text size setting scales body text as a phone would', async ({ app, page }) => {
+  await app.open({ fontScale: 2 });
+
+  await expect(page.getByText('Set goals')).toHaveCSS('font-size', '32px');
+  await expect(page.getByText('Set goals')).toHaveCSS('line-height', '44px');
+});

@@ -18,9 +18,7 @@ export const SummaryCard = memo(function SummaryCard({
 }: {
   day: Day;
 }) {
-  const { t, formatKcal, formatRelativeDate } = useFormatter();
-  const navigation = useNavigation();
-  const requirePlus = usePlusGate();
+  const { formatKcal, formatRelativeDate } = useFormatter();
   const today = useAppSelector(selectToday);
   const hasMeals = meals.length > 0;
   const isToday = date === today;
@@ -31,13 +29,7 @@ export const SummaryCard = memo(function SummaryCard({
         <AppText color="onPanel" size="subheading">
           {formatRelativeDate(date, today)}
         </AppText>
-        <Button
-          isRound
-          icon="target"
-          label={goals ? t('today.goals') : t('today.setGoals')}
-          variant={goals ? 'panelOutlined' : 'panelAction'}
-          onPress={() => navigation.navigate('Goals')}
-        />
+        <GoalsButton hasGoals={goals !== null} />
       </Box>
       <GoalRings goals={goals} totals={totals} />
       <UnknownMarker isOnPanel nutrients={totals} />
@@ -54,16 +46,37 @@ export const SummaryCard = memo(function SummaryCard({
             {formatKcal(totals)}
           </AppText>
         )}
-        {isToday && (
-          <Button
-            isRound
-            icon="auto-fix"
-            label={t('today.closeGap')}
-            variant="panelTinted"
-            onPress={() => requirePlus(() => navigation.navigate('CloseGap'))}
-          />
-        )}
+        {isToday && <CloseGapButton />}
       </Box>
     </Panel>
+  );
+});
+
+const GoalsButton = memo(function GoalsButton({ hasGoals }: { hasGoals: boolean }) {
+  const { t } = useFormatter();
+  const navigation = useNavigation();
+  return (
+    <Button
+      isRound
+      icon="target"
+      label={hasGoals ? t('today.goals') : t('today.setGoals')}
+      variant={hasGoals ? 'panelOutlined' : 'panelAction'}
+      onPress={() => navigation.navigate('Goals')}
+    />
+  );
+});
+
+const CloseGapButton = memo(function CloseGapButton() {
+  const { t } = useFormatter();
+  const navigation = useNavigation();
+  const requirePlus = usePlusGate();
+  return (
+    <Button
+      isRound
+      icon="auto-fix"
+      label={t('today.closeGap')}
+      variant="panelTinted"
+      onPress={() => requirePlus(() => navigation.navigate('CloseGap'))}
+    />
   );
 });

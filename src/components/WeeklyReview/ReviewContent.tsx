@@ -3,6 +3,7 @@ import { useWeek } from '../../hooks/useWeek';
 import type { ReviewAccess } from '../../types/week.type';
 import { Banner } from '../Banner';
 import { DayList } from '../DayList';
+import { DeferredContent } from '../DeferredContent';
 import { EmptyState } from '../EmptyState';
 import { QueryFallback } from '../QueryFallback';
 import { WeekShareSection } from '../ShareRows';
@@ -44,7 +45,9 @@ export function ReviewContent({ access }: { access: ReviewAccess }) {
       <GoalDaysPanel week={week} />
       <AveragesSection summary={week.summary} />
       <BestFoodsSection days={week.days} />
-      <WeekShareSection week={week.range} />
+      <DeferredContent>
+        <WeekShareSection week={week.range} />
+      </DeferredContent>
     </>
   );
 }

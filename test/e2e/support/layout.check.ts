@@ -76,7 +76,13 @@ export function findLayoutFaults() {
   }
 
   const checkedTexts = [];
-  for (const element of listVisible('[style*=Literata]:not(span, input)')) {
+  const textElements = listVisible('[dir=auto]:not(span, input)').filter(element =>
+    getComputedStyle(element).fontFamily.includes('Literata'),
+  );
+  if (textElements.length === 0) {
+    reportFault('no text', 'the selector matches no element');
+  }
+  for (const element of textElements) {
     const text = { element, box: element.getBoundingClientRect() };
     checkOverflow(text, 'overflowX', 'left', 'right');
     const scrollView = checkOverflow(text, 'overflowY', 'top', 'bottom');
