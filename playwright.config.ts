@@ -1,4 +1,6 @@
 import { defineConfig } from '@playwright/test';
+import { clamp } from 'es-toolkit';
+import { availableParallelism } from 'node:os';
 import {
   CHROMIUM_LAUNCH_OPTIONS,
   PHONE_CONTEXT_OPTIONS,
@@ -14,7 +16,7 @@ export default defineConfig({
   forbidOnly: Boolean(process.env.CI),
   reporter: 'list',
   retries: 0,
-  workers: 2,
+  workers: clamp(availableParallelism() - 1, 2, 4),
   timeout: 60_000,
   expect: { timeout: 10_000 },
   use: {
