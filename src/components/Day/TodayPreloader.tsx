@@ -1,4 +1,5 @@
 import { useIsFocused } from '@react-navigation/native';
+import { useEffect, useState } from 'react';
 import { getWeekRange } from '../../helpers/date.helper';
 import { useAppSelector } from '../../hooks/useStore';
 import { useGetLogAgainSuggestionsQuery } from '../../store/diary.api';
@@ -9,18 +10,24 @@ import { selectIsPlusActive, selectWeightUnit } from '../../store/preference.sli
 import { useListSavedMealsQuery } from '../../store/savedMeal.api';
 import { useGetRecentFoodsQuery } from '../../store/search.api';
 import { useGetWeekQuery } from '../../store/week.api';
-import { DeferredContent } from '../DeferredContent';
+
+/** Lets Today paint before the reads begin. */
+const PRELOAD_DELAY_MS = 150;
 
 /** Once Today has its own data, reads that of the screens one tap away. */
 export function TodayPreloader() {
   const today = useAppSelector(selectToday);
   const hour = useAppSelector(selectHour);
   const { isSuccess, isFetching } = useGetLogAgainSuggestionsQuery({ today, hour });
-  return useIsFocused() && isSuccess && !isFetching ? (
-    <DeferredContent>
-      <NextScreenQueries />
-    </DeferredContent>
-  ) : null;
+  const isTodayReady = useIsFocused() && isSuccess && !isFetching;
+  const [hasWaited, setHasWaited] = useState(false);
+
+  useEffect(() => {
+    const timeoutId = setTimeout(() => setHasWaited(isTodayReady), PRELOAD_DELAY_MS);
+    return () => clearTimeout(timeoutId);
+  }, [isTodayReady]);
+
+  return isTodayReady && hasWaited ? <NextScreenQueries /> : null;
 }
 
 function NextScreenQueries() {
