@@ -1,7 +1,7 @@
 import type { PropsWithChildren } from 'react';
 import { ScrollView, useWindowDimensions } from 'react-native';
 import { MIN_TOUCH_SIZE, SPACING } from '../constants/layout.constant';
-import { useIsVeryLargeText } from '../hooks/useIsVeryLargeText';
+import { useIsLargeText } from '../hooks/useIsLargeText';
 import { useTheme } from '../hooks/useTheme';
 import type { IconName } from '../types/icon.type';
 import { AppText } from './AppText';
@@ -20,7 +20,7 @@ interface ChipProps extends Omit<TouchableProps, 'children' | 'style'> {
 export function Chip({ label, detail, icon, isSelected, ...props }: ChipProps) {
   const { colors } = useTheme();
   const { width } = useWindowDimensions();
-  const isVeryLargeText = useIsVeryLargeText();
+  const isLargeText = useIsLargeText();
   const iconName = isSelected ? 'check' : icon;
   return (
     <Touchable
@@ -28,7 +28,7 @@ export function Chip({ label, detail, icon, isSelected, ...props }: ChipProps) {
       role={isSelected === undefined ? 'button' : 'checkbox'}
       style={{
         maxWidth: width - 2 * SPACING.md,
-        paddingHorizontal: isVeryLargeText ? SPACING.xs : SPACING.md,
+        paddingHorizontal: isLargeText ? SPACING.xs : SPACING.md,
         // A full radius would cut into the corners of a label with several lines.
         borderRadius: MIN_TOUCH_SIZE / 2,
         borderWidth: 1,
@@ -61,7 +61,11 @@ export function ChipRow({ children }: PropsWithChildren) {
   return (
     <ScrollView
       horizontal
-      contentContainerStyle={{ gap: SPACING.sm, paddingHorizontal: SPACING.md }}
+      contentContainerStyle={{
+        alignItems: 'center',
+        gap: SPACING.sm,
+        paddingHorizontal: SPACING.md,
+      }}
       keyboardShouldPersistTaps="handled"
       showsHorizontalScrollIndicator={false}
       style={{ flexGrow: 0, flexShrink: 0, marginHorizontal: -SPACING.md }}

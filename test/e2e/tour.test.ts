@@ -48,11 +48,15 @@ async function checkLayouts(app, checkpointName) {
     await page.setViewportSize(getPhoneViewport(width));
     await app.changeSettings({ fontScale, locale: PHONE_LOCALES[language] });
     await waitUntilStable(page);
-    const faults = [
+    const findFaults = async () => [
       ...(await page.evaluate(findLayoutFaults)),
       ...(await page.evaluate(findControlFaults)),
     ];
-    expect.soft(faults, `${checkpointName}, ${language}, ${width} dp, ${fontScale}x`).toEqual([]);
+    // Polled, because a new region moves the week, and its bars can arrive a few frames later.
+    await expect
+      .configure({ soft: true })
+      .poll(findFaults, { message: `${checkpointName}, ${language}, ${width} dp, ${fontScale}x` })
+      .toEqual([]);
   }
 }
 

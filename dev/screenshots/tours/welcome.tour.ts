@@ -14,7 +14,7 @@ export async function tourWelcome(tour: TourDriver): Promise<void> {
   await tour.pressButton('goals.suggestFor.protein');
   await tour.fillField('goals.bodyWeight', '70 kg');
   await tour.visitCheckpoint('suggest-protein', 'goals.result');
-  await tour.pressButton('goals.apply');
+  await tour.pressControl(tour.page.getByTestId('apply-suggestion'));
   await tour.selectOption('goals.fiberReferences.us.title');
   await tour.selectOption('goals.sexes.female');
   await tour.selectOption('goals.ageBands.upTo50');

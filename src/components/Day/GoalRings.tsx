@@ -41,7 +41,13 @@ export function GoalRings({ totals, goals }: Pick<Day, 'totals' | 'goals'>) {
             testID={`${ring.nutrient}-ring`}
           >
             <GoalRing {...ring} />
-            {!isLargeText && <GoalTile {...ring} />}
+            {isLargeText ? (
+              <AppText color={`${ring.nutrient}OnPanel`} size="tab" weight="bold">
+                {ring.label}
+              </AppText>
+            ) : (
+              <GoalTile {...ring} />
+            )}
           </Box>
         ))}
       </Box>

@@ -83,6 +83,7 @@ function SuggestForm({
             ? t('goals.applyAmount', { amount: formatGramCount(suggestion.grams) })
             : t('goals.apply')
         }
+        testID="apply-suggestion"
         onPress={submitSuggestion}
       />
     </>
