@@ -27,7 +27,9 @@ export function Chip({ label, detail, icon, isSelected, ...props }: ChipProps) {
       aria-checked={isSelected}
       role={isSelected === undefined ? 'button' : 'checkbox'}
       style={{
-        maxWidth: width - 2 * SPACING.md,
+        // Large text wraps, so that the label and its detail fit on the screen together.
+        maxWidth: isLargeText ? width - 2 * SPACING.md : undefined,
+        flexShrink: 1,
         paddingHorizontal: isLargeText ? SPACING.xs : SPACING.md,
         // A full radius would cut into the corners of a label with several lines.
         borderRadius: MIN_TOUCH_SIZE / 2,

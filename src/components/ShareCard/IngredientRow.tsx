@@ -1,3 +1,4 @@
+import { SPACING } from '../../constants/layout.constant';
 import { useFormatter } from '../../hooks/useFormatter';
 import { getTotals } from '../../rules/amount.rule';
 import { sumAmounts } from '../../rules/shareCard.rule';
@@ -18,10 +19,14 @@ export function IngredientRow({ food, items }: IngredientRowProps) {
 
   return (
     <Box accessible testID="card-ingredient">
-      <AppText color="onPanel" size="caption" weight="semibold">
-        {formatFoodName(food)}
-        <AppText color="onPanelMuted" size="caption">{` ${amountText}`}</AppText>
-      </AppText>
+      <Box row wrap style={{ columnGap: SPACING.xs }}>
+        <AppText color="onPanel" size="caption" weight="semibold">
+          {formatFoodName(food)}
+        </AppText>
+        <AppText color="onPanelMuted" size="caption">
+          {amountText}
+        </AppText>
+      </Box>
       <PanelNutrientLine nutrients={getTotals(items)} />
     </Box>
   );
