@@ -21,7 +21,7 @@ export function Chip({ label, detail, icon, isSelected, ...props }: ChipProps) {
   const { colors } = useTheme();
   const { width } = useWindowDimensions();
   const isLargeText = useIsLargeText();
-  const iconName = isSelected ? 'check' : icon;
+  const iconName = isSelected ? 'check' : !isLargeText && icon;
   return (
     <Touchable
       aria-checked={isSelected}
