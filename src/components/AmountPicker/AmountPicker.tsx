@@ -1,7 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { useAmountInput } from '../../hooks/useAmountInput';
 import { useDraftItemActions } from '../../hooks/useDraftItemActions';
-import { useFormatter } from '../../hooks/useFormatter';
 import type { SheetState } from '../../hooks/useSheet';
 import { useAppDispatch } from '../../hooks/useStore';
 import { changeDraftAmount } from '../../store/draft.slice';
@@ -9,9 +8,9 @@ import type { Amount, FoodAmount } from '../../types/food.type';
 import type { MealItem } from '../../types/meal.type';
 import { Box } from '../Box';
 import { Button } from '../Button';
-import { FoodIcon } from '../FoodIcon';
-import { Sheet, SheetBody } from '../Sheet';
+import { SheetBody } from '../Sheet';
 import { AmountFields } from './AmountFields';
+import { FoodSheet } from './FoodSheet';
 
 export type AmountRequest =
   | { kind: 'add'; item: FoodAmount; lastAmount?: Amount }
@@ -24,25 +23,20 @@ interface AmountPickerProps {
 
 /** Adds a food to the open draft, or changes or removes one of its items. */
 export function AmountPicker({ sheet, onHidden }: AmountPickerProps) {
-  const { t, formatAmount, formatFoodName, formatSource } = useFormatter();
   if (!sheet.value) {
     return null;
   }
   const { item, lastAmount } = sheet.value;
-  const source = formatSource(item.food.source);
   return (
-    <Sheet
+    <FoodSheet
+      food={item.food}
       isVisible={sheet.isVisible}
-      leading={<FoodIcon group={item.food.group} size={48} />}
-      subtitle={
-        lastAmount ? t('amount.lastTime', { source, amount: formatAmount(lastAmount) }) : source
-      }
-      title={formatFoodName(item.food)}
+      lastAmount={lastAmount}
       onClose={sheet.close}
       onHidden={onHidden}
     >
       <AmountForm request={sheet.value} onDone={sheet.close} />
-    </Sheet>
+    </FoodSheet>
   );
 }
 

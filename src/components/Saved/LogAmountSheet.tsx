@@ -1,33 +1,24 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useAmountInput } from '../../hooks/useAmountInput';
-import { useFormatter } from '../../hooks/useFormatter';
 import { useLogToday } from '../../hooks/useLogToday';
 import type { SheetState } from '../../hooks/useSheet';
 import type { FoodAmount } from '../../types/food.type';
 import { AmountFields } from '../AmountPicker/AmountFields';
+import { FoodSheet } from '../AmountPicker/FoodSheet';
 import { Banner } from '../Banner';
 import { Button } from '../Button';
-import { FoodIcon } from '../FoodIcon';
-import { Sheet, SheetBody } from '../Sheet';
+import { SheetBody } from '../Sheet';
 
 /** Logs any amount of a batch or a label food to today. */
 export function LogAmountSheet({ sheet }: { sheet: SheetState<FoodAmount> }) {
-  const { t, formatFoodName } = useFormatter();
   if (!sheet.value) {
     return null;
   }
-  const { food } = sheet.value;
   return (
-    <Sheet
-      isVisible={sheet.isVisible}
-      leading={<FoodIcon group={food.group} size={48} />}
-      subtitle={t(`search.sources.${food.source}`)}
-      title={formatFoodName(food)}
-      onClose={sheet.close}
-    >
+    <FoodSheet food={sheet.value.food} isVisible={sheet.isVisible} onClose={sheet.close}>
       <LogAmountForm foodAmount={sheet.value} onLogged={sheet.close} />
-    </Sheet>
+    </FoodSheet>
   );
 }
 
