@@ -102,7 +102,7 @@ test('an odd name is unchanged in lists, fields, toasts, labels and cards', asyn
   await runMenuAction(page, 'Lunch', 'Rename');
   await submitSheet(page, 'Name', name);
   await runMenuAction(page, name, 'Share');
-  await expect(page.getByTestId('share-card').getByText(name)).toHaveCount(2);
+  await expect(page.getByTestId('share-card').getByText(name, { exact: true })).toHaveCount(2);
   await getButton(page, 'Back').click();
   await runMenuAction(page, name, 'Save as favorite');
   await expect(getField(page, 'Name')).toHaveValue(name);
