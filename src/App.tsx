@@ -3,6 +3,7 @@ import { I18nextProvider } from 'react-i18next';
 import { KeyboardProvider } from 'react-native-keyboard-controller';
 import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-context';
 import { Provider as StoreProvider } from 'react-redux';
+import { DisplayProvider } from './components/DisplayProvider';
 import { PaywallProvider } from './components/Paywall/PaywallProvider';
 import { ThemeProvider } from './components/ThemeProvider';
 import { ToastProvider } from './components/ToastProvider';
@@ -34,9 +35,11 @@ export function App({ platform }: { platform: AppPlatform }) {
           <SafeAreaProvider initialMetrics={initialWindowMetrics}>
             <KeyboardProvider>
               <ThemeProvider>
-                <ToastProvider>
-                  <AppContent />
-                </ToastProvider>
+                <DisplayProvider>
+                  <ToastProvider>
+                    <AppContent />
+                  </ToastProvider>
+                </DisplayProvider>
               </ThemeProvider>
             </KeyboardProvider>
           </SafeAreaProvider>

@@ -15,7 +15,8 @@ export function waitUntilStable(page: Page): Promise<void> {
     });
     while (stableFrameCount < requiredFrameCount) {
       await new Promise(requestAnimationFrame);
-      const spinners = [...document.querySelectorAll('[role=progressbar]')];
+      const selector = '[role=progressbar], [data-testid=query-loading]';
+      const spinners = [...document.querySelectorAll(selector)];
       const isLoading = spinners.some(spinner => !spinner.closest('[aria-hidden=true]'));
       stableFrameCount = isLoading ? 0 : stableFrameCount + 1;
     }

@@ -1,7 +1,7 @@
 import type { Ref } from 'react';
-import { useTranslation } from 'react-i18next';
 import { TextInput, type TextInputProps } from 'react-native';
 import { MIN_TOUCH_SIZE } from '../constants/layout.constant';
+import { useFormatter } from '../hooks/useFormatter';
 import { useTheme } from '../hooks/useTheme';
 import { useTextAppearance, type TextAppearance } from './AppText';
 
@@ -9,7 +9,7 @@ export type AppTextInputProps = TextAppearance & TextInputProps & { ref?: Ref<Te
 
 /** An unframed input in the app's type. It sets no line height, which misplaces the text on iOS. */
 export function AppTextInput({ size, weight, color, align, style, ...props }: AppTextInputProps) {
-  const { t } = useTranslation();
+  const { t } = useFormatter();
   const { colors, isDark } = useTheme();
   const { textStyle, maxFontSizeMultiplier } = useTextAppearance({ size, weight, color, align });
   return (

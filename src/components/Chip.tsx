@@ -1,8 +1,9 @@
 import type { PropsWithChildren } from 'react';
-import { ScrollView, useWindowDimensions } from 'react-native';
+import { ScrollView } from 'react-native';
 import { MIN_TOUCH_SIZE, SPACING } from '../constants/layout.constant';
 import { useIsLargeText } from '../hooks/useIsLargeText';
 import { useTheme } from '../hooks/useTheme';
+import { useWindowSize } from '../hooks/useWindowSize';
 import type { IconName } from '../types/icon.type';
 import { AppText } from './AppText';
 import { Box } from './Box';
@@ -19,7 +20,7 @@ interface ChipProps extends Omit<TouchableProps, 'children' | 'style'> {
 
 export function Chip({ label, detail, icon, isSelected, ...props }: ChipProps) {
   const { colors } = useTheme();
-  const { width } = useWindowDimensions();
+  const { width } = useWindowSize();
   const isLargeText = useIsLargeText();
   const iconName = isSelected ? 'check' : !isLargeText && icon;
   return (

@@ -1,6 +1,6 @@
-import { useTranslation } from 'react-i18next';
 import { ScrollView } from 'react-native';
 import { useDeferredAction } from '../hooks/useDeferredAction';
+import { useFormatter } from '../hooks/useFormatter';
 import { useIsVeryLargeText } from '../hooks/useIsVeryLargeText';
 import { AppText } from './AppText';
 import { Box } from './Box';
@@ -24,7 +24,7 @@ export function ConfirmDialog({
   onConfirm,
   ...controls
 }: ConfirmDialogProps) {
-  const { t } = useTranslation();
+  const { t } = useFormatter();
   const isVeryLargeText = useIsVeryLargeText();
   const { deferAction, runDeferredAction } = useDeferredAction();
   return (

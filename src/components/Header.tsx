@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import type { PropsWithChildren, ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { MIN_TOUCH_SIZE } from '../constants/layout.constant';
+import { useFormatter } from '../hooks/useFormatter';
 import { BarTitle } from './BarTitle';
 import { Box } from './Box';
 import { IconButton } from './Button';
@@ -22,7 +22,7 @@ export function HeaderBar({ children }: PropsWithChildren) {
 }
 
 export function BackButton() {
-  const { t } = useTranslation();
+  const { t } = useFormatter();
   const navigation = useNavigation();
   return <IconButton icon="chevron-left" label={t('common.back')} onPress={navigation.goBack} />;
 }

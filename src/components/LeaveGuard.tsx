@@ -5,8 +5,8 @@ import {
   type NavigationAction,
 } from '@react-navigation/native';
 import { useEffect } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Keyboard } from 'react-native';
+import { useFormatter } from '../hooks/useFormatter';
 import { useSheet } from '../hooks/useSheet';
 import { ConfirmDialog } from './ConfirmDialog';
 
@@ -19,7 +19,7 @@ interface LeaveGuardProps {
 
 /** Asks before the user leaves a screen with unsaved changes. */
 export function LeaveGuard({ hasUnsavedChanges, isFinished, onDiscard }: LeaveGuardProps) {
-  const { t } = useTranslation();
+  const { t } = useFormatter();
   const navigation = useNavigation();
   const dialog = useSheet<NavigationAction>();
 

@@ -1,5 +1,5 @@
-import { useTranslation } from 'react-i18next';
 import { GOAL_NUTRIENTS } from '../constants/food.constant';
+import { useFormatter } from '../hooks/useFormatter';
 import type { GoalNutrient } from '../types/nutrient.type';
 import { PillSwitch } from './PillSwitch';
 
@@ -11,7 +11,7 @@ interface NutrientSwitchProps {
 }
 
 export function NutrientSwitch(props: NutrientSwitchProps) {
-  const { t } = useTranslation();
+  const { t } = useFormatter();
   const options = GOAL_NUTRIENTS.map(value => ({ value, label: t(`nutrients.${value}.name`) }));
   return <PillSwitch options={options} {...props} />;
 }

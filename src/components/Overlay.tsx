@@ -1,9 +1,10 @@
-import type { PropsWithChildren } from 'react';
-import { Keyboard, Platform, Pressable, useWindowDimensions } from 'react-native';
+import { useState, type PropsWithChildren } from 'react';
+import { Keyboard, Platform, Pressable } from 'react-native';
 import Modal from 'react-native-modal';
 import { useReducedMotion } from 'react-native-reanimated';
 import { DURATIONS_MS, SPACING } from '../constants/layout.constant';
 import { useTheme } from '../hooks/useTheme';
+import { useWindowSize } from '../hooks/useWindowSize';
 
 const PRESENTATIONS = {
   sheet: { animationIn: 'slideInUp', animationOut: 'slideOutDown', style: { margin: 0 } },
@@ -30,7 +31,16 @@ interface OverlayProps extends OverlayControls, PropsWithChildren {
 }
 
 /** The modal under every sheet and dialog. Its children are mounted only while it shows. */
-export function Overlay({
+export function Overlay(props: OverlayProps) {
+  // Most overlays of a screen never open, and a closed modal still registers its listeners.
+  const [hasOpened, setHasOpened] = useState(props.isVisible);
+  if (props.isVisible && !hasOpened) {
+    setHasOpened(true);
+  }
+  return hasOpened ? <OverlayModal {...props} /> : null;
+}
+
+function OverlayModal({
   presentation,
   label,
   isVisible,
@@ -40,7 +50,7 @@ export function Overlay({
   children,
 }: OverlayProps) {
   const { colors } = useTheme();
-  const { width, height } = useWindowDimensions();
+  const { width, height } = useWindowSize();
   const durationMs = useReducedMotion() ? REDUCED_DURATION_MS : DURATIONS_MS[presentation];
   return (
     <Modal

@@ -1,7 +1,7 @@
 import { sumBy } from 'es-toolkit';
-import { useWindowDimensions } from 'react-native';
 import { RADII, SPACING } from '../constants/layout.constant';
 import { useTheme } from '../hooks/useTheme';
+import { useWindowSize } from '../hooks/useWindowSize';
 import { AppText } from './AppText';
 import { Box } from './Box';
 import { Touchable } from './Touchable';
@@ -25,7 +25,7 @@ export function PillSwitch<Value extends string | number>({
   onChange,
 }: PillSwitchProps<Value>) {
   const { colors } = useTheme();
-  const { width, fontScale } = useWindowDimensions();
+  const { width, fontScale } = useWindowSize();
   const bodySizeWidth = sumBy(
     options,
     option => option.label.length * BODY_CHARACTER_WIDTH * fontScale + 2 * SPACING.sm,

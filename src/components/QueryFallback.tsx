@@ -1,5 +1,6 @@
-import { useTranslation } from 'react-i18next';
 import { ActivityIndicator } from 'react-native';
+import { useFormatter } from '../hooks/useFormatter';
+import { useIsSlow } from '../hooks/useIsSlow';
 import { useTheme } from '../hooks/useTheme';
 import { Box } from './Box';
 import { Button } from './Button';
@@ -10,10 +11,11 @@ export interface QueryStatus {
   refetch: () => unknown;
 }
 
-/** What shows in place of a query's data: its error with a retry, or else a spinner. */
+/** What shows in place of a query's data: its error with a retry, or a spinner if it is slow. */
 export function QueryFallback({ query }: { query: QueryStatus }) {
-  const { t } = useTranslation();
+  const { t } = useFormatter();
   const { colors } = useTheme();
+  const isSlow = useIsSlow(!query.isError);
   if (query.isError) {
     return (
       <EmptyState icon="alert-circle-outline" title={t('errors.readFailed')}>
@@ -22,8 +24,10 @@ export function QueryFallback({ query }: { query: QueryStatus }) {
     );
   }
   return (
-    <Box padding="xl">
-      <ActivityIndicator aria-label={t('common.loading')} color={colors.primary} size="large" />
+    <Box padding="xl" testID="query-loading">
+      {isSlow && (
+        <ActivityIndicator aria-label={t('common.loading')} color={colors.primary} size="large" />
+      )}
     </Box>
   );
 }

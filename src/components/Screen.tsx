@@ -1,12 +1,8 @@
-import { useState, type PropsWithChildren, type ReactNode } from 'react';
-import { StyleSheet } from 'react-native';
-import { KeyboardAwareScrollView, KeyboardStickyView } from 'react-native-keyboard-controller';
+import type { PropsWithChildren, ReactNode } from 'react';
+import { ScrollView, StyleSheet, type ScrollViewProps } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { SPACING } from '../constants/layout.constant';
 import { Box } from './Box';
-
-/** Leaves room under a focused field for its error message. */
-const FIELD_ERROR_CLEARANCE = 56;
 
 interface ScreenProps extends PropsWithChildren {
   testID: string;
@@ -29,36 +25,30 @@ export function Screen({ testID, header, children }: ScreenProps) {
   );
 }
 
-interface ScrollScreenProps extends ScreenProps {
-  /** Stays at the bottom, above the keyboard. */
+export interface ScrollScreenProps extends ScreenProps {
+  /** Stays at the bottom while the body scrolls. */
   footer?: ReactNode;
 }
 
-/** A screen whose body scrolls and keeps its focused field above the keyboard and the footer. */
+/** A screen whose body scrolls. One with a text field is a `FormScreen`. */
 export function ScrollScreen({ footer, children, ...props }: ScrollScreenProps) {
-  const { bottom } = useSafeAreaInsets();
-  const [footerHeight, setFooterHeight] = useState(0);
+  const scrollProps = useScreenScrollProps();
   return (
     <Screen {...props}>
-      <KeyboardAwareScrollView
-        bottomOffset={footerHeight + FIELD_ERROR_CLEARANCE}
-        contentContainerStyle={[styles.content, { paddingBottom: SPACING.xl + bottom }]}
-        keyboardShouldPersistTaps="handled"
-        // A hardware keyboard can then scroll a page that has no control.
-        tabIndex={0}
-      >
-        {children}
-      </KeyboardAwareScrollView>
-      {footer !== undefined && (
-        <KeyboardStickyView
-          offset={{ opened: bottom }}
-          onLayout={event => setFooterHeight(event.nativeEvent.layout.height)}
-        >
-          <ScreenFooter>{footer}</ScreenFooter>
-        </KeyboardStickyView>
-      )}
+      <ScrollView {...scrollProps}>{children}</ScrollView>
+      {footer !== undefined && <ScreenFooter>{footer}</ScreenFooter>}
     </Screen>
   );
+}
+
+export function useScreenScrollProps() {
+  const { bottom } = useSafeAreaInsets();
+  return {
+    contentContainerStyle: [styles.content, { paddingBottom: SPACING.xl + bottom }],
+    keyboardShouldPersistTaps: 'handled',
+    // A hardware keyboard can then scroll a page that has no control.
+    tabIndex: 0,
+  } satisfies ScrollViewProps;
 }
 
 export function ScreenFooter({ children }: PropsWithChildren) {
@@ -80,6 +70,5 @@ const styles = StyleSheet.create({
     gap: SPACING.sm,
     paddingHorizontal: SPACING.md,
     paddingTop: SPACING.sm,
-    paddingBottom: SPACING.xl,
   },
 });

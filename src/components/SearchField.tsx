@@ -1,4 +1,4 @@
-import { useTranslation } from 'react-i18next';
+import { useFormatter } from '../hooks/useFormatter';
 import { useIsLargeText } from '../hooks/useIsLargeText';
 import { IconButton } from './Button';
 import { TextField, type TextFieldProps } from './TextField';
@@ -9,7 +9,7 @@ interface SearchFieldProps extends TextFieldProps {
 }
 
 export function SearchField(props: SearchFieldProps) {
-  const { t } = useTranslation();
+  const { t } = useFormatter();
   const isLargeText = useIsLargeText();
   const clearButton = (
     <IconButton

@@ -1,9 +1,9 @@
 import type { PropsWithChildren, ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet } from 'react-native';
 import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { RADII, SPACING } from '../constants/layout.constant';
+import { useFormatter } from '../hooks/useFormatter';
 import { BarTitle } from './BarTitle';
 import { Box } from './Box';
 import { IconButton } from './Button';
@@ -17,7 +17,7 @@ interface SheetProps extends OverlayControls, PropsWithChildren {
 
 /** A bottom sheet that stays above the keyboard. Its child renders a `SheetBody`. */
 export function Sheet({ title, subtitle, leading, children, ...controls }: SheetProps) {
-  const { t } = useTranslation();
+  const { t } = useFormatter();
   const { top, bottom } = useSafeAreaInsets();
   return (
     <Overlay label={title} presentation="sheet" {...controls}>

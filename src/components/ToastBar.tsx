@@ -1,8 +1,8 @@
-import { useTranslation } from 'react-i18next';
 import { KeyboardStickyView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { SPACING } from '../constants/layout.constant';
 import { useAnnouncement } from '../hooks/useAnnouncement';
+import { useFormatter } from '../hooks/useFormatter';
 import { useIsLargeText } from '../hooks/useIsLargeText';
 import { useTheme } from '../hooks/useTheme';
 import type { Toast } from '../hooks/useToast';
@@ -20,7 +20,7 @@ interface ToastBarProps {
 }
 
 export function ToastBar({ toast, onUndo, onDismiss }: ToastBarProps) {
-  const { t } = useTranslation();
+  const { t } = useFormatter();
   const { colors } = useTheme();
   const { bottom } = useSafeAreaInsets();
   const isLargeText = useIsLargeText();

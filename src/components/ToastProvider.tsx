@@ -1,5 +1,5 @@
 import { useEffect, useMemo, useState, type PropsWithChildren } from 'react';
-import { useTranslation } from 'react-i18next';
+import { useFormatter } from '../hooks/useFormatter';
 import { ToastContext, type Toast, type ToastControls } from '../hooks/useToast';
 import { ToastBar } from './ToastBar';
 
@@ -9,7 +9,7 @@ const SHORT_TIMEOUT_MS = 4000;
 const LONG_TIMEOUT_MS = 20_000;
 
 export function ToastProvider({ children }: PropsWithChildren) {
-  const { t } = useTranslation();
+  const { t } = useFormatter();
   const [toast, setToast] = useState<Toast | null>(null);
   const controls = useMemo<ToastControls>(
     () => ({ showToast: setToast, hideToast: () => setToast(null) }),

@@ -2,6 +2,7 @@ import { useState, type ReactNode } from 'react';
 import {
   Animated,
   Pressable,
+  StyleSheet,
   type PressableProps,
   type StyleProp,
   type ViewStyle,
@@ -14,7 +15,6 @@ const AnimatedPressable = Animated.createAnimatedComponent(Pressable);
 
 const PRESSED_OPACITY = 0.75;
 const PRESSED_SCALE = 0.95;
-const DISABLED_STYLE = { opacity: 0.45 };
 
 export interface TouchableProps extends Omit<PressableProps, 'children' | 'style' | 'onPress'> {
   children: ReactNode;
@@ -37,9 +37,6 @@ function createPressFeedback(isMotionReduced: boolean) {
     onPressIn: () => animateTo(1),
     onPressOut: () => animateTo(0),
     style: {
-      minHeight: MIN_TOUCH_SIZE,
-      minWidth: MIN_TOUCH_SIZE,
-      justifyContent: 'center' as const,
       opacity: interpolateTo(PRESSED_OPACITY),
       ...(!isMotionReduced && { transform: [{ scale: interpolateTo(PRESSED_SCALE) }] }),
     },
@@ -53,7 +50,7 @@ export function Touchable({ role = 'button', onPress, style, ...props }: Touchab
   return (
     <AnimatedPressable
       role={role}
-      style={[feedback.style, props.disabled && DISABLED_STYLE, style]}
+      style={[styles.target, feedback.style, props.disabled && styles.disabled, style]}
       onPress={() => onPress()}
       onPressIn={feedback.onPressIn}
       onPressOut={feedback.onPressOut}
@@ -61,3 +58,8 @@ export function Touchable({ role = 'button', onPress, style, ...props }: Touchab
     />
   );
 }
+
+const styles = StyleSheet.create({
+  target: { minHeight: MIN_TOUCH_SIZE, minWidth: MIN_TOUCH_SIZE, justifyContent: 'center' },
+  disabled: { opacity: 0.45 },
+});

@@ -1,5 +1,5 @@
-import { useTranslation } from 'react-i18next';
 import { GOAL_NUTRIENTS } from '../constants/food.constant';
+import { useFormatter } from '../hooks/useFormatter';
 import { isLowerBound } from '../rules/nutrient.rule';
 import type { Nutrients } from '../types/nutrient.type';
 import { AppText } from './AppText';
@@ -14,7 +14,7 @@ interface UnknownMarkerProps {
 
 /** Explains the "≥" of a total. It renders nothing if protein and fiber have none. */
 export function UnknownMarker({ nutrients, isOnPanel, size = 'caption' }: UnknownMarkerProps) {
-  const { t } = useTranslation();
+  const { t } = useFormatter();
   const color = isOnPanel ? 'onPanelMuted' : 'muted';
   return GOAL_NUTRIENTS.some(nutrient => isLowerBound(nutrients, nutrient)) ? (
     <Box row gap="xs" style={{ maxWidth: '100%' }}>

@@ -20,10 +20,11 @@ type DateStyle = keyof typeof DATE_STYLES;
 
 /** Calendar days and wall-clock times have no time zone, so all of them are formatted in UTC. */
 export function createDateFormatter(t: TFunction, locale: string, uses24HourClock: boolean) {
-  const getDateFormat = memoize(
-    (style: DateStyle) =>
-      new Intl.DateTimeFormat(locale, { ...DATE_STYLES[style], timeZone: 'UTC' }),
-  );
+  // Results are cached too, because Hermes formats each date through the platform's own library.
+  const getDateFormat = memoize((style: DateStyle) => {
+    const dateFormat = new Intl.DateTimeFormat(locale, { ...DATE_STYLES[style], timeZone: 'UTC' });
+    return memoize((date: DateKey) => dateFormat.format(new Date(`${date}T00:00:00Z`)));
+  });
   const timeFormat = new Intl.DateTimeFormat(locale, {
     hour: uses24HourClock ? '2-digit' : 'numeric',
     minute: '2-digit',
@@ -32,7 +33,7 @@ export function createDateFormatter(t: TFunction, locale: string, uses24HourCloc
   });
 
   function formatDate(date: DateKey, style: DateStyle): string {
-    return getDateFormat(style).format(new Date(`${date}T00:00:00Z`));
+    return getDateFormat(style)(date);
   }
 
   /** For a date that starts a line: most app languages write weekdays and months in lowercase. */

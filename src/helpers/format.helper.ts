@@ -1,4 +1,4 @@
-import { mapValues } from 'es-toolkit';
+import { mapValues, memoize } from 'es-toolkit';
 import type { TFunction } from 'i18next';
 import type { InputError } from '../types/input.type';
 import type { DeviceLocale, Language } from '../types/language.type';
@@ -10,7 +10,21 @@ import { createNutrientFormatter } from './nutrientFormat.helper';
 /** Writes values as text for the screens, the widget, the PDF and the share cards. */
 export type Formatter = ReturnType<typeof createFormatter>;
 
-export function createFormatter(t: TFunction, language: Language, deviceLocale: DeviceLocale) {
+/** `translate` is fixed to one language, so a key without options always gives the same text. */
+function cacheTranslations(translate: TFunction): TFunction {
+  const translateAnyKey = translate as (key: string, options?: object) => string;
+  const translateCached = memoize((key: string) => translateAnyKey(key));
+  const t = (key: string, options?: object) =>
+    options ? translateAnyKey(key, options) : translateCached(key);
+  return t as TFunction;
+}
+
+export function createFormatter(
+  translate: TFunction,
+  language: Language,
+  deviceLocale: DeviceLocale,
+) {
+  const t = cacheTranslations(translate);
   const locale = `${language}-${deviceLocale.regionCode}`;
   const numberFormatter = createNumberFormatter(locale);
 

@@ -1,7 +1,9 @@
+import { createContext } from 'react';
 import type { Formatter } from '../helpers/format.helper';
-import { selectFormatter } from '../store/language.selector';
-import { useAppSelector } from './useStore';
+import { useRequiredContext } from './useRequiredContext';
+
+export const FormatterContext = createContext<Formatter | null>(null);
 
 export function useFormatter(): Formatter {
-  return useAppSelector(selectFormatter);
+  return useRequiredContext(FormatterContext, 'FormatterContext');
 }

@@ -1,12 +1,12 @@
 import type { BottomTabBarProps } from '@react-navigation/bottom-tabs';
 import { memo, useCallback } from 'react';
-import { useTranslation } from 'react-i18next';
 import { AppText } from '../components/AppText';
 import { Box } from '../components/Box';
 import { IconButton } from '../components/Button';
 import { Divider } from '../components/Divider';
 import { Icon } from '../components/Icon';
 import { Touchable } from '../components/Touchable';
+import { useFormatter } from '../hooks/useFormatter';
 import { useIsVeryLargeText } from '../hooks/useIsVeryLargeText';
 import { useOpenDraft } from '../hooks/useOpenDraft';
 import { useAppSelector } from '../hooks/useStore';
@@ -24,7 +24,7 @@ const TABS = {
 const ADD_BUTTON_SIZE = 62;
 
 export function TabBar({ state, navigation, insets }: BottomTabBarProps) {
-  const { t } = useTranslation();
+  const { t } = useFormatter();
   const { colors } = useTheme();
   const isVeryLargeText = useIsVeryLargeText();
   const { openNewMeal } = useOpenDraft();
@@ -92,7 +92,7 @@ interface TabButtonProps {
 }
 
 const TabButton = memo(function TabButton({ name, isSelected, onSelect }: TabButtonProps) {
-  const { t } = useTranslation();
+  const { t } = useFormatter();
   const { icon, labelKey } = TABS[name];
   const color = isSelected ? 'primary' : 'muted';
   return (

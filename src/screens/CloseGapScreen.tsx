@@ -1,10 +1,10 @@
-import { useTranslation } from 'react-i18next';
 import { Button } from '../components/Button';
 import { GapContent } from '../components/CloseGap/GapContent';
 import { EmptyState } from '../components/EmptyState';
 import { Header } from '../components/Header';
 import { QueryFallback } from '../components/QueryFallback';
 import { ScrollScreen } from '../components/Screen';
+import { useFormatter } from '../hooks/useFormatter';
 import { useAppSelector } from '../hooks/useStore';
 import type { RootScreenProps } from '../navigation/route.type';
 import { selectToday } from '../store/environment.slice';
@@ -12,7 +12,7 @@ import { useGetDayGapsQuery } from '../store/gap.api';
 import { selectWeightUnit } from '../store/preference.slice';
 
 export function CloseGapScreen({ navigation }: RootScreenProps<'CloseGap'>) {
-  const { t } = useTranslation();
+  const { t } = useFormatter();
   const date = useAppSelector(selectToday);
   const weightUnit = useAppSelector(selectWeightUnit);
   const query = useGetDayGapsQuery({ date, weightUnit });

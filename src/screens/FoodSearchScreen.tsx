@@ -1,5 +1,4 @@
 import { useCallback } from 'react';
-import { useTranslation } from 'react-i18next';
 import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Box } from '../components/Box';
@@ -8,6 +7,7 @@ import { SearchResults } from '../components/FoodSearch/SearchResults';
 import { SearchHeader } from '../components/FoodSearch/SearchHeader';
 import { Screen } from '../components/Screen';
 import { SearchField } from '../components/SearchField';
+import { useFormatter } from '../hooks/useFormatter';
 import { useQueryField } from '../hooks/useQueryField';
 import { useAppSelector } from '../hooks/useStore';
 import { EDITOR_SCREENS } from '../navigation/draft.route';
@@ -15,7 +15,7 @@ import type { DraftScreenProps } from '../navigation/route.type';
 import { selectDraft } from '../store/draft.slice';
 
 export function FoodSearchScreen({ navigation }: DraftScreenProps<'FoodSearch'>) {
-  const { t } = useTranslation();
+  const { t } = useFormatter();
   const { bottom } = useSafeAreaInsets();
   const { query, fieldProps, selectText } = useQueryField();
   const draftKind = useAppSelector(state => selectDraft(state).kind);

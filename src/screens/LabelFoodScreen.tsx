@@ -3,10 +3,10 @@ import { v4 as createId } from 'uuid';
 import { AmountPicker, type AmountRequest } from '../components/AmountPicker/AmountPicker';
 import { Banner } from '../components/Banner';
 import { Button } from '../components/Button';
+import { FormScreen } from '../components/FormScreen';
 import { Header } from '../components/Header';
 import { LabelFields } from '../components/LabelFood/LabelFields';
 import { LeaveGuard } from '../components/LeaveGuard';
-import { ScrollScreen } from '../components/Screen';
 import { useFormatter } from '../hooks/useFormatter';
 import { useParsedForm } from '../hooks/useParsedForm';
 import { useSheet } from '../hooks/useSheet';
@@ -52,7 +52,7 @@ export function LabelFoodScreen({ route }: RootScreenProps<'LabelFood'>) {
   });
 
   return (
-    <ScrollScreen
+    <FormScreen
       footer={
         <>
           {error && <Banner message={describeFailure(error)} tone="danger" />}
@@ -66,6 +66,6 @@ export function LabelFoodScreen({ route }: RootScreenProps<'LabelFood'>) {
       <Banner message={labelFood ? t('labelFood.editNote') : t('labelFood.blankNote')} />
       <AmountPicker sheet={picker} onHidden={() => setIsFinished(true)} />
       <LeaveGuard hasUnsavedChanges={form.formState.isDirty} isFinished={isFinished} />
-    </ScrollScreen>
+    </FormScreen>
   );
 }

@@ -3,11 +3,11 @@ import { Banner } from '../components/Banner';
 import { Card } from '../components/Card';
 import { DraftItemList } from '../components/Draft/DraftItemList';
 import { DraftSaveButton } from '../components/Draft/DraftSaveButton';
+import { FormScreen } from '../components/FormScreen';
 import { Header } from '../components/Header';
 import { NameField } from '../components/SavedMealEditor/NameField';
 import { PortionField } from '../components/SavedMealEditor/PortionField';
 import { SavedMealTotals } from '../components/SavedMealEditor/SavedMealTotals';
-import { ScrollScreen } from '../components/Screen';
 import { SectionTitle } from '../components/SectionTitle';
 import { useAppSelector } from '../hooks/useStore';
 import type { DraftScreenProps } from '../navigation/route.type';
@@ -24,7 +24,7 @@ export function SavedMealEditorScreen({ navigation }: DraftScreenProps<'SavedMea
     ? t(`meal.unnamed.${savedMeal.kind}`)
     : t(`saved.editor.titles.${savedMeal.kind}`);
   return (
-    <ScrollScreen
+    <FormScreen
       footer={<DraftSaveButton />}
       header={<Header title={title} />}
       testID="saved-meal-editor-screen"
@@ -39,6 +39,6 @@ export function SavedMealEditorScreen({ navigation }: DraftScreenProps<'SavedMea
       />
       {savedMeal.items.length > 0 && <SavedMealTotals savedMeal={savedMeal} />}
       {!isNew && <Banner message={t('labelFood.editNote')} />}
-    </ScrollScreen>
+    </FormScreen>
   );
 }

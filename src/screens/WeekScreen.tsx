@@ -1,5 +1,4 @@
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Header } from '../components/Header';
 import { InsightsContent } from '../components/Insights/InsightsContent';
 import { InsightsPreview } from '../components/Insights/InsightsPreview';
@@ -7,12 +6,13 @@ import { PillSwitch } from '../components/PillSwitch';
 import { ScrollScreen } from '../components/Screen';
 import { WeekContent } from '../components/Week/WeekContent';
 import { WeekHeader } from '../components/Week/WeekHeader';
+import { useFormatter } from '../hooks/useFormatter';
 import { useSelectedWeek } from '../hooks/useSelectedWeek';
 import { useAppSelector } from '../hooks/useStore';
 import { selectIsPlusActive } from '../store/preference.slice';
 
 export function WeekScreen() {
-  const { t } = useTranslation();
+  const { t } = useFormatter();
   const isPlusActive = useAppSelector(selectIsPlusActive);
   const { week, currentWeek, selectDate } = useSelectedWeek();
   const [view, setView] = useState<'week' | 'insights'>('week');

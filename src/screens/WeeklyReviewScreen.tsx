@@ -1,14 +1,14 @@
-import { useTranslation } from 'react-i18next';
 import { Header } from '../components/Header';
 import { ScrollScreen } from '../components/Screen';
 import { ReviewContent } from '../components/WeeklyReview/ReviewContent';
 import { ReviewPreview } from '../components/WeeklyReview/ReviewPreview';
+import { useFormatter } from '../hooks/useFormatter';
 import { useReviewAccess } from '../hooks/useReviewAccess';
 import { useSummaryFormatter } from '../hooks/useSummaryFormatter';
 import type { RootScreenProps } from '../navigation/route.type';
 
 export function WeeklyReviewScreen({ navigation, route }: RootScreenProps<'WeeklyReview'>) {
-  const { t } = useTranslation();
+  const { t } = useFormatter();
   const { formatWeekRange } = useSummaryFormatter();
   const access = useReviewAccess(route.params.week);
   return (

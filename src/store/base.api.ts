@@ -35,8 +35,8 @@ export function callService<Argument, Result>(
   ): Promise<{ data: Result } | { error: ServiceFailure }> => {
     try {
       const result = await service(extra as ServiceContext, argument);
-      // RTK Query reports `data: undefined` as an invalid result.
-      return { data: (result ?? null) as Result };
+      // RTK Query rejects `data: undefined`, and Immer traverses any result that is not frozen.
+      return { data: Object.freeze(result ?? null) as Result };
     } catch (error) {
       const inputError = error instanceof ValidationError ? error.inputError : undefined;
       return { error: { message: String(error), inputError } };

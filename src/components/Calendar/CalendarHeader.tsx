@@ -1,8 +1,8 @@
-import { useWindowDimensions } from 'react-native';
 import { MIN_TOUCH_SIZE } from '../../constants/layout.constant';
 import { listDates, shiftMonth } from '../../helpers/date.helper';
 import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { useFormatter } from '../../hooks/useFormatter';
+import { useWindowSize } from '../../hooks/useWindowSize';
 import type { DateKey, DateRange } from '../../types/date.type';
 import { AppText } from '../AppText';
 import { Box } from '../Box';
@@ -45,7 +45,7 @@ export function MonthSwitcher(props: MonthSwitcherProps) {
 
 function DateStepper({ step, month, onChange }: MonthSwitcherProps & { step: keyof typeof STEPS }) {
   const { t, formatDateTitle } = useFormatter();
-  const { fontScale } = useWindowDimensions();
+  const { fontScale } = useWindowSize();
   const { monthCount, dateStyle, previousKey, nextKey } = STEPS[step];
   // The width does not depend on the label, so the arrows stay still from one month to the next.
   const flexBasis = 2 * MIN_TOUCH_SIZE + LABEL_WIDTH * fontScale;

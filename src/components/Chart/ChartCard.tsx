@@ -1,7 +1,7 @@
 import { compact } from 'es-toolkit';
 import type { PropsWithChildren } from 'react';
-import { useTranslation } from 'react-i18next';
 import { SPACING } from '../../constants/layout.constant';
+import { useFormatter } from '../../hooks/useFormatter';
 import { useSummaryFormatter } from '../../hooks/useSummaryFormatter';
 import { isLowerBound } from '../../rules/nutrient.rule';
 import type { GoalNutrient } from '../../types/nutrient.type';
@@ -20,7 +20,7 @@ interface ChartCardProps extends PropsWithChildren {
 
 /** The frame of a nutrient's chart: its name, average and goal. */
 export function ChartCard({ nutrient, summary, dailyGoals, testID, children }: ChartCardProps) {
-  const { t } = useTranslation();
+  const { t } = useFormatter();
   const { formatAverage, formatGoalRange } = useSummaryFormatter();
   const averageText =
     summary.loggedDayCount > 0 && t('week.average', { amount: formatAverage(summary, nutrient) });

@@ -1,6 +1,6 @@
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { GOAL_NUTRIENTS } from '../../constants/food.constant';
+import { useFormatter } from '../../hooks/useFormatter';
 import { useLogGapSuggestion } from '../../hooks/useLogGapSuggestion';
 import type { DateKey } from '../../types/date.type';
 import type { DayGaps } from '../../types/gap.type';
@@ -11,7 +11,7 @@ import { SuggestionList } from './SuggestionList';
 
 export function GapContent({ date, dayGaps }: { date: DateKey; dayGaps: DayGaps }) {
   const { totals, goals, gaps } = dayGaps;
-  const { t } = useTranslation();
+  const { t } = useFormatter();
   const logSuggestion = useLogGapSuggestion(date);
   const openNutrient = GOAL_NUTRIENTS.find(candidate => gaps[candidate].status === 'open');
   const [nutrient, setNutrient] = useState(openNutrient ?? 'protein');

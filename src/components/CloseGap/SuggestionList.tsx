@@ -1,5 +1,5 @@
 import { Fragment } from 'react';
-import { useTranslation } from 'react-i18next';
+import { useFormatter } from '../../hooks/useFormatter';
 import { getFoodKey } from '../../rules/food.rule';
 import type { GapSuggestion, OpenGap } from '../../types/gap.type';
 import type { GoalNutrient } from '../../types/nutrient.type';
@@ -18,7 +18,7 @@ interface SuggestionListProps {
 
 export function SuggestionList({ gap, nutrient, onLog }: SuggestionListProps) {
   const { matches, partialMatches, remainingGrams } = gap;
-  const { t } = useTranslation();
+  const { t } = useFormatter();
 
   function renderSuggestion(suggestion: GapSuggestion, index: number) {
     const Wrapper = index < FIRST_SCREEN_COUNT ? Fragment : DeferredContent;

@@ -1,8 +1,8 @@
-import { useWindowDimensions } from 'react-native';
 import { GOAL_NUTRIENTS } from '../../constants/food.constant';
 import { describeGoalRing } from '../../helpers/goalRing.helper';
 import { useFormatter } from '../../hooks/useFormatter';
 import { useIsLargeText } from '../../hooks/useIsLargeText';
+import { useWindowSize } from '../../hooks/useWindowSize';
 import type { Day } from '../../types/meal.type';
 import type { GoalNutrient } from '../../types/nutrient.type';
 import { AppText } from '../AppText';
@@ -63,7 +63,7 @@ export function GoalRings({ totals, goals }: Pick<Day, 'totals' | 'goals'>) {
 }
 
 function GoalRing({ nutrient, progress, figure, caption }: RingDescription) {
-  const { width, fontScale } = useWindowDimensions();
+  const { width, fontScale } = useWindowSize();
   const isTextScaled = fontScale > 1;
   const longFigureSize = isTextScaled ? 'bar' : 'title';
   return (

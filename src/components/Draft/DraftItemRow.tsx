@@ -1,7 +1,7 @@
-import { useWindowDimensions } from 'react-native';
 import { MIN_TOUCH_SIZE } from '../../constants/layout.constant';
 import { useFormatter } from '../../hooks/useFormatter';
 import { useIsLargeText } from '../../hooks/useIsLargeText';
+import { useWindowSize } from '../../hooks/useWindowSize';
 import { getItemNutrients } from '../../rules/amount.rule';
 import type { MealItem } from '../../types/meal.type';
 import { AppText } from '../AppText';
@@ -16,7 +16,7 @@ const MIN_WIDTH_FOR_ICON = 360;
 export function DraftItemRow({ item, onPress }: { item: MealItem; onPress: () => void }) {
   const { formatAmount, formatFoodName } = useFormatter();
   const isLargeText = useIsLargeText();
-  const { width } = useWindowDimensions();
+  const { width } = useWindowSize();
   return (
     <Touchable testID="draft-item" onPress={onPress}>
       <Box gap="sm" paddingY="sm" row={!isLargeText}>

@@ -1,12 +1,12 @@
 import { useCallback, useEffect, useEffectEvent } from 'react';
-import { useTranslation } from 'react-i18next';
+import { useFormatter } from '../../hooks/useFormatter';
 import { useAppSelector, useAppStore } from '../../hooks/useStore';
 import { useToast } from '../../hooks/useToast';
 import { closeDraft, selectIsDraftOpen, selectUnsavedDraft } from '../../store/draft.slice';
 import { LeaveGuard } from '../LeaveGuard';
 
 export function DraftLeaveGuard() {
-  const { t } = useTranslation();
+  const { t } = useFormatter();
   const store = useAppStore();
   const { showToast, hideToast } = useToast();
   const isOpen = useAppSelector(selectIsDraftOpen);

@@ -1,6 +1,6 @@
-import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { SPACING } from '../../constants/layout.constant';
+import { useFormatter } from '../../hooks/useFormatter';
 import { useIsLargeText } from '../../hooks/useIsLargeText';
 import type { FoodGroup } from '../../types/food.type';
 import type { Nutrients } from '../../types/nutrient.type';
@@ -24,7 +24,7 @@ interface ResultRowProps {
 
 export function ResultRow(props: ResultRowProps) {
   const { name, group, nutrients, caption, amountText, isAdded, onOpen, onAdd } = props;
-  const { t } = useTranslation();
+  const { t } = useFormatter();
   const isLargeText = useIsLargeText();
   return (
     <Box gap="xs" paddingY="xs" row={!isLargeText} testID="search-result">

@@ -1,5 +1,5 @@
 import { memo } from 'react';
-import { useTranslation } from 'react-i18next';
+import { useFormatter } from '../../hooks/useFormatter';
 import { useIsKeyboardCrowding } from '../../hooks/useIsKeyboardCrowding';
 import type { SearchScope } from '../../types/foodList.type';
 import { PillSwitch } from '../PillSwitch';
@@ -12,7 +12,7 @@ interface ScopeSwitchProps {
 }
 
 export const ScopeSwitch = memo(function ScopeSwitch({ scope, onChange }: ScopeSwitchProps) {
-  const { t } = useTranslation();
+  const { t } = useFormatter();
   const isKeyboardCrowding = useIsKeyboardCrowding();
   if (isKeyboardCrowding && scope === 'all') {
     return null;

@@ -6,9 +6,9 @@ import { useGoalEditor } from '../../hooks/useGoalEditor';
 import type { Goals } from '../../types/goal.type';
 import { Banner } from '../Banner';
 import { Button } from '../Button';
+import { FormScreen } from '../FormScreen';
 import { LeaveGuard } from '../LeaveGuard';
 import { QueryFallback } from '../QueryFallback';
-import { ScrollScreen } from '../Screen';
 import { GoalCard } from './GoalCard';
 import { IconNote } from './IconNote';
 import { SuggestSheet } from './SuggestSheet';
@@ -25,9 +25,9 @@ interface GoalEditorPageProps {
 export function GoalEditorPage(props: GoalEditorPageProps) {
   const query = useCurrentGoals();
   return query.goals === undefined ? (
-    <ScrollScreen header={props.header} testID="goals-screen">
+    <FormScreen header={props.header} testID="goals-screen">
       <QueryFallback query={query} />
-    </ScrollScreen>
+    </FormScreen>
   ) : (
     <LoadedPage {...props} goals={query.goals} />
   );
@@ -43,7 +43,7 @@ function LoadedPage({
   const editor = useGoalEditor(goals, onFinish);
   const { failureMessage } = editor;
   return (
-    <ScrollScreen
+    <FormScreen
       footer={
         <>
           {failureMessage !== undefined && <Banner message={failureMessage} tone="danger" />}
@@ -68,6 +68,6 @@ function LoadedPage({
       <IconNote icon="calendar-check-outline" message={t('goals.changeNote')} />
       <SuggestSheet sheet={editor.suggestSheet} onApply={editor.applySuggestion} />
       <LeaveGuard hasUnsavedChanges={editor.hasUnsavedChanges} isFinished={isFinished} />
-    </ScrollScreen>
+    </FormScreen>
   );
 }

@@ -1,5 +1,4 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { useFormatter } from '../../hooks/useFormatter';
 import { getDominantGroup } from '../../rules/meal.rule';
 import type { GoalNutrient } from '../../types/nutrient.type';
@@ -17,7 +16,7 @@ interface RankingProps<Tally> {
 }
 
 function RankingList({ title, children }: { title: string; children: ReactElement[] }) {
-  const { t } = useTranslation();
+  const { t } = useFormatter();
   return (
     <Box gap="sm" testID="ranking">
       <SectionTitle title={title} />

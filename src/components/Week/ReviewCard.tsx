@@ -1,6 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import type { TFunction } from 'i18next';
-import { useTranslation } from 'react-i18next';
+import { useFormatter } from '../../hooks/useFormatter';
 import { useIsLargeText } from '../../hooks/useIsLargeText';
 import { useReviewAccess } from '../../hooks/useReviewAccess';
 import { useWeek } from '../../hooks/useWeek';
@@ -29,7 +29,7 @@ function getCaption(t: TFunction, { status }: ReviewAccess, summary?: DaysSummar
 }
 
 export function ReviewCard({ week }: { week: DateRange }) {
-  const { t } = useTranslation();
+  const { t } = useFormatter();
   const navigation = useNavigation();
   const isLargeText = useIsLargeText();
   const access = useReviewAccess(week);

@@ -1,6 +1,6 @@
-import { useTranslation } from 'react-i18next';
 import { GOAL_NUTRIENTS } from '../../constants/food.constant';
 import { TREND_DAY_COUNTS } from '../../constants/insights.constant';
+import { useFormatter } from '../../hooks/useFormatter';
 import { useWeek } from '../../hooks/useWeek';
 import type { DateRange } from '../../types/date.type';
 import { Banner } from '../Banner';
@@ -14,7 +14,7 @@ import { ReviewCard } from './ReviewCard';
 import { WeekChart } from './WeekChart';
 
 export function WeekContent({ range }: { range: DateRange }) {
-  const { t } = useTranslation();
+  const { t } = useFormatter();
   const query = useWeek(range);
   const week = query.data;
   if (!week || query.isError) {

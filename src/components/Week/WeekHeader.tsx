@@ -1,6 +1,6 @@
 import { compact } from 'es-toolkit';
-import { useTranslation } from 'react-i18next';
 import { shiftDate } from '../../helpers/date.helper';
+import { useFormatter } from '../../hooks/useFormatter';
 import { useIsLargeText } from '../../hooks/useIsLargeText';
 import { useIsVeryLargeText } from '../../hooks/useIsVeryLargeText';
 import { useSheet } from '../../hooks/useSheet';
@@ -19,7 +19,7 @@ interface WeekHeaderProps {
 }
 
 export function WeekHeader({ week, currentWeek, onSelectDate }: WeekHeaderProps) {
-  const { t } = useTranslation();
+  const { t } = useFormatter();
   const { formatWeekRange } = useSummaryFormatter();
   const isLargeText = useIsLargeText();
   const isVeryLargeText = useIsVeryLargeText();

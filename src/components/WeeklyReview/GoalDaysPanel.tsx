@@ -1,5 +1,5 @@
-import { useTranslation } from 'react-i18next';
 import { GOAL_NUTRIENTS } from '../../constants/food.constant';
+import { useFormatter } from '../../hooks/useFormatter';
 import type { Week } from '../../types/week.type';
 import { AppText } from '../AppText';
 import { Panel } from '../Card';
@@ -8,7 +8,7 @@ import { SetGoalsPrompt } from '../SetGoalsPrompt';
 import { GoalDaysTile } from './GoalDaysTile';
 
 export function GoalDaysPanel({ week }: { week: Week }) {
-  const { t } = useTranslation();
+  const { t } = useFormatter();
   const { loggedDayCount, metDayCounts } = week.summary;
   const hasGoals = week.days.some(day => day.goals !== null);
 

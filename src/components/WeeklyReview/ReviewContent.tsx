@@ -1,4 +1,4 @@
-import { useTranslation } from 'react-i18next';
+import { useFormatter } from '../../hooks/useFormatter';
 import { useWeek } from '../../hooks/useWeek';
 import type { ReviewAccess } from '../../types/week.type';
 import { Banner } from '../Banner';
@@ -13,7 +13,7 @@ import { GoalDaysPanel } from './GoalDaysPanel';
 import { ReviewProgress } from './ReviewProgress';
 
 export function ReviewContent({ access }: { access: ReviewAccess }) {
-  const { t } = useTranslation();
+  const { t } = useFormatter();
   const query = useWeek(access.range);
   const week = query.data;
   if (!week || query.isError) {

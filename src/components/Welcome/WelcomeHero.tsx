@@ -1,5 +1,5 @@
 import { useIsFocused } from '@react-navigation/native';
-import { StatusBar, StyleSheet, useWindowDimensions } from 'react-native';
+import { StatusBar, StyleSheet } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import Svg, { Polygon } from 'react-native-svg';
 import { displayName } from '../../../app.json';
@@ -7,6 +7,7 @@ import { FOOD_ICONS } from '../../constants/foodIcon.constant';
 import { SPACING } from '../../constants/layout.constant';
 import { THEMES } from '../../constants/theme.constant';
 import { ThemeContext, useTheme } from '../../hooks/useTheme';
+import { useWindowSize } from '../../hooks/useWindowSize';
 import { AppText } from '../AppText';
 import { Box } from '../Box';
 import { BrandMark } from '../BrandMark';
@@ -38,7 +39,7 @@ export function HeroStatusBar() {
 
 /** The mark and the name on a green panel, which grows to fill the screen. */
 export function WelcomeHero() {
-  const { height, fontScale } = useWindowDimensions();
+  const { height, fontScale } = useWindowSize();
   const isCompact = height / fontScale < MIN_FULL_SIZE_HEIGHT;
   return (
     <>
