@@ -1,4 +1,4 @@
-import { uniqBy } from 'es-toolkit';
+import { once, uniqBy } from 'es-toolkit';
 import type { Amount, Food, FoodGroup, WeightUnit } from '../types/food.type';
 import type { GapCandidate, GapOrigin, RankedFood } from '../types/gap.type';
 import { isMeasuredUnit } from './amount.rule';
@@ -68,8 +68,10 @@ function createCandidate(
   rank: number,
   sources: GapSources,
 ): GapCandidate {
-  const portions = listUsualAmounts(food, sources).flatMap(amount => listGapPortions(food, amount));
-  return { food, origin, rank, portions };
+  const getPortions = once(() =>
+    listUsualAmounts(food, sources).flatMap(amount => listGapPortions(food, amount)),
+  );
+  return { food, origin, rank, getPortions };
 }
 
 function listUsualAmounts(food: Food, { lastAmounts, weightUnit }: GapSources): Amount[] {

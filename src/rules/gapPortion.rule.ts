@@ -1,4 +1,4 @@
-import { round } from 'es-toolkit';
+import { compact, round } from 'es-toolkit';
 import { NUTRIENTS } from '../constants/food.constant';
 import type { Amount, Food, Unit } from '../types/food.type';
 import type { GapPortion } from '../types/gap.type';
@@ -37,14 +37,11 @@ export function isSupplement({ group, baseUnit, nutrients }: Food): boolean {
 /** Lists 1, 1½ and 2 times `usualAmount`, within the limits. A supplement is never multiplied. */
 export function listGapPortions(food: Food, usualAmount: Amount): GapPortion[] {
   const multipliers = isSupplement(food) ? [1] : MULTIPLIERS;
-  return multipliers.flatMap(multiplier => {
+  const portions = multipliers.map(multiplier => {
     const amount = multiplier === 1 ? usualAmount : multiplyAmount(usualAmount, multiplier);
-    if (!amount) {
-      return [];
-    }
-    const portion = { amount, multiplier, nutrients: getItemNutrients({ food, amount }) };
-    return isWithinLimits(food, portion) ? portion : [];
+    return amount && { amount, multiplier, nutrients: getItemNutrients({ food, amount }) };
   });
+  return compact(portions).filter(portion => isWithinLimits(food, portion));
 }
 
 function isWithinLimits(food: Food, { amount, multiplier, nutrients }: GapPortion): boolean {

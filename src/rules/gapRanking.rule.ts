@@ -1,7 +1,9 @@
-import { minBy, sortBy } from 'es-toolkit';
+import { sortBy } from 'es-toolkit';
 import type { Food } from '../types/food.type';
 import type { GapCandidate, GapPortion, GapSuggestion, GapTarget } from '../types/gap.type';
+import type { Nutrients } from '../types/nutrient.type';
 import { isGoalMet } from './goal.rule';
+import { FLOAT_TOLERANCE } from './nutrient.rule';
 
 /** A food outside these limits is a poor source of the nutrient: too diluted, or too rich. */
 const SOURCE_LIMITS = {
@@ -21,10 +23,9 @@ export function rankSuggestions(
   target: GapTarget,
   getFitCost: GetFitCost,
 ): GapSuggestion[] {
-  const entries = candidates.flatMap(({ food, origin, rank, portions }) => {
-    const best = isDiluted(food, target)
-      ? undefined
-      : findBestPortion(portions, target, getFitCost);
+  const goodSources = candidates.filter(({ food }) => isGoodSource(food, target));
+  const entries = goodSources.flatMap(({ food, origin, rank, getPortions }) => {
+    const best = findBestPortion(getPortions(), target, getFitCost);
     if (!best) {
       return [];
     }
@@ -39,25 +40,29 @@ export function rankSuggestions(
 }
 
 function findBestPortion(portions: GapPortion[], target: GapTarget, getFitCost: GetFitCost) {
-  const options = portions.flatMap(portion => {
-    const energyCost = getEnergyCost(portion, target);
+  let best: { portion: GapPortion; cost: number } | undefined;
+  for (const portion of portions) {
+    const energyCost = getEnergyCost(portion.nutrients, portion.multiplier, target);
     const fitCost = energyCost <= 1 ? getFitCost(portion, target) : null;
-    return fitCost === null ? [] : { portion, cost: fitCost + energyCost };
-  });
-  return minBy(options, ({ cost }) => cost);
+    if (fitCost !== null && (!best || fitCost + energyCost < best.cost)) {
+      best = { portion, cost: fitCost + energyCost };
+    }
+  }
+  return best;
 }
 
-function isDiluted({ baseUnit, nutrients }: Food, { nutrient }: GapTarget): boolean {
-  return (
-    baseUnit !== 'serving' && (nutrients[nutrient] ?? 0) < SOURCE_LIMITS[nutrient].minGramsPer100g
-  );
+function isGoodSource({ baseUnit, nutrients }: Food, target: GapTarget): boolean {
+  const { nutrient } = target;
+  const isDiluted =
+    baseUnit !== 'serving' && (nutrients[nutrient] ?? 0) < SOURCE_LIMITS[nutrient].minGramsPer100g;
+  return !isDiluted && getEnergyCost(nutrients, 1, target) <= 1 + FLOAT_TOLERANCE;
 }
 
 /**
- * Returns the portion's kcal per gram of the nutrient, as a share of the limit. The multiplier
+ * Returns the kcal per gram of the nutrient, as a share of the limit. The multiplier
  * scales it, so that only lean sources are doubled. Unknown kcal cost nothing.
  */
-function getEnergyCost({ nutrients, multiplier }: GapPortion, { nutrient }: GapTarget): number {
+function getEnergyCost(nutrients: Nutrients, multiplier: number, { nutrient }: GapTarget): number {
   const grams = nutrients[nutrient];
   if (!grams) {
     return Infinity;

@@ -22,7 +22,8 @@ export interface GapCandidate {
   origin: GapOrigin;
   /** The catalog's everyday rank, where 1 is a staple. It is 0 for recents and label foods. */
   rank: number;
-  portions: GapPortion[];
+  /** Lazy, because most foods are ruled out by their nutrients alone. */
+  getPortions: () => GapPortion[];
 }
 
 /** The grams of a nutrient that are missing from its goal. */
