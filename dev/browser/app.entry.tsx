@@ -1,4 +1,5 @@
 import { BackHandler } from 'react-native';
+import { enableScreens } from 'react-native-screens';
 import { App } from '../../src/App';
 import appStyles from './page/app.style.css?inline';
 import { loadFonts } from './page/font.loader';
@@ -31,6 +32,8 @@ function showSecondTabNotice(): void {
 async function startApp(): Promise<void> {
   appendStyleElement(appStyles);
   emulateFontScale();
+  // Phones detach inactive tabs by default, and the web does so only on request.
+  enableScreens();
   ignoreBackButtonListeners();
   previewSettings.subscribe(emulateAppResume);
 

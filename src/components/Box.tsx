@@ -57,5 +57,5 @@ export function Box({
     borderWidth: border && 1,
     borderRadius: radius && RADII[radius],
   });
-  return <View style={[boxStyle, style]} {...props} />;
+  return <View style={style ? [boxStyle, style] : boxStyle} {...props} />;
 }

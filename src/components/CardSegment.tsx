@@ -1,6 +1,7 @@
 import type { PropsWithChildren } from 'react';
 import { StyleSheet } from 'react-native';
 import { RADII } from '../constants/layout.constant';
+import { internStyle } from '../helpers/style.helper';
 import { useTheme } from '../hooks/useTheme';
 import { Box } from './Box';
 import { Divider } from './Divider';
@@ -21,7 +22,7 @@ export function CardSegment({ isFirst, isLast, children }: CardSegmentProps) {
         styles.segment,
         isFirst && styles.first,
         isLast && styles.last,
-        { borderColor: colors.cardBorder },
+        internStyle({ borderColor: colors.cardBorder }),
       ]}
     >
       {!isFirst && <Divider />}

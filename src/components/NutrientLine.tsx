@@ -1,3 +1,4 @@
+import { StyleSheet } from 'react-native';
 import { GOAL_NUTRIENTS } from '../constants/food.constant';
 import { SPACING } from '../constants/layout.constant';
 import { useFormatter } from '../hooks/useFormatter';
@@ -16,7 +17,7 @@ interface NutrientLineProps {
 export function NutrientLine({ nutrients, isTotal }: NutrientLineProps) {
   const { t, formatGrams, formatKcal, formatNameAfterValue } = useFormatter();
   return (
-    <Box row wrap style={{ columnGap: SPACING.sm }}>
+    <Box row wrap style={styles.line}>
       {GOAL_NUTRIENTS.map(nutrient =>
         nutrients[nutrient] === null ? (
           <AppText key={nutrient} color="muted" size="caption">
@@ -42,3 +43,7 @@ export function NutrientLine({ nutrients, isTotal }: NutrientLineProps) {
     </Box>
   );
 }
+
+const styles = StyleSheet.create({
+  line: { columnGap: SPACING.sm },
+});

@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import { useFormatter } from '../hooks/useFormatter';
 import { useIsLargeText } from '../hooks/useIsLargeText';
 import { IconButton } from './Button';
@@ -11,18 +12,10 @@ interface SearchFieldProps extends TextFieldProps {
 export function SearchField(props: SearchFieldProps) {
   const { t } = useFormatter();
   const isLargeText = useIsLargeText();
-  const clearButton = (
-    <IconButton
-      icon="close-circle"
-      label={t('search.clear')}
-      variant="muted"
-      onPress={() => props.onChangeText('')}
-    />
-  );
   return (
     <TextField
       isLabelHidden
-      accessory={props.value !== '' && clearButton}
+      accessory={props.value !== '' && <ClearButton onChangeText={props.onChangeText} />}
       autoCapitalize="none"
       autoCorrect={false}
       enterKeyHint="search"
@@ -32,3 +25,17 @@ export function SearchField(props: SearchFieldProps) {
     />
   );
 }
+
+const ClearButton = memo(function ClearButton({
+  onChangeText,
+}: Pick<SearchFieldProps, 'onChangeText'>) {
+  const { t } = useFormatter();
+  return (
+    <IconButton
+      icon="close-circle"
+      label={t('search.clear')}
+      variant="muted"
+      onPress={() => onChangeText('')}
+    />
+  );
+});

@@ -1,4 +1,5 @@
-import { useCallback, useMemo, useState } from 'react';
+import { useMemo, useState } from 'react';
+import useLatestCallback from 'use-latest-callback';
 import { FIRST_PAGE_SIZE } from '../constants/limits.constant';
 import { listFoodIds } from '../rules/food.rule';
 import { createUserEntries, listEntries } from '../rules/foodList.rule';
@@ -8,6 +9,7 @@ import { useListSavedMealsQuery } from '../store/savedMeal.api';
 import { useGetRecentFoodsQuery } from '../store/search.api';
 import type { SearchScope } from '../types/foodList.type';
 import { useCatalogMatches } from './useCatalogMatches';
+import { useSearchWarmUp } from './useSearchWarmUp';
 import { useAppSelector } from './useStore';
 
 const PAGE_SIZE = 20;
@@ -41,11 +43,14 @@ export function useFoodSearch(query: string, scope: SearchScope) {
     [scope, userEntries, answer],
   );
 
-  const loadNextPage = useCallback(() => {
+  const isLoaded = answer && savedMeals.isSuccess && labelFoods.isSuccess;
+  useSearchWarmUp(isLoaded ? request : undefined, userEntries);
+
+  const loadNextPage = useLatestCallback(() => {
     if (answer && entries?.length === answer.limit) {
       setPaging({ query: answer.query, limit: answer.limit + PAGE_SIZE });
     }
-  }, [answer, entries]);
+  });
 
   return {
     entries: failedQueries.length === 0 ? entries : undefined,

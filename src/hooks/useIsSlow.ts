@@ -1,7 +1,5 @@
 import { useEffect, useState } from 'react';
-
-/** A spinner for less time than this would only flicker, and delay the result. */
-const SLOW_THRESHOLD_MS = 200;
+import { SPINNER_DELAY_MS } from '../constants/layout.constant';
 
 /** Whether `isPending` has been true for long enough to show progress. */
 export function useIsSlow(isPending: boolean): boolean {
@@ -11,7 +9,7 @@ export function useIsSlow(isPending: boolean): boolean {
     if (!isPending) {
       return;
     }
-    const timeoutId = setTimeout(() => setIsSlow(true), SLOW_THRESHOLD_MS);
+    const timeoutId = setTimeout(() => setIsSlow(true), SPINNER_DELAY_MS);
     return () => {
       clearTimeout(timeoutId);
       setIsSlow(false);

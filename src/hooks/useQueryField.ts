@@ -12,6 +12,11 @@ export function useQueryField() {
     setIsSelectionPending(true);
   }, []);
 
+  const changeText = useCallback((nextText: string) => {
+    setIsSelectionPending(false);
+    setText(nextText);
+  }, []);
+
   useEffect(() => {
     if (Platform.OS !== 'android') {
       return;
@@ -31,10 +36,7 @@ export function useQueryField() {
     value: text,
     selection: isSelectionPending ? { start: 0, end: text.length } : undefined,
     onSelectionChange: () => setIsSelectionPending(false),
-    onChangeText: (nextText: string) => {
-      setIsSelectionPending(false);
-      setText(nextText);
-    },
+    onChangeText: changeText,
   };
   return { query: text.trim(), fieldProps, selectText };
 }

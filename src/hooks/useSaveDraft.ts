@@ -1,13 +1,17 @@
 import { useNavigation } from '@react-navigation/native';
+import { useState } from 'react';
 import { Keyboard } from 'react-native';
+import { waitForNextFrame } from '../helpers/frame.helper';
 import type { DraftScreenProps } from '../navigation/route.type';
 import { findInvalidField } from '../rules/savedMealForm.rule';
-import { useCommitDraftMutation } from '../store/draft.api';
+import { draftApi } from '../store/draft.api';
 import { selectDraft } from '../store/draft.slice';
 import { selectToday } from '../store/environment.slice';
+import type { Draft } from '../types/draft.type';
 import { useDraftName } from './useDraftName';
+import { useExclusiveTask } from './useExclusiveTask';
 import { useFormatter } from './useFormatter';
-import { useAppSelector } from './useStore';
+import { useAppDispatch, useAppSelector } from './useStore';
 import { useToast } from './useToast';
 import { useWriteFeedback } from './useWriteFeedback';
 
@@ -23,23 +27,36 @@ export function useSaveDraft() {
   const draft = useAppSelector(selectDraft);
   const today = useAppSelector(selectToday);
   const name = useDraftName();
-  const [commitDraft, { isLoading, error, originalArgs }] = useCommitDraftMutation();
+  const dispatch = useAppDispatch();
+  const { runTask, isSlow } = useExclusiveTask();
+  const [failure, setFailure] = useState<{ draft: Draft; error: unknown }>();
 
-  async function saveDraft(): Promise<void> {
+  async function commitDraft(): Promise<void> {
+    // A tracked mutation would render this screen again before the write could finish.
+    const { error } = await dispatch(
+      draftApi.endpoints.commitDraft.initiate(draft, { track: false }),
+    );
+    if (error) {
+      setFailure({ draft, error });
+      return;
+    }
+    Keyboard.dismiss();
+    await waitForNextFrame();
+    const isOtherDay = draft.kind === 'meal' && draft.record.date !== today;
+    const title = isOtherDay ? `${name}, ${formatDate(draft.record.date, 'long')}` : name;
+    showToast({ message: t('common.saved', { name: title }) });
+  }
+
+  function saveDraft(): void {
     const invalidField = draft.kind === 'savedMeal' ? findInvalidField(draft.record) : null;
     if (invalidField) {
       navigation.navigate('SavedMealEditor', { invalidField }, { pop: true });
       return;
     }
-    const result = await commitDraft(draft);
-    if (!result.error) {
-      Keyboard.dismiss();
-      const isOtherDay = draft.kind === 'meal' && draft.record.date !== today;
-      const title = isOtherDay ? `${name}, ${formatDate(draft.record.date, 'long')}` : name;
-      showToast({ message: t('common.saved', { name: title }) });
-    }
+    setFailure(undefined);
+    runTask(commitDraft);
   }
 
-  const failureMessage = error && originalArgs === draft ? describeFailure(error) : undefined;
-  return { saveDraft, isSaving: isLoading, failureMessage };
+  const failureMessage = failure?.draft === draft ? describeFailure(failure.error) : undefined;
+  return { saveDraft, isSaving: isSlow, failureMessage };
 }

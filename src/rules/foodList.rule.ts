@@ -8,7 +8,7 @@ import { convertLabelToFood } from './labelFood.rule';
 import { convertBatchToFood } from './savedMeal.rule';
 import { filterByName } from './search.rule';
 
-type UserEntries = Record<Exclude<SearchScope, 'all'>, FoodListEntry[]>;
+export type UserEntries = Record<Exclude<SearchScope, 'all'>, FoodListEntry[]>;
 
 export function createUserEntries(
   recentFoods: Food[],

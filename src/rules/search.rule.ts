@@ -1,4 +1,4 @@
-import { memoize, uniq } from 'es-toolkit';
+import { memoize, once, uniq } from 'es-toolkit';
 import { LANGUAGES } from '../constants/language.constant';
 import { isWithinOneTypo, splitAroundMiddle } from './searchCorrection.rule';
 import { createSpellingKey, stemWord } from './searchStem.rule';
@@ -17,6 +17,8 @@ interface FoldedName {
   words: string[];
   /** One for each spelling of the name. */
   spellingKeys: string[];
+  /** `spellingKeys`, joined by spaces. */
+  text: string;
 }
 
 type NameMatcher = (name: FoldedName) => boolean;
@@ -34,15 +36,17 @@ export function filterByName<T>(items: T[], query: string, getName: (item: T) =>
   const queryKey = createSpellingKey(words);
   const startsWithQuery = (name: FoldedName) =>
     name.spellingKeys.some(key => key.startsWith(queryKey));
+  const contentWords = removeStopWords(words);
   const entries = items.map(item => ({ item, name: foldName(getName(item)) }));
   const filterEntries = (createMatcher: (word: string) => NameMatcher) => {
-    const matchers = removeStopWords(words).map(createMatcher);
+    const matchers = contentWords.map(createMatcher);
     return entries.filter(
       ({ name }) => startsWithQuery(name) || matchers.every(isMatch => isMatch(name)),
     );
   };
   const literalEntries = filterEntries(createLiteralMatcher);
-  const matches = literalEntries.length > 0 ? literalEntries : filterEntries(createTypoMatcher);
+  const mayHaveTypo = literalEntries.length === 0 && contentWords.some(isLongEnoughForTypo);
+  const matches = mayHaveTypo ? filterEntries(createTypoMatcher) : literalEntries;
 
   const exactMatches = matches.filter(({ name }) => name.spellingKeys.includes(queryKey));
   const prefixMatches = matches.filter(({ name }) => startsWithQuery(name));
@@ -50,24 +54,32 @@ export function filterByName<T>(items: T[], query: string, getName: (item: T) =>
 }
 
 function createLiteralMatcher(word: string): NameMatcher {
-  const stems = LANGUAGES.map(language => ({ language, stem: stemWord(word, language) }));
+  const getStems = once(() =>
+    LANGUAGES.map(language => ({ language, stem: stemWord(word, language) })),
+  );
   const root = word.slice(0, Math.max(2, word.length - MAX_ENDING_LENGTH));
   const hasSameStem = memoize((nameWord: string) =>
-    stems.some(({ language, stem }) => stemWord(nameWord, language) === stem),
+    getStems().some(({ language, stem }) => stemWord(nameWord, language) === stem),
   );
   const isInflection = (nameWord: string) =>
     nameWord.startsWith(root) &&
     Math.abs(nameWord.length - word.length) <= MAX_ENDING_LENGTH &&
     hasSameStem(nameWord);
-
-  return name =>
-    (word.length >= MIN_INFIX_LENGTH && name.spellingKeys.some(key => key.includes(word))) ||
+  const isMatch: NameMatcher = name =>
+    (word.length >= MIN_INFIX_LENGTH && name.text.includes(word)) ||
     name.words.some(nameWord => nameWord.startsWith(word) || isInflection(nameWord));
+
+  // Every match contains `root`, so one comparison rejects most names.
+  return name => name.text.includes(root) && isMatch(name);
+}
+
+function isLongEnoughForTypo(word: string): boolean {
+  return word.length >= MIN_TYPO_LENGTH;
 }
 
 function createTypoMatcher(word: string): NameMatcher {
   const isLiteralMatch = createLiteralMatcher(word);
-  if (word.length < MIN_TYPO_LENGTH) return isLiteralMatch;
+  if (!isLongEnoughForTypo(word)) return isLiteralMatch;
 
   const { start, end } = splitAroundMiddle(word);
   const isCorrection = (nameWord: string) =>
@@ -81,10 +93,8 @@ function foldName(name: string): FoldedName {
   if (cachedName) return cachedName;
 
   const spellings = listSpellings(name).map(splitWords);
-  const foldedName = {
-    words: uniq(spellings.flat()),
-    spellingKeys: spellings.map(createSpellingKey),
-  };
+  const spellingKeys = spellings.map(createSpellingKey);
+  const foldedName = { words: uniq(spellings.flat()), spellingKeys, text: spellingKeys.join(' ') };
   if (foldedNames.size >= MAX_CACHED_NAME_COUNT) foldedNames.clear();
   foldedNames.set(name, foldedName);
   return foldedName;

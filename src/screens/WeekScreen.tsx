@@ -1,4 +1,5 @@
 import { useState } from 'react';
+import { DeferredContent } from '../components/DeferredContent';
 import { Header } from '../components/Header';
 import { InsightsContent } from '../components/Insights/InsightsContent';
 import { InsightsPreview } from '../components/Insights/InsightsPreview';
@@ -9,9 +10,22 @@ import { WeekHeader } from '../components/Week/WeekHeader';
 import { useFormatter } from '../hooks/useFormatter';
 import { useSelectedWeek } from '../hooks/useSelectedWeek';
 import { useAppSelector } from '../hooks/useStore';
+import type { TabScreenProps } from '../navigation/route.type';
 import { selectIsPlusActive } from '../store/preference.slice';
 
-export function WeekScreen() {
+/** Today preloads this tab. It then renders at low priority, so that a tap can interrupt it. */
+export function WeekScreen({ navigation }: TabScreenProps<'Week'>) {
+  const [isPreloaded] = useState(() => !navigation.isFocused());
+  return isPreloaded ? (
+    <DeferredContent>
+      <WeekPage />
+    </DeferredContent>
+  ) : (
+    <WeekPage />
+  );
+}
+
+function WeekPage() {
   const { t } = useFormatter();
   const isPlusActive = useAppSelector(selectIsPlusActive);
   const { week, currentWeek, selectDate } = useSelectedWeek();

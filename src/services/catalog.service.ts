@@ -1,6 +1,7 @@
 import type { SqlExecutor } from '../platform/database.interface';
 import { splitQuery } from '../rules/searchText.rule';
 import {
+  selectFoodKeys,
   selectFoodsByIds,
   selectFoodsByNumbers,
   selectReadyToEatFoods,
@@ -52,9 +53,14 @@ export async function filterCatalogIds(
     return [];
   }
 
-  const resolvedQuery = await resolveQuery(catalog, words, language);
-  const matchingIds = await filterMatchingIds(catalog, resolvedQuery, ids);
-  return keepsDerivedFoods ? matchingIds : removeDerivedFoods(catalog, resolvedQuery, matchingIds);
+  const [resolvedQuery, foodKeys] = await Promise.all([
+    resolveQuery(catalog, words, language),
+    selectFoodKeys(catalog, ids),
+  ]);
+  const matchingIds = await filterMatchingIds(catalog, resolvedQuery, foodKeys);
+  return keepsDerivedFoods
+    ? matchingIds
+    : removeDerivedFoods(catalog, resolvedQuery, matchingIds, foodKeys);
 }
 
 /** Lists the everyday foods up to `maxRank` that need no cooking, the best (lowest) rank first. */

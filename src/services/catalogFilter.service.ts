@@ -10,25 +10,24 @@ import { disablePrefixes } from '../rules/searchQuery.rule';
 import { createSpellingKey } from '../rules/searchStem.rule';
 import { splitWords } from '../rules/searchText.rule';
 import {
-  selectFoodKeys,
   selectFoodsByIds,
   selectFoodsByNumbers,
+  type FoodKey,
 } from '../storage/catalogFood.storage';
 import type { Food } from '../types/food.type';
 import type { ResolvedQuery } from '../types/search.type';
 import { executePlan } from './catalogMatch.service';
 
 /**
- * Returns the `ids` whose foods match `query`, the best match first.
+ * Returns the ids of the `foodKeys` whose foods match `query`, the best match first.
  * An everyday food does not match by its record's name, so "salt" does not return unsalted lentils.
  */
 export async function filterMatchingIds(
   catalog: SqlExecutor,
   query: ResolvedQuery,
-  ids: string[],
+  foodKeys: FoodKey[],
 ): Promise<string[]> {
-  const foodKeys = await selectFoodKeys(catalog, ids);
-  const filterIds = async (keys: typeof foodKeys, plan: SearchPlan) => {
+  const filterIds = async (keys: FoodKey[], plan: SearchPlan) => {
     if (keys.length === 0) {
       return [];
     }
@@ -53,6 +52,7 @@ export async function removeDerivedFoods(
   catalog: SqlExecutor,
   query: ResolvedQuery,
   matchingIds: string[],
+  foodKeys: FoodKey[],
 ): Promise<string[]> {
   if (matchingIds.length === 0) {
     return [];
@@ -70,7 +70,11 @@ export async function removeDerivedFoods(
   const [[namedFood], foods, wholeWordIds] = await Promise.all([
     selectFoodsByNumbers(catalog, [nameMatch.foodNumber]),
     selectFoodsByIds(catalog, matchingIds),
-    filterMatchingIds(catalog, disablePrefixes(query), matchingIds),
+    filterMatchingIds(
+      catalog,
+      disablePrefixes(query),
+      foodKeys.filter(key => matchingIds.includes(key.id)),
+    ),
   ]);
   const isGoodMatch = (food: Food) => {
     if (!wholeWordIds.includes(food.ref.id)) {

@@ -6,6 +6,13 @@ export interface FoodRow {
   data: string;
 }
 
+export interface FoodKey {
+  id: string;
+  foodNumber: number;
+  /** `null` for a table record that is not an everyday food. */
+  rank: number | null;
+}
+
 export function parseFoodRow(row: FoodRow): Food {
   return JSON.parse(row.data);
 }
@@ -20,7 +27,7 @@ export function selectFoodsByNumbers(catalog: SqlExecutor, foodNumbers: number[]
 }
 
 export function selectFoodKeys(catalog: SqlExecutor, ids: string[]) {
-  return catalog.execute<{ id: string; foodNumber: number; rank: number | null }>(
+  return catalog.execute<FoodKey>(
     `SELECT id, food_number AS foodNumber, rank FROM food LEFT JOIN everyday_food USING (food_number)
      WHERE id IN (SELECT value FROM json_each(?))`,
     [JSON.stringify(ids)],

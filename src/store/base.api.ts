@@ -18,6 +18,9 @@ export const DIARY_TAGS = [
   'Folders',
 ] as const;
 
+/** For a preloaded query, which has no subscriber until its screen opens. */
+export const KEEP_UNTIL_INVALIDATED = { keepUnusedDataFor: Infinity };
+
 /** Caches service reads and invalidates them after writes. Each `*.api.ts` adds its endpoints. */
 export const baseApi = createApi({
   baseQuery: fakeBaseQuery<ServiceFailure>(),

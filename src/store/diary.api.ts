@@ -1,4 +1,5 @@
 import { current } from '@reduxjs/toolkit';
+import { noop } from 'es-toolkit';
 import { upsertMealInDay } from '../rules/day.rule';
 import { getDay, getDays } from '../services/day.service';
 import { saveGoals } from '../services/goal.service';
@@ -26,6 +27,10 @@ const diaryApi = baseApi.injectEndpoints({
     restoreMeal: build.mutation({ queryFn: callService(restoreMeal), invalidatesTags: ['Meals'] }),
     quickLog: build.mutation({
       queryFn: callService(quickLog),
+      // The rings then move before the day is read again. The caller reports a failure.
+      onQueryStarted(_request, { dispatch, queryFulfilled }): void {
+        queryFulfilled.then(({ data }) => dispatch(updateCachedDay(data.meal)), noop);
+      },
       invalidatesTags: ['Meals', 'Recents'],
     }),
     undoQuickLog: build.mutation({

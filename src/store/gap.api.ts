@@ -1,10 +1,11 @@
 import { getDayGaps } from '../services/gap.service';
-import { baseApi, callService } from './base.api';
+import { baseApi, callService, KEEP_UNTIL_INVALIDATED } from './base.api';
 
-const gapApi = baseApi.injectEndpoints({
+export const gapApi = baseApi.injectEndpoints({
   endpoints: build => ({
     getDayGaps: build.query({
       queryFn: callService(getDayGaps),
+      ...KEEP_UNTIL_INVALIDATED,
       providesTags: ['Meals', 'Goals', 'Recents', 'LabelFoods', 'SavedMeals'],
     }),
   }),

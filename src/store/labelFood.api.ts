@@ -5,12 +5,13 @@ import {
   saveLabelFood,
 } from '../services/labelFood.service';
 import type { LabelFood } from '../types/labelFood.type';
-import { baseApi, callService } from './base.api';
+import { baseApi, callService, KEEP_UNTIL_INVALIDATED } from './base.api';
 
-const labelFoodApi = baseApi.injectEndpoints({
+export const labelFoodApi = baseApi.injectEndpoints({
   endpoints: build => ({
     listLabelFoods: build.query<LabelFood[], void>({
       queryFn: callService(listLabelFoods),
+      ...KEEP_UNTIL_INVALIDATED,
       providesTags: ['LabelFoods'],
     }),
     saveLabelFood: build.mutation({

@@ -6,12 +6,13 @@ import {
   restoreSavedMeal,
 } from '../services/savedMeal.service';
 import type { SavedMeal } from '../types/savedMeal.type';
-import { baseApi, callService } from './base.api';
+import { baseApi, callService, KEEP_UNTIL_INVALIDATED } from './base.api';
 
-const savedMealApi = baseApi.injectEndpoints({
+export const savedMealApi = baseApi.injectEndpoints({
   endpoints: build => ({
     listSavedMeals: build.query<SavedMeal[], void>({
       queryFn: callService(listSavedMeals),
+      ...KEEP_UNTIL_INVALIDATED,
       providesTags: ['SavedMeals', 'LabelFoods'],
     }),
     createFavorite: build.mutation({

@@ -1,13 +1,14 @@
 import { searchFoods, type FoodSearchRequest } from '../services/foodSearch.service';
 import { getRecentFoods, type RecentFoods } from '../services/recent.service';
 import type { CatalogMatches } from '../types/foodList.type';
-import { baseApi, callService } from './base.api';
+import { baseApi, callService, KEEP_UNTIL_INVALIDATED } from './base.api';
 import type { AppThunk } from './root.reducer';
 
-const searchApi = baseApi.injectEndpoints({
+export const searchApi = baseApi.injectEndpoints({
   endpoints: build => ({
     getRecentFoods: build.query<RecentFoods, void>({
       queryFn: callService(getRecentFoods),
+      ...KEEP_UNTIL_INVALIDATED,
       providesTags: ['Recents', 'LabelFoods', 'SavedMeals'],
     }),
   }),

@@ -120,8 +120,9 @@ test.describe('a crash', () => {
   );
 
   test('in a tab leaves the other tabs working, and offers a retry', async ({ page }) => {
-    const removeFault = await injectRenderFault(page, 'Jan 9');
+    const removeFault = await injectRenderFault(page, 'Jan 2');
     await openTab(page, 'Week');
+    await getButton(page, 'Previous week').click();
     await expect(page.getByText('This screen stopped working')).toBeVisible();
     await openTab(page, 'Today');
     await expect(getMealCards(page)).toHaveCount(2);

@@ -1,3 +1,4 @@
+import { useDeferredValue } from 'react';
 import { useGetDayQuery } from '../../store/diary.api';
 import type { DateKey } from '../../types/date.type';
 import { QueryFallback } from '../QueryFallback';
@@ -8,6 +9,8 @@ import { SummaryCard } from './SummaryCard';
 export function DayContent({ date }: { date: DateKey }) {
   const query = useGetDayQuery(date);
   const day = query.data;
+  // After a log, the rings move first and the meal list follows.
+  const listedDay = useDeferredValue(day);
   if (!day || query.isError) {
     return <QueryFallback query={query} />;
   }
@@ -15,7 +18,7 @@ export function DayContent({ date }: { date: DateKey }) {
     <>
       <SummaryCard day={day} />
       <LogAgainSection date={date} />
-      <MealSection day={day} />
+      <MealSection day={listedDay?.date === day.date ? listedDay : day} />
     </>
   );
 }

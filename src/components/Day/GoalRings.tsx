@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import { GOAL_NUTRIENTS } from '../../constants/food.constant';
 import { describeGoalRing } from '../../helpers/goalRing.helper';
 import { useFormatter } from '../../hooks/useFormatter';
@@ -18,7 +19,7 @@ const MAX_FULL_SIZE_LENGTH = 4;
 type RingDescription = ReturnType<typeof describeGoalRing> & { nutrient: GoalNutrient };
 
 /** Two rings side by side. At large text sizes their tiles take a full line each, below both. */
-export function GoalRings({ totals, goals }: Pick<Day, 'totals' | 'goals'>) {
+export const GoalRings = memo(function GoalRings({ totals, goals }: Pick<Day, 'totals' | 'goals'>) {
   const formatter = useFormatter();
   const isLargeText = useIsLargeText();
   const rings = GOAL_NUTRIENTS.map(nutrient => ({
@@ -60,7 +61,7 @@ export function GoalRings({ totals, goals }: Pick<Day, 'totals' | 'goals'>) {
       )}
     </>
   );
-}
+});
 
 function GoalRing({ nutrient, progress, figure, caption }: RingDescription) {
   const { width, fontScale } = useWindowSize();

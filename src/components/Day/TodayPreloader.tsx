@@ -1,44 +1,38 @@
-import { useIsFocused } from '@react-navigation/native';
-import { useEffect, useState } from 'react';
-import { getWeekRange } from '../../helpers/date.helper';
-import { useAppSelector } from '../../hooks/useStore';
+import { useIsFocused, useNavigation } from '@react-navigation/native';
+import { useEffect, useRef } from 'react';
+import { waitForNextFrame } from '../../helpers/frame.helper';
+import { useAppDispatch, useAppSelector } from '../../hooks/useStore';
+import type { TabScreenProps } from '../../navigation/route.type';
 import { useGetLogAgainSuggestionsQuery } from '../../store/diary.api';
-import { selectDeviceLocale, selectHour, selectToday } from '../../store/environment.slice';
-import { useGetDayGapsQuery } from '../../store/gap.api';
-import { useListLabelFoodsQuery } from '../../store/labelFood.api';
-import { selectIsPlusActive, selectWeightUnit } from '../../store/preference.slice';
-import { useListSavedMealsQuery } from '../../store/savedMeal.api';
-import { useGetRecentFoodsQuery } from '../../store/search.api';
-import { useGetWeekQuery } from '../../store/week.api';
+import { selectHour, selectToday } from '../../store/environment.slice';
+import { preloadQueries } from '../../store/preload.thunk';
 
-/** Lets Today paint before the reads begin. */
-const PRELOAD_DELAY_MS = 150;
-
-/** Once Today has its own data, reads that of the screens one tap away. */
+/** Once Today shows its own data, prepares the screens that are one tap away. */
 export function TodayPreloader() {
+  const dispatch = useAppDispatch();
+  const navigation = useNavigation<TabScreenProps<'Today'>['navigation']>();
   const today = useAppSelector(selectToday);
   const hour = useAppSelector(selectHour);
   const { isSuccess, isFetching } = useGetLogAgainSuggestionsQuery({ today, hour });
   const isTodayReady = useIsFocused() && isSuccess && !isFetching;
-  const [hasWaited, setHasWaited] = useState(false);
+  const hasPreloadedWeekRef = useRef(false);
 
   useEffect(() => {
-    const timeoutId = setTimeout(() => setHasWaited(isTodayReady), PRELOAD_DELAY_MS);
-    return () => clearTimeout(timeoutId);
-  }, [isTodayReady]);
+    async function preloadScreens(signal: AbortSignal): Promise<void> {
+      await waitForNextFrame();
+      await dispatch(preloadQueries(signal));
+      if (!signal.aborted && !hasPreloadedWeekRef.current) {
+        hasPreloadedWeekRef.current = true;
+        navigation.preload('Week');
+      }
+    }
 
-  return isTodayReady && hasWaited ? <NextScreenQueries /> : null;
-}
+    const controller = new AbortController();
+    if (isTodayReady) {
+      preloadScreens(controller.signal);
+    }
+    return () => controller.abort();
+  }, [dispatch, isTodayReady, navigation]);
 
-function NextScreenQueries() {
-  const today = useAppSelector(selectToday);
-  const { regionCode } = useAppSelector(selectDeviceLocale);
-  const weightUnit = useAppSelector(selectWeightUnit);
-  const isPlusActive = useAppSelector(selectIsPlusActive);
-  useGetRecentFoodsQuery();
-  useListSavedMealsQuery();
-  useListLabelFoodsQuery();
-  useGetWeekQuery(getWeekRange(today, regionCode));
-  useGetDayGapsQuery({ date: today, weightUnit }, { skip: !isPlusActive });
   return null;
 }

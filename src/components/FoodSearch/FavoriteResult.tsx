@@ -1,4 +1,3 @@
-import { memo } from 'react';
 import { useDraftItemActions } from '../../hooks/useDraftItemActions';
 import { useFormatter } from '../../hooks/useFormatter';
 import { getTotals } from '../../rules/amount.rule';
@@ -12,10 +11,7 @@ interface FavoriteResultProps {
 }
 
 /** Adds each of a favorite's foods to the draft, where their amounts can be changed one by one. */
-export const FavoriteResult = memo(function FavoriteResult({
-  favorite,
-  onAdded,
-}: FavoriteResultProps) {
+export function FavoriteResult({ favorite, onAdded }: FavoriteResultProps) {
   const { t, formatAmount } = useFormatter();
   const { addFavorite } = useDraftItemActions();
 
@@ -36,4 +32,4 @@ export const FavoriteResult = memo(function FavoriteResult({
       onAdd={addFoods}
     />
   );
-});
+}

@@ -1,17 +1,16 @@
-import { isEqual } from 'es-toolkit';
-import { memo } from 'react';
 import { useDraftItemActions } from '../../hooks/useDraftItemActions';
 import { useFormatter } from '../../hooks/useFormatter';
 import { useAppSelector } from '../../hooks/useStore';
 import { getItemNutrients, getReferenceAmount } from '../../rules/amount.rule';
 import { getInitialAmount } from '../../rules/amountInput.rule';
+import { getFoodKey } from '../../rules/food.rule';
 import { selectDraft } from '../../store/draft.slice';
 import { selectWeightUnit } from '../../store/preference.slice';
 import type { Amount, Food } from '../../types/food.type';
 import type { AmountRequest } from '../AmountPicker/AmountPicker';
 import { ResultRow } from './ResultRow';
 
-interface FoodResultProps {
+export interface FoodResultProps {
   food: Food;
   lastAmount: Amount | undefined;
   /** The amount that the search query starts with. */
@@ -21,13 +20,14 @@ interface FoodResultProps {
 }
 
 /** Once the food is in the draft, the row shows that item and opens it for editing. */
-export const FoodResult = memo(function FoodResult(props: FoodResultProps) {
+export function FoodResult(props: FoodResultProps) {
   const { food, lastAmount, queryAmount, onPickAmount, onAdded } = props;
   const { t, formatAmount, formatFoodName, formatSource } = useFormatter();
   const { addItems } = useDraftItemActions();
   const weightUnit = useAppSelector(selectWeightUnit);
+  const foodKey = getFoodKey(food.ref);
   const draftItem = useAppSelector(state =>
-    selectDraft(state).record.items.find(item => isEqual(item.food.ref, food.ref)),
+    selectDraft(state).record.items.find(item => getFoodKey(item.food.ref) === foodKey),
   );
   const amount = draftItem?.amount ?? queryAmount ?? getInitialAmount(food, lastAmount, weightUnit);
   const referenceAmount = getReferenceAmount(food);
@@ -60,4 +60,4 @@ export const FoodResult = memo(function FoodResult(props: FoodResultProps) {
       onAdd={addFood}
     />
   );
-});
+}

@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import { StyleSheet } from 'react-native';
 import { SPACING } from '../../constants/layout.constant';
 import { useFormatter } from '../../hooks/useFormatter';
@@ -43,13 +44,7 @@ export function ResultRow(props: ResultRowProps) {
         style={isLargeText ? styles.details : styles.addButton}
         onPress={isAdded ? onOpen : onAdd}
       >
-        <Box background={isAdded ? 'primary' : 'tint'} padding="sm" radius="pill">
-          <Icon
-            color={isAdded ? 'onPrimary' : 'primary'}
-            name={isAdded ? 'check' : 'plus'}
-            size={26}
-          />
-        </Box>
+        <AddIcon isAdded={isAdded} />
         <AppText align="center" color="muted" size="caption">
           {amountText}
         </AppText>
@@ -57,6 +52,14 @@ export function ResultRow(props: ResultRowProps) {
     </Box>
   );
 }
+
+const AddIcon = memo(function AddIcon({ isAdded }: { isAdded: boolean }) {
+  return (
+    <Box background={isAdded ? 'primary' : 'tint'} padding="sm" radius="pill">
+      <Icon color={isAdded ? 'onPrimary' : 'primary'} name={isAdded ? 'check' : 'plus'} size={26} />
+    </Box>
+  );
+});
 
 const styles = StyleSheet.create({
   fill: { flex: 1 },

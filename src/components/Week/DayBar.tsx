@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import { StyleSheet } from 'react-native';
 import Animated, { useAnimatedStyle } from 'react-native-reanimated';
 import { SPACING } from '../../constants/layout.constant';
@@ -53,12 +54,11 @@ export function DayBar({ day, nutrient, plot }: DayBarProps) {
 
   return (
     <>
-      <Box row background="card" style={{ height: MARKER_HEIGHT }}>
-        {isMet && <Icon color={nutrient} name="check-circle" size={18} />}
-        {isLowerBound(day.totals, nutrient) && (
-          <Icon color="muted" name="help-circle-outline" size={18} />
-        )}
-      </Box>
+      <BarMarkers
+        hasUnknown={isLowerBound(day.totals, nutrient)}
+        isMet={isMet}
+        nutrient={nutrient}
+      />
       {!isFigureInside && <Box background="card">{figure}</Box>}
       <Animated.View style={[styles.bar, { backgroundColor }, heightStyle]}>
         {isFigureInside && figure}
@@ -67,12 +67,31 @@ export function DayBar({ day, nutrient, plot }: DayBarProps) {
   );
 }
 
+interface BarMarkersProps {
+  nutrient: GoalNutrient;
+  isMet: boolean;
+  hasUnknown: boolean;
+}
+
+const BarMarkers = memo(function BarMarkers({ nutrient, isMet, hasUnknown }: BarMarkersProps) {
+  if (!isMet && !hasUnknown) {
+    return null;
+  }
+  return (
+    <Box row background="card" style={styles.markers}>
+      {isMet && <Icon color={nutrient} name="check-circle" size={18} />}
+      {hasUnknown && <Icon color="muted" name="help-circle-outline" size={18} />}
+    </Box>
+  );
+});
+
 /** Stands in for the bar of an unlogged day. */
 export function DayGap() {
   return <Box background="rule" style={[styles.bar, { height: SPACING.xs }]} />;
 }
 
 const styles = StyleSheet.create({
+  markers: { height: MARKER_HEIGHT },
   bar: { width: 33, borderRadius: SPACING.sm, justifyContent: 'flex-end', overflow: 'hidden' },
   figure: { flexShrink: 0, marginBottom: 2 * SPACING.xxs },
 });

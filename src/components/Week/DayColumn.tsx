@@ -1,5 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { compact } from 'es-toolkit';
+import { memo } from 'react';
+import { StyleSheet } from 'react-native';
 import type { Formatter } from '../../helpers/format.helper';
 import { useFormatter } from '../../hooks/useFormatter';
 import { useAppSelector } from '../../hooks/useStore';
@@ -36,7 +38,7 @@ function describeTotal(formatter: Formatter, day: Day, nutrient: GoalNutrient): 
 }
 
 /** A day's bar over its weekday. It opens the day, and takes its name from the picture in it. */
-export function DayColumn({ day, nutrient, plot }: DayColumnProps) {
+export const DayColumn = memo(function DayColumn({ day, nutrient, plot }: DayColumnProps) {
   const formatter = useFormatter();
   const { t, formatDateTitle } = formatter;
   const navigation = useNavigation();
@@ -45,11 +47,7 @@ export function DayColumn({ day, nutrient, plot }: DayColumnProps) {
   const description = isLogged ? describeTotal(formatter, day, nutrient) : t('week.notLogged');
 
   return (
-    <Touchable
-      // Seven columns share the card's width. The day list has full-width targets for each day.
-      style={{ flex: 1, minWidth: 0 }}
-      onPress={() => navigation.navigate('Day', { date: day.date })}
-    >
+    <Touchable style={styles.column} onPress={() => navigation.navigate('Day', { date: day.date })}>
       <Box aria-label={`${formatDateTitle(day.date, 'long')}, ${description}`} gap="xs" role="img">
         <Box align="center" justify="flex-end" style={{ height: MARKER_HEIGHT + plot.height }}>
           {isLogged ? <DayBar day={day} nutrient={nutrient} plot={plot} /> : <DayGap />}
@@ -65,4 +63,9 @@ export function DayColumn({ day, nutrient, plot }: DayColumnProps) {
       </Box>
     </Touchable>
   );
-}
+});
+
+const styles = StyleSheet.create({
+  // Seven columns share the card's width. The day list has full-width targets for each day.
+  column: { flex: 1, minWidth: 0 },
+});

@@ -1,10 +1,11 @@
 import { useNavigation } from '@react-navigation/native';
 import type { TFunction } from 'i18next';
+import { memo } from 'react';
 import { useFormatter } from '../../hooks/useFormatter';
 import { useIsLargeText } from '../../hooks/useIsLargeText';
 import { useReviewAccess } from '../../hooks/useReviewAccess';
-import { useWeek } from '../../hooks/useWeek';
 import { ELIGIBLE_DAY_COUNT } from '../../rules/review.rule';
+import { useGetWeekQuery } from '../../store/week.api';
 import type { DateRange } from '../../types/date.type';
 import type { DaysSummary } from '../../types/summary.type';
 import type { ReviewAccess } from '../../types/week.type';
@@ -28,12 +29,12 @@ function getCaption(t: TFunction, { status }: ReviewAccess, summary?: DaysSummar
     : t('review.bothGoalsMet', { met: metDayCounts.both, count: loggedDayCount });
 }
 
-export function ReviewCard({ week }: { week: DateRange }) {
+export const ReviewCard = memo(function ReviewCard({ week }: { week: DateRange }) {
   const { t } = useFormatter();
   const navigation = useNavigation();
   const isLargeText = useIsLargeText();
   const access = useReviewAccess(week);
-  const summary = useWeek(access.range).data?.summary;
+  const summary = useGetWeekQuery(access.range).data?.summary;
 
   return (
     <Touchable onPress={() => navigation.navigate('WeeklyReview', { week })}>
@@ -54,4 +55,4 @@ export function ReviewCard({ week }: { week: DateRange }) {
       </Panel>
     </Touchable>
   );
-}
+});

@@ -1,4 +1,4 @@
-import { memo } from 'react';
+import { memo, useMemo } from 'react';
 import { getAxisMax } from '../../rules/barChart.rule';
 import type { GoalNutrient } from '../../types/nutrient.type';
 import type { Week } from '../../types/week.type';
@@ -18,7 +18,8 @@ interface WeekChartProps {
 export const WeekChart = memo(function WeekChart({ week, nutrient }: WeekChartProps) {
   const dailyGoals = week.days.map(day => day.goals?.[nutrient]);
   const totals = week.days.map(day => day.totals[nutrient]);
-  const plot = { height: PLOT_HEIGHT, maxValue: getAxisMax([...totals, ...dailyGoals]) };
+  const maxValue = getAxisMax([...totals, ...dailyGoals]);
+  const plot = useMemo(() => ({ height: PLOT_HEIGHT, maxValue }), [maxValue]);
 
   return (
     <ChartCard

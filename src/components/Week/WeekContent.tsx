@@ -1,7 +1,7 @@
 import { GOAL_NUTRIENTS } from '../../constants/food.constant';
 import { TREND_DAY_COUNTS } from '../../constants/insights.constant';
 import { useFormatter } from '../../hooks/useFormatter';
-import { useWeek } from '../../hooks/useWeek';
+import { useGetWeekQuery } from '../../store/week.api';
 import type { DateRange } from '../../types/date.type';
 import { Banner } from '../Banner';
 import { AverageNote } from '../Chart/AverageNote';
@@ -10,12 +10,13 @@ import { InsightsPreloader } from '../Insights/InsightsPreloader';
 import { QueryFallback } from '../QueryFallback';
 import { WeekShareSection } from '../ShareRows';
 import { DeferredContent } from '../DeferredContent';
+import { PreviousWeekPreloader } from './PreviousWeekPreloader';
 import { ReviewCard } from './ReviewCard';
 import { WeekChart } from './WeekChart';
 
 export function WeekContent({ range }: { range: DateRange }) {
   const { t } = useFormatter();
-  const query = useWeek(range);
+  const query = useGetWeekQuery(range);
   const week = query.data;
   if (!week || query.isError) {
     return <QueryFallback query={query} />;
@@ -33,7 +34,8 @@ export function WeekContent({ range }: { range: DateRange }) {
       <DeferredContent>
         <DayList days={week.days} />
         {hasMeals && <WeekShareSection week={week.range} />}
-        {!query.isFetching && <InsightsPreloader dayCount={TREND_DAY_COUNTS[0]} />}
+        <PreviousWeekPreloader week={week.range} />
+        <InsightsPreloader dayCount={TREND_DAY_COUNTS[0]} />
       </DeferredContent>
     </>
   );

@@ -1,5 +1,5 @@
 import { useFormatter } from '../../hooks/useFormatter';
-import { useWeek } from '../../hooks/useWeek';
+import { useGetWeekQuery } from '../../store/week.api';
 import type { ReviewAccess } from '../../types/week.type';
 import { Banner } from '../Banner';
 import { DayList } from '../DayList';
@@ -14,7 +14,7 @@ import { ReviewProgress } from './ReviewProgress';
 
 export function ReviewContent({ access }: { access: ReviewAccess }) {
   const { t } = useFormatter();
-  const query = useWeek(access.range);
+  const query = useGetWeekQuery(access.range);
   const week = query.data;
   if (!week || query.isError) {
     return <QueryFallback query={query} />;

@@ -1,0 +1,36 @@
+import { noop, once } from 'es-toolkit';
+import { useEffect } from 'react';
+import { waitForNextFrame } from '../helpers/frame.helper';
+import { listEntries, type UserEntries } from '../rules/foodList.rule';
+import type { FoodSearchRequest } from '../services/foodSearch.service';
+import type { AppDispatch } from '../store/root.reducer';
+import { runFoodSearch } from '../store/search.api';
+import { useAppDispatch } from './useStore';
+
+/** The start of a common food in every app language. */
+const WARM_UP_QUERY = 'sal';
+
+const warmUpSearch = once(
+  async (dispatch: AppDispatch, request: FoodSearchRequest, userEntries: UserEntries) => {
+    await waitForNextFrame();
+    const matches = await dispatch(runFoodSearch({ ...request, query: WARM_UP_QUERY }));
+    listEntries('all', userEntries, matches);
+  },
+);
+
+/**
+ * The first search after a start loads the stemmers, reads the catalog's indexes and folds the
+ * user's names. This discards one search as soon as `request` is set, before the user has typed.
+ */
+export function useSearchWarmUp(
+  request: FoodSearchRequest | undefined,
+  userEntries: UserEntries,
+): void {
+  const dispatch = useAppDispatch();
+  useEffect(() => {
+    if (request) {
+      // The user's own search reports a failure.
+      warmUpSearch(dispatch, request, userEntries).catch(noop);
+    }
+  }, [dispatch, request, userEntries]);
+}
