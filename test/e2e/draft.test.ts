@@ -1,5 +1,14 @@
 import { expect, test } from './support/app.fixture';
-import { addSearchResult, getButton, getMealCards, saveMeal } from './support/logging.support';
+import { blockMealCommit } from './support/fault.support';
+import {
+  addSearchResult,
+  getButton,
+  getMealCards,
+  getOption,
+  logFood,
+  openTab,
+  saveMeal,
+} from './support/logging.support';
 
 test.beforeEach(async ({ app, page }) => {
   await app.open();
@@ -30,6 +39,30 @@ test('a failed write keeps the draft and says so', async ({ app, page }) => {
   await saveMeal(page);
 
   await expect(getMealCards(page)).toContainText('17.9 g protein');
+});
+
+test('a slow write marks Save as busy', async ({ page }) => {
+  await blockMealCommit(page, () => getButton(page, 'Save').click());
+
+  await expect(getButton(page, 'Save')).toHaveAttribute('aria-busy', 'true');
+});
+
+test('renaming a draft keeps its foods', async ({ page }) => {
+  await page.getByTestId('meal-title').click();
+  await getOption(page, 'Dinner').click();
+
+  await expect(page.getByTestId('meal-title')).toContainText('Dinner');
+  await expect(page.getByTestId('draft-totals')).toContainText('17.9 g protein');
+});
+
+test('Week shows a meal that was saved while it was hidden', async ({ page }) => {
+  await saveMeal(page);
+  await page.getByTestId('protein-week-chart').waitFor({ state: 'attached' });
+
+  await logFood(page, 'Lentils, cooked');
+  await openTab(page, 'Week');
+
+  await expect(page.getByRole('img', { name: /^Thursday.*Protein 35.7\sg/ })).toBeVisible();
 });
 
 test('an emptied meal cannot be saved', async ({ page }) => {

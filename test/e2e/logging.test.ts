@@ -1,3 +1,4 @@
+import { waitUntilStable } from '../../dev/screenshots/page.helper';
 import { expect, test } from './support/app.fixture';
 import {
   addLabelFood,
@@ -138,6 +139,30 @@ test.describe('offline', () => {
     await expect(page.getByTestId('search-result').first()).toContainText('Red lentils, cooked');
   });
 
+  test('a keystroke that finds the same foods renders no row again', async ({ page }) => {
+    // Week also formats numbers while it is preloaded.
+    await page.getByTestId('week-day').first().waitFor({ state: 'attached' });
+    await getButton(page, 'Add meal').click();
+    await getField(page, 'Search foods').fill('lentils');
+    await expect(page.getByTestId('search-result')).toHaveCount(8);
+    const readFormatCount = await countNumberFormats(page);
+
+    await getField(page, 'Search foods').press(',');
+    await waitUntilStable(page);
+
+    expect(await readFormatCount()).toBe(0);
+  });
+
+  test('rows below the keyboard follow the query too', async ({ page }) => {
+    await getButton(page, 'Add meal').click();
+    await getField(page, 'Search foods').fill('yogurt');
+    await expect(page.getByTestId('search-result')).toHaveCount(8);
+
+    await getField(page, 'Search foods').fill('lentils');
+
+    await expect(page.getByTestId('search-result').last()).toContainText(/lentil/i);
+  });
+
   test('more results load on scrolling', async ({ page }) => {
     await getButton(page, 'Add meal').click();
     await getField(page, 'Search foods').fill('milk');
@@ -230,3 +255,19 @@ test.describe('offline', () => {
     await expect(page.getByText('No meals yet today')).toBeVisible();
   });
 });
+
+/** A row formats its figures on each render. Resolves to a function that counts those calls. */
+async function countNumberFormats(page) {
+  await page.evaluate(() => {
+    const { prototype } = Intl.NumberFormat;
+    const getFormatFunction = Object.getOwnPropertyDescriptor(prototype, 'format').get;
+    window.numberFormatCount = 0;
+    Object.defineProperty(prototype, 'format', {
+      get() {
+        window.numberFormatCount += 1;
+        return getFormatFunction.call(this);
+      },
+    });
+  });
+  return () => page.evaluate(() => window.numberFormatCount);
+}

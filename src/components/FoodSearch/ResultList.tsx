@@ -4,8 +4,8 @@ import { findQueryAmount } from '../../rules/queryAmount.rule';
 import type { LastAmounts } from '../../services/recent.service';
 import type { FoodListEntry } from '../../types/foodList.type';
 import type { AmountRequest } from '../AmountPicker/AmountPicker';
-import { EntryRowsContext, type EntryRowProps } from './ResultItem';
-import { RowList, type RowListHandle, type RowListProps } from './RowList';
+import type { EntryRowProps } from './EntryRow';
+import { EntryRowsContext, RowList, type RowListHandle, type RowListProps } from './RowList';
 
 interface ResultListProps extends Omit<RowListProps, 'ref' | 'rowCount'> {
   /** The query that `entries` answer. */

@@ -12,7 +12,7 @@ import { Icon } from '../Icon';
 import { NutrientLine } from '../NutrientLine';
 import { Touchable } from '../Touchable';
 
-interface ResultRowProps {
+export interface ResultRowProps {
   name: string;
   group: FoodGroup;
   nutrients: Nutrients;

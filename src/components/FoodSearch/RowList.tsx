@@ -1,9 +1,23 @@
 import { range } from 'es-toolkit';
-import { memo, useImperativeHandle, useRef, type ReactElement, type Ref } from 'react';
+import {
+  createContext,
+  memo,
+  useContext,
+  useDeferredValue,
+  useImperativeHandle,
+  useRef,
+  type ReactElement,
+  type Ref,
+} from 'react';
 import { FlatList, Keyboard, StyleSheet } from 'react-native';
 import { SPACING } from '../../constants/layout.constant';
 import { FIRST_PAGE_SIZE } from '../../constants/limits.constant';
-import { ResultItem } from './ResultItem';
+import { EntryRow, type EntryRowProps } from './EntryRow';
+
+/** While the user types, the keyboard covers any further rows. They update at low priority. */
+const URGENT_ROW_COUNT = 6;
+
+export const EntryRowsContext = createContext<EntryRowProps[]>([]);
 
 export interface RowListHandle {
   scrollToTop: () => void;
@@ -47,7 +61,7 @@ export const RowList = memo(function RowList({
       initialNumToRender={FIRST_PAGE_SIZE}
       keyExtractor={String}
       keyboardShouldPersistTaps="handled"
-      renderItem={({ index }) => <ResultItem index={index} />}
+      renderItem={({ index }) => <IndexedRow index={index} />}
       windowSize={5}
       onEndReached={onEndReached}
       // The first page just fills the screen, and must not load the second while the user types.
@@ -57,6 +71,13 @@ export const RowList = memo(function RowList({
     />
   );
 });
+
+function IndexedRow({ index }: { index: number }) {
+  const currentRow = useContext(EntryRowsContext)[index];
+  const deferredRow = useDeferredValue(currentRow);
+  const row = index < URGENT_ROW_COUNT ? currentRow : deferredRow;
+  return row ? <EntryRow {...row} /> : null;
+}
 
 const styles = StyleSheet.create({
   header: { marginBottom: SPACING.sm },

@@ -32,7 +32,11 @@ function DraftTitle() {
   const today = useAppSelector(selectToday);
   const name = useDraftName();
   return kind === 'meal' ? (
-    <MealTitle meal={record} subtitle={formatRelativeDate(record.date, today)} />
+    <MealTitle
+      name={record.name}
+      period={record.period}
+      subtitle={formatRelativeDate(record.date, today)}
+    />
   ) : (
     <BarTitle size="heading" title={name} />
   );

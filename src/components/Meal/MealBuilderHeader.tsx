@@ -16,7 +16,7 @@ export function MealBuilderHeader({ draft: { record: meal, isNew } }: { draft: M
   return (
     <HeaderBar>
       <BackButton />
-      <MealTitle meal={meal} />
+      <MealTitle name={meal.name} period={meal.period} />
       <IconButton
         icon="dots-horizontal"
         label={t('common.optionsFor', { name: formatMealName(meal) })}

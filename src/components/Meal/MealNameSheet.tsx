@@ -2,17 +2,21 @@ import { MEAL_PERIODS } from '../../constants/meal.constant';
 import { useFormatter } from '../../hooks/useFormatter';
 import type { SheetState } from '../../hooks/useSheet';
 import { useWriteFeedback } from '../../hooks/useWriteFeedback';
-import type { Meal, MealPeriod } from '../../types/meal.type';
+import type { MealPeriod, MealTitle } from '../../types/meal.type';
 import { NameSheet } from '../NameSheet';
 import { PillSwitch } from '../PillSwitch';
 
-interface MealNameSheetProps {
-  meal: Meal;
+interface MealNameSheetProps<Titled> {
+  meal: Titled;
   sheet: SheetState;
-  onChange: (meal: Meal) => Promise<unknown>;
+  onChange: (meal: Titled) => Promise<unknown>;
 }
 
-export function MealNameSheet({ meal, sheet, onChange }: MealNameSheetProps) {
+export function MealNameSheet<Titled extends MealTitle>({
+  meal,
+  sheet,
+  onChange,
+}: MealNameSheetProps<Titled>) {
   const { t, formatMealName } = useFormatter();
   const { reportWrite } = useWriteFeedback();
 

@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import { useFormatter } from '../../hooks/useFormatter';
 import { useIsLargeText } from '../../hooks/useIsLargeText';
 import { useIsVeryLargeText } from '../../hooks/useIsVeryLargeText';
@@ -11,8 +12,10 @@ import { Icon } from '../Icon';
 import { Touchable } from '../Touchable';
 import { MealNameSheet } from './MealNameSheet';
 
+type MealTitleProps = Pick<Meal, 'name' | 'period'> & { subtitle?: string };
+
 /** The name of the draft's meal in a header. Pressing it renames the meal. */
-export function MealTitle({ meal, subtitle }: { meal: Meal; subtitle?: string }) {
+export const MealTitle = memo(function MealTitle({ name, period, subtitle }: MealTitleProps) {
   const { t, formatMealName } = useFormatter();
   const dispatch = useAppDispatch();
   const isLargeText = useIsLargeText();
@@ -29,7 +32,7 @@ export function MealTitle({ meal, subtitle }: { meal: Meal; subtitle?: string })
       >
         <Box row gap="xs">
           <AppText numberOfLines={2} size={isVeryLargeText ? 'bar' : 'heading'}>
-            {formatMealName(meal)}
+            {formatMealName({ name, period })}
           </AppText>
           {!isLargeText && <Icon color="muted" name="pencil-outline" size={20} />}
         </Box>
@@ -40,10 +43,10 @@ export function MealTitle({ meal, subtitle }: { meal: Meal; subtitle?: string })
         )}
       </Touchable>
       <MealNameSheet
-        meal={meal}
+        meal={{ name, period }}
         sheet={nameSheet}
-        onChange={async changedMeal => dispatch(updateDraft(changedMeal))}
+        onChange={async title => dispatch(updateDraft(title))}
       />
     </>
   );
-}
+});

@@ -1,0 +1,107 @@
+import { createMeal } from '../../src/rules/meal.rule';
+import { createAppStore } from '../../src/store/app.store';
+import { baseApi } from '../../src/store/base.api';
+import { setPreferences } from '../../src/store/preference.slice';
+import { preloadQueries } from '../../src/store/preload.thunk';
+import { buildGoals, buildItem, buildLabel, TODAY } from '../support/diary.support';
+import { createFaultInjector } from '../support/fault.support';
+import { createTestPlatform } from '../support/platform.support';
+
+const GAP_REQUEST = { date: TODAY, weightUnit: 'g' };
+const WEEK = { start: '2027-01-03', end: '2027-01-09' };
+const FRAME_TIMEOUT_MS = 50;
+
+let draft;
+let faults;
+let store;
+
+/** Resolves to the action's result once the listeners that it started have finished. */
+async function dispatchAction(action) {
+  const result = store.dispatch(action);
+  await jest.advanceTimersByTimeAsync(FRAME_TIMEOUT_MS);
+  return result;
+}
+
+async function callEndpoint(name, argument) {
+  return (await dispatchAction(baseApi.endpoints[name].initiate(argument))).data;
+}
+
+function readCache(name, argument) {
+  return baseApi.endpoints[name].select(argument)(store.getState()).data;
+}
+
+// Once SQLite and the catalog have loaded, no operation waits for real I/O.
+beforeAll(() => createTestPlatform().databases.openCatalog());
+
+beforeEach(async () => {
+  jest.useFakeTimers();
+  const platform = createTestPlatform();
+  const meal = createMeal(TODAY, platform.clock.getNow());
+  draft = { kind: 'meal', isNew: true, record: { ...meal, items: [buildItem({ protein: 12 })] } };
+  faults = createFaultInjector(platform);
+  store = await createAppStore(platform);
+  await callEndpoint('saveGoals', buildGoals(30, 10));
+  store.dispatch(setPreferences({ entitlement: { plusActive: true, kind: 'lifetime' } }));
+});
+
+afterEach(() => jest.useRealTimers());
+
+test('an aborted preload starts no further read', async () => {
+  const controller = new AbortController();
+
+  const preload = dispatchAction(preloadQueries(controller.signal));
+  controller.abort();
+  await preload;
+
+  expect(readCache('getRecentFoods')).toBeDefined();
+  expect(readCache('listLabelFoods')).toBeUndefined();
+});
+
+test('a read that failed while preloading is repeated on use', async () => {
+  faults.failStatement(0);
+  await dispatchAction(preloadQueries(new AbortController().signal));
+  expect(readCache('getRecentFoods')).toBeUndefined();
+
+  expect(await callEndpoint('getRecentFoods')).toEqual({ foods: [], lastAmounts: {} });
+});
+
+test('a failed save leaves the cached day unchanged', async () => {
+  await callEndpoint('getDay', TODAY);
+
+  faults.failStatement(1);
+  await callEndpoint('commitDraft', draft);
+
+  expect(readCache('getDay', TODAY).meals).toEqual([]);
+});
+
+describe('after a preload', () => {
+  beforeEach(() => dispatchAction(preloadQueries(new AbortController().signal)));
+
+  test('the gap is cached', () => {
+    expect(readCache('getDayGaps', GAP_REQUEST).gaps.protein.remainingGrams).toBe(30);
+  });
+
+  test('the gap reflects a saved draft', async () => {
+    await callEndpoint('commitDraft', draft);
+
+    expect((await callEndpoint('getDayGaps', GAP_REQUEST)).gaps.protein.remainingGrams).toBe(18);
+  });
+
+  test('the gap reflects a new goal', async () => {
+    await callEndpoint('saveGoals', buildGoals(40, 10));
+
+    expect((await callEndpoint('getDayGaps', GAP_REQUEST)).gaps.protein.remainingGrams).toBe(40);
+  });
+
+  test('the week reflects a saved draft', async () => {
+    await callEndpoint('commitDraft', draft);
+
+    expect((await callEndpoint('getWeek', WEEK)).summary.loggedDayCount).toBe(1);
+  });
+
+  test('the label foods reflect a new label', async () => {
+    await callEndpoint('restoreLabelFood', buildLabel({ name: 'Seed bar' }));
+
+    expect(await callEndpoint('listLabelFoods')).toMatchObject([{ name: 'Seed bar' }]);
+  });
+});
