@@ -38,8 +38,11 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps) {
 
   /** A new meal goes to the day on screen, and saving it returns to that day's rings. */
   function addMeal(): void {
-    const params: TabParams['Today'] = activeRoute?.name === 'Today' ? activeRoute.params : {};
-    navigation.navigate('Today', params);
+    const isOnToday = activeRoute?.name === 'Today';
+    const params: TabParams['Today'] = isOnToday ? activeRoute.params : {};
+    if (!isOnToday) {
+      navigation.navigate('Today', params);
+    }
     openNewMeal(params?.date ?? today);
   }
 

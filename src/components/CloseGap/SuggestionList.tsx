@@ -8,7 +8,8 @@ import { DeferredContent } from '../DeferredContent';
 import { SectionTitle } from '../SectionTitle';
 import { SuggestionCard } from './SuggestionCard';
 
-const FIRST_SCREEN_COUNT = 4;
+/** The number of cards that fit whole under the summary. */
+const FIRST_SCREEN_COUNT = 3;
 
 interface SuggestionListProps {
   gap: OpenGap;
@@ -43,7 +44,7 @@ export function SuggestionList({ gap, nutrient, onLog }: SuggestionListProps) {
       )}
       {matches.map(renderSuggestion)}
       {partialMatches.length > 0 && <SectionTitle title={t('gap.partialMatches')} />}
-      {partialMatches.map(renderSuggestion)}
+      {partialMatches.map((match, index) => renderSuggestion(match, matches.length + index))}
     </>
   );
 }
