@@ -1,4 +1,4 @@
-import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
+import { createSlice, original, type PayloadAction } from '@reduxjs/toolkit';
 import type { Draft } from '../types/draft.type';
 import type { Amount } from '../types/food.type';
 import type { Meal, MealItem } from '../types/meal.type';
@@ -57,8 +57,11 @@ export const draftSlice = createSlice({
       state.current = payload;
       state.status = payload ? 'changed' : 'closed';
     });
-    builder.addMatcher(draftApi.endpoints.commitDraft.matchFulfilled, state => {
-      state.status = 'closed';
+    builder.addMatcher(draftApi.endpoints.commitDraft.matchFulfilled, (state, { meta }) => {
+      // A draft that was edited during the write has unsaved changes, so it stays open.
+      if (original(state)?.current === meta.arg.originalArgs) {
+        state.status = 'closed';
+      }
     });
   },
   selectors: {

@@ -1,6 +1,12 @@
 import { createMeal } from '../../src/rules/meal.rule';
 import { createAppStore } from '../../src/store/app.store';
 import { baseApi } from '../../src/store/base.api';
+import {
+  addDraftItems,
+  openDraft,
+  selectIsDraftOpen,
+  selectUnsavedDraft,
+} from '../../src/store/draft.slice';
 import { setPreferences } from '../../src/store/preference.slice';
 import { preloadQueries } from '../../src/store/preload.thunk';
 import { buildGoals, buildItem, buildLabel, TODAY } from '../support/diary.support';
@@ -72,6 +78,30 @@ test('a failed save leaves the cached day unchanged', async () => {
   await callEndpoint('commitDraft', draft);
 
   expect(readCache('getDay', TODAY).meals).toEqual([]);
+});
+
+describe('saving the open draft', () => {
+  beforeEach(() => dispatchAction(openDraft(draft)));
+
+  test('closes it', async () => {
+    await callEndpoint('commitDraft', draft);
+
+    expect(selectIsDraftOpen(store.getState())).toBe(false);
+  });
+
+  test('keeps a food that was added during the write', async () => {
+    const commit = callEndpoint('commitDraft', draft);
+    store.dispatch(addDraftItems({ items: [buildItem({ name: 'Late food' })] }));
+    await commit;
+
+    const unsavedDraft = selectUnsavedDraft(store.getState());
+    expect(unsavedDraft?.record.items).toHaveLength(2);
+
+    await callEndpoint('commitDraft', unsavedDraft);
+
+    const { meals } = await callEndpoint('getDay', TODAY);
+    expect(meals.map(meal => meal.items.length)).toEqual([2]);
+  });
 });
 
 describe('after a preload', () => {
