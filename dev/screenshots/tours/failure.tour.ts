@@ -39,9 +39,10 @@ export async function tourFailures(tour: TourDriver): Promise<void> {
   await tour.visitCheckpoint('recovery-dialog', 'recovery.empty.message');
   await tour.closeSheet('common.cancel');
   await tour.app.changeSettings({ isDiaryDamaged: false });
+  // Today preloads Week, so the fault must be in place before the diary opens.
+  await tour.page.evaluate(injectRenderFault);
   await tour.pressButton('common.retry');
 
-  await tour.page.evaluate(injectRenderFault);
   await tour.openTab('week');
   await tour.visitCheckpoint('crash', 'errors.crash.title');
   await tour.page.evaluate(injectQueryFault);
