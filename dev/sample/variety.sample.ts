@@ -1,5 +1,5 @@
 import { addMinutes } from 'date-fns/addMinutes';
-import { range, sortBy } from 'es-toolkit';
+import { range } from 'es-toolkit';
 import type { SqlExecutor } from '../../src/platform/database.interface';
 import { createItems, createMeal } from '../../src/rules/meal.rule';
 import { listReadyToEatFoods } from '../../src/services/catalog.service';
@@ -18,7 +18,7 @@ const EXTRA_MEAL_DELAY_MINUTES = 90;
  * meal. Seeds count back from the last meal, so diaries of any length end with the same foods.
  */
 export async function varyMeals(catalog: SqlExecutor, meals: Meal[]): Promise<Meal[]> {
-  const rankedFoods = sortBy(await listReadyToEatFoods(catalog), ['rank']);
+  const rankedFoods = await listReadyToEatFoods(catalog);
   const foods = rankedFoods.slice(0, FOOD_COUNT).map(({ food }) => food);
 
   return meals.flatMap((meal, index) => {

@@ -1,9 +1,10 @@
 import type { Page } from '@playwright/test';
 import { mkdir } from 'node:fs/promises';
 import path from 'node:path';
+import { PROJECT_DIRECTORY } from '../../catalog/paths.constant';
 import { AppDriver } from '../../test/e2e/support/app.driver';
 import { composePhones, SCREEN_SIZE } from './phoneFrame.helper';
-import { LENTIL_QUERIES, PROJECT_DIRECTORY } from './tour.data';
+import { LENTIL_QUERIES } from './tour.data';
 import { TourDriver } from './tour.driver';
 
 const OUTPUT_PATH = path.join(PROJECT_DIRECTORY, 'docs/images/screens.png');

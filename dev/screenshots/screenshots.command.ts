@@ -2,6 +2,7 @@
 // npm run screenshots -- --readme
 import { chromium } from '@playwright/test';
 import path from 'node:path';
+import { PROJECT_DIRECTORY } from '../../catalog/paths.constant';
 import {
   CHROMIUM_LAUNCH_OPTIONS,
   PHONE_CONTEXT_OPTIONS,
@@ -10,7 +11,6 @@ import { startPreviewServer } from '../server/preview.server';
 import { captureReadmeImage } from './readme.capture';
 import { parseOptions } from './screenshots.options';
 import { captureTours } from './tour.capture';
-import { PROJECT_DIRECTORY } from './tour.data';
 
 async function runCommand(): Promise<void> {
   const options = parseOptions();

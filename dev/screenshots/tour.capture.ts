@@ -1,10 +1,10 @@
 import type { Page } from '@playwright/test';
 import { rm } from 'node:fs/promises';
 import path from 'node:path';
+import { PROJECT_DIRECTORY } from '../../catalog/paths.constant';
 import { AppDriver } from '../../test/e2e/support/app.driver';
 import { getPhoneViewport, scrollToPage, waitUntilStable } from './page.helper';
 import type { ScreenshotOptions } from './screenshots.options';
-import { PROJECT_DIRECTORY } from './tour.data';
 import { TourDriver } from './tour.driver';
 import { TOURS } from './tour.list';
 

@@ -1,7 +1,6 @@
 import path from 'node:path';
+import { PROJECT_DIRECTORY } from '../../catalog/paths.constant';
 import type { Language } from '../../src/types/language.type';
-
-export const PROJECT_DIRECTORY = path.join(__dirname, '../..');
 
 export const BACKUP_PATH = path.join(PROJECT_DIRECTORY, 'test/fixtures/v1/backup.json');
 

@@ -1,6 +1,7 @@
+import { useEffect, useState } from 'react';
 import { ActivityIndicator } from 'react-native';
+import { SPINNER_DELAY_MS } from '../constants/layout.constant';
 import { useFormatter } from '../hooks/useFormatter';
-import { useIsSlow } from '../hooks/useIsSlow';
 import { useTheme } from '../hooks/useTheme';
 import { Box } from './Box';
 import { Button } from './Button';
@@ -14,8 +15,6 @@ export interface QueryStatus {
 /** What shows in place of a query's data: its error with a retry, or a spinner if it is slow. */
 export function QueryFallback({ query }: { query: QueryStatus }) {
   const { t } = useFormatter();
-  const { colors } = useTheme();
-  const isSlow = useIsSlow(!query.isError);
   if (query.isError) {
     return (
       <EmptyState icon="alert-circle-outline" title={t('errors.readFailed')}>
@@ -23,6 +22,19 @@ export function QueryFallback({ query }: { query: QueryStatus }) {
       </EmptyState>
     );
   }
+  return <DelayedSpinner />;
+}
+
+function DelayedSpinner() {
+  const { t } = useFormatter();
+  const { colors } = useTheme();
+  const [isSlow, setIsSlow] = useState(false);
+
+  useEffect(() => {
+    const timeoutId = setTimeout(() => setIsSlow(true), SPINNER_DELAY_MS);
+    return () => clearTimeout(timeoutId);
+  }, []);
+
   return (
     <Box padding="xl" testID="query-loading">
       {isSlow && (

@@ -45,6 +45,13 @@ export function createDateFormatter(t: TFunction, locale: string, uses24HourCloc
     return `${formatDate(start, style)} – ${formatDate(end, style)}`;
   }
 
+  /** A range with its years, or one date if the range is a single day. */
+  function formatDates(range: DateRange): string {
+    return range.start === range.end
+      ? formatDate(range.start, 'shortWithYear')
+      : formatDateRange(range, 'shortWithYear');
+  }
+
   /** "Today", "Yesterday", "Tomorrow", or the date. */
   function formatRelativeDate(date: DateKey, today: DateKey): string {
     switch (date) {
@@ -63,7 +70,14 @@ export function createDateFormatter(t: TFunction, locale: string, uses24HourCloc
     return timeFormat.format(new Date(minuteOfDay * 60_000));
   }
 
-  return { formatDate, formatDateTitle, formatDateRange, formatRelativeDate, formatTime };
+  return {
+    formatDate,
+    formatDateTitle,
+    formatDateRange,
+    formatDates,
+    formatRelativeDate,
+    formatTime,
+  };
 }
 
 function isSameYear(first: DateKey, second: DateKey): boolean {

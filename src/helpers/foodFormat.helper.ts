@@ -31,7 +31,9 @@ export function createFoodFormatter(
     { getCacheKey: ({ quantity, unit }) => `${quantity} ${unit}` },
   );
 
-  const formatSource = memoize((source: FoodSource): string => t(`search.sources.${source}`));
+  function formatSource(source: FoodSource): string {
+    return t(`search.sources.${source}`);
+  }
 
   /** The singular and the plural, for reading a typed unit. */
   function getUnitNames(unit: Unit): string[] {

@@ -1,4 +1,3 @@
-import { memoize } from 'es-toolkit';
 import type { TFunction } from 'i18next';
 import { isGoalMet } from '../rules/goal.rule';
 import { isExact, isLowerBound } from '../rules/nutrient.rule';
@@ -38,10 +37,10 @@ export function createNutrientFormatter(t: TFunction, { formatNumber }: NumberFo
       : `${formatFigure(nutrients, 'kcal')}\u00A0kcal`;
   }
 
-  /** The nutrient's name as it follows a value. Cached, because every row of a list asks for it. */
-  const formatNameAfterValue = memoize((nutrient: GoalNutrient): string =>
-    t(`nutrients.${nutrient}.afterValue`),
-  );
+  /** The nutrient's name as it follows a value. */
+  function formatNameAfterValue(nutrient: GoalNutrient): string {
+    return t(`nutrients.${nutrient}.afterValue`);
+  }
 
   /** "17.9 g protein" or "protein unknown". */
   function formatNamedGrams(nutrients: Nutrients, nutrient: GoalNutrient): string {

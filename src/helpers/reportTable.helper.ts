@@ -3,7 +3,6 @@ import { GOAL_NUTRIENTS } from '../constants/food.constant';
 import { REPORT_HEIGHTS } from '../constants/report.constant';
 import { isIncomplete } from '../rules/nutrient.rule';
 import { isDayAtGoal } from '../rules/summary.rule';
-import type { DateRange } from '../types/date.type';
 import type { Day } from '../types/meal.type';
 import type { GoalNutrient } from '../types/nutrient.type';
 import type { Report, ReportRow } from '../types/report.type';
@@ -30,12 +29,6 @@ function splitTable({ title, caption, headerCells, rows }: Table): ReportBlock[]
   );
 }
 
-function formatDates(range: DateRange, { formatDate, formatDateRange }: Formatter): string {
-  return range.start === range.end
-    ? formatDate(range.start, 'shortWithYear')
-    : formatDateRange(range, 'shortWithYear');
-}
-
 export function renderGoalTable({ goalPeriods }: Report, formatter: Formatter): ReportBlock[] {
   const { t, formatGramCount } = formatter;
   return splitTable({
@@ -47,7 +40,7 @@ export function renderGoalTable({ goalPeriods }: Report, formatter: Formatter): 
       <th class="fiber">${t('nutrients.fiber.name')}</th>`,
     rows: goalPeriods.map(
       period => markup`<tr>
-        <td>${formatDates(period, formatter)}</td>
+        <td>${formatter.formatDates(period)}</td>
         <td>${formatGramCount(period.protein)}</td>
         <td>${formatGramCount(period.fiber)}</td>
       </tr>`,
@@ -74,7 +67,7 @@ export function renderDayTable({ rows, goalPeriods }: Report, formatter: Formatt
 function renderDayRow({ day, ...range }: ReportRow, formatter: Formatter): Markup {
   const { t, formatDateTitle, formatFigure } = formatter;
   const weekday = range.start === range.end ? formatDateTitle(range.start, 'weekday') : '';
-  const dates = markup`<span class="weekday">${weekday}</span> ${formatDates(range, formatter)}`;
+  const dates = markup`<span class="weekday">${weekday}</span> ${formatter.formatDates(range)}`;
   if (day === null) {
     return markup`<tr class="muted">
       <td colspan="7">${dates}</td>

@@ -38,12 +38,13 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps) {
 
   /** A new meal goes to the day on screen, and saving it returns to that day's rings. */
   function addMeal(): void {
-    const isOnToday = activeRoute?.name === 'Today';
-    const params: TabParams['Today'] = isOnToday ? activeRoute.params : {};
-    if (!isOnToday) {
-      navigation.navigate('Today', params);
+    if (activeRoute?.name === 'Today') {
+      const params: TabParams['Today'] = activeRoute.params;
+      openNewMeal(params?.date ?? today);
+    } else {
+      selectTab('Today');
+      openNewMeal(today);
     }
-    openNewMeal(params?.date ?? today);
   }
 
   function renderTabs(names: (keyof TabParams)[]) {

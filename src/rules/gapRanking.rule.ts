@@ -1,4 +1,4 @@
-import { sortBy } from 'es-toolkit';
+import { compact, minBy, sortBy } from 'es-toolkit';
 import type { Food } from '../types/food.type';
 import type { GapCandidate, GapPortion, GapSuggestion, GapTarget } from '../types/gap.type';
 import type { Nutrients } from '../types/nutrient.type';
@@ -40,15 +40,12 @@ export function rankSuggestions(
 }
 
 function findBestPortion(portions: GapPortion[], target: GapTarget, getFitCost: GetFitCost) {
-  let best: { portion: GapPortion; cost: number } | undefined;
-  for (const portion of portions) {
+  const options = portions.map(portion => {
     const energyCost = getEnergyCost(portion.nutrients, portion.multiplier, target);
     const fitCost = energyCost <= 1 ? getFitCost(portion, target) : null;
-    if (fitCost !== null && (!best || fitCost + energyCost < best.cost)) {
-      best = { portion, cost: fitCost + energyCost };
-    }
-  }
-  return best;
+    return fitCost === null ? null : { portion, cost: fitCost + energyCost };
+  });
+  return minBy(compact(options), ({ cost }) => cost);
 }
 
 function isGoodSource({ baseUnit, nutrients }: Food, target: GapTarget): boolean {

@@ -12,7 +12,7 @@ import { splitWords } from '../rules/searchText.rule';
 import {
   selectFoodsByIds,
   selectFoodsByNumbers,
-  type FoodKey,
+  type FoodKeyRow,
 } from '../storage/catalogFood.storage';
 import type { Food } from '../types/food.type';
 import type { ResolvedQuery } from '../types/search.type';
@@ -25,9 +25,9 @@ import { executePlan } from './catalogMatch.service';
 export async function filterMatchingIds(
   catalog: SqlExecutor,
   query: ResolvedQuery,
-  foodKeys: FoodKey[],
+  foodKeys: FoodKeyRow[],
 ): Promise<string[]> {
-  const filterIds = async (keys: FoodKey[], plan: SearchPlan) => {
+  const filterIds = async (keys: FoodKeyRow[], plan: SearchPlan) => {
     if (keys.length === 0) {
       return [];
     }
@@ -52,7 +52,7 @@ export async function removeDerivedFoods(
   catalog: SqlExecutor,
   query: ResolvedQuery,
   matchingIds: string[],
-  foodKeys: FoodKey[],
+  foodKeys: FoodKeyRow[],
 ): Promise<string[]> {
   if (matchingIds.length === 0) {
     return [];

@@ -6,7 +6,7 @@ export interface FoodRow {
   data: string;
 }
 
-export interface FoodKey {
+export interface FoodKeyRow {
   id: string;
   foodNumber: number;
   /** `null` for a table record that is not an everyday food. */
@@ -27,7 +27,7 @@ export function selectFoodsByNumbers(catalog: SqlExecutor, foodNumbers: number[]
 }
 
 export function selectFoodKeys(catalog: SqlExecutor, ids: string[]) {
-  return catalog.execute<FoodKey>(
+  return catalog.execute<FoodKeyRow>(
     `SELECT id, food_number AS foodNumber, rank FROM food LEFT JOIN everyday_food USING (food_number)
      WHERE id IN (SELECT value FROM json_each(?))`,
     [JSON.stringify(ids)],

@@ -1,6 +1,6 @@
 import path from 'node:path';
 import sharp from 'sharp';
-import { PROJECT_DIRECTORY } from '../tour.data';
+import { PROJECT_DIRECTORY } from '../../../catalog/paths.constant';
 import type { TourDriver } from '../tour.driver';
 
 async function createPhoto() {

@@ -7,7 +7,7 @@ import { Panel } from '../Card';
 import { PanelDivider } from '../Divider';
 
 export function BackupSummary({ backup: { records, covers } }: { backup: Backup }) {
-  const { t, formatDate, formatDateRange, formatNumber } = useFormatter();
+  const { t, formatDates, formatNumber } = useFormatter();
   const mealCount = records.meals.length;
   const dates = useMemo(() => records.meals.map(meal => meal.date).sort(), [records]);
   const [start, end] = [dates[0], dates.at(-1)];
@@ -28,9 +28,7 @@ export function BackupSummary({ backup: { records, covers } }: { backup: Backup 
         </AppText>
         {start !== undefined && end !== undefined && (
           <AppText color="onPanelMuted" size="caption">
-            {start === end
-              ? formatDate(start, 'shortWithYear')
-              : formatDateRange({ start, end }, 'shortWithYear')}
+            {formatDates({ start, end })}
           </AppText>
         )}
       </Box>

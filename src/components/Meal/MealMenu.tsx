@@ -89,7 +89,11 @@ export function MealMenu({ meal, isNew, isVisible, onClose, onChange, onDeleted 
         title={name}
         onClose={onClose}
       />
-      <MealNameSheet meal={meal} sheet={nameSheet} onChange={onChange} />
+      <MealNameSheet
+        meal={meal}
+        sheet={nameSheet}
+        onChange={title => onChange({ ...meal, ...title })}
+      />
       <FavoriteNameSheet meal={meal} sheet={favoriteSheet} />
       <CalendarSheet
         date={meal.date}

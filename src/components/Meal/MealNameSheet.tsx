@@ -6,24 +6,20 @@ import type { MealPeriod, MealTitle } from '../../types/meal.type';
 import { NameSheet } from '../NameSheet';
 import { PillSwitch } from '../PillSwitch';
 
-interface MealNameSheetProps<Titled> {
-  meal: Titled;
+interface MealNameSheetProps {
+  meal: MealTitle;
   sheet: SheetState;
-  onChange: (meal: Titled) => Promise<unknown>;
+  onChange: (title: MealTitle) => Promise<unknown>;
 }
 
-export function MealNameSheet<Titled extends MealTitle>({
-  meal,
-  sheet,
-  onChange,
-}: MealNameSheetProps<Titled>) {
+export function MealNameSheet({ meal, sheet, onChange }: MealNameSheetProps) {
   const { t, formatMealName } = useFormatter();
   const { reportWrite } = useWriteFeedback();
 
   /** A period's own name is stored as the period, so that it keeps following the language. */
   function renameMeal(name: string): Promise<unknown> {
     const period = MEAL_PERIODS.find(candidate => t(`meal.periods.${candidate}`) === name);
-    return onChange(period ? { ...meal, period, name: null } : { ...meal, name });
+    return onChange(period ? { period, name: null } : { period: meal.period, name });
   }
 
   function selectPeriod(period: MealPeriod): void {
