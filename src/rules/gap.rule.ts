@@ -1,7 +1,7 @@
 import { differenceBy } from 'es-toolkit';
-import type { Gap, GapCandidate, GapPortion, GapSuggestion, GapTarget } from '../types/gap.type';
+import type { Gap, GapCandidate, GapSuggestion, GapTarget } from '../types/gap.type';
 import type { GoalNutrient, Nutrients } from '../types/nutrient.type';
-import { rankSuggestions } from './gapRanking.rule';
+import { rankSuggestions, type RankingCriteria } from './gapRanking.rule';
 import { selectVariedSuggestions } from './gapVariety.rule';
 import { isGoalMet } from './goal.rule';
 import { FLOAT_TOLERANCE } from './nutrient.rule';
@@ -36,7 +36,7 @@ export function buildGap(
   if (target.grams + FLOAT_TOLERANCE < MIN_GAP_GRAMS) {
     return { status: 'almostReached' };
   }
-  const rankedMatches = rankSuggestions(candidates, target, getMatchCost);
+  const rankedMatches = rankSuggestions(candidates, target, createMatchCriteria(target));
   const matches = selectVariedSuggestions(rankedMatches, MAX_SUGGESTION_COUNT);
   return {
     status: 'open',
@@ -53,27 +53,34 @@ function listPartialMatches(
   matches: GapSuggestion[],
 ): GapSuggestion[] {
   const unlistedCandidates = differenceBy(candidates, matches, ({ food }) => food);
-  const rankedMatches = rankSuggestions(unlistedCandidates, target, getPartialMatchCost);
+  const rankedMatches = rankSuggestions(
+    unlistedCandidates,
+    target,
+    createPartialMatchCriteria(target),
+  );
   return selectVariedSuggestions(rankedMatches, MAX_SUGGESTION_COUNT - matches.length);
 }
 
 /** Prefers a portion that reaches the goal, and the usual amount over its multiples. */
-function getMatchCost({ nutrients, multiplier }: GapPortion, target: GapTarget): number | null {
-  const grams = nutrients[target.nutrient] ?? 0;
-  const share = grams / target.grams;
-  if (share < MATCH_RANGE.min - FLOAT_TOLERANCE || share > MATCH_RANGE.max + FLOAT_TOLERANCE) {
-    return null;
-  }
-  return multiplier - 1 + (isGoalMet(grams, target.grams) ? 0 : SHORTFALL_COST);
+function createMatchCriteria(target: GapTarget): RankingCriteria {
+  return {
+    nutrient: target.nutrient,
+    minGrams: target.grams * (MATCH_RANGE.min - FLOAT_TOLERANCE),
+    maxGrams: target.grams * (MATCH_RANGE.max + FLOAT_TOLERANCE),
+    multipliers: [1, 1.5, 2],
+    getFitCost: (grams, multiplier) =>
+      multiplier - 1 + (isGoalMet(grams, target.grams) ? 0 : SHORTFALL_COST),
+  };
 }
 
 /** Accepts only usual amounts. The cost falls from 2 toward 0 as a portion provides more. */
-function getPartialMatchCost(
-  { nutrients, multiplier }: GapPortion,
-  target: GapTarget,
-): number | null {
-  const grams = nutrients[target.nutrient] ?? 0;
+function createPartialMatchCriteria(target: GapTarget): RankingCriteria {
   const minGrams = MIN_PARTIAL_MATCH_GRAMS[target.nutrient];
-  const qualifies = multiplier === 1 && grams >= minGrams && grams < MATCH_RANGE.min * target.grams;
-  return qualifies ? (2 * minGrams) / grams : null;
+  return {
+    nutrient: target.nutrient,
+    minGrams,
+    maxGrams: createMatchCriteria(target).minGrams,
+    multipliers: [1],
+    getFitCost: grams => (2 * minGrams) / grams,
+  };
 }

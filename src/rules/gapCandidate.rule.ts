@@ -1,10 +1,9 @@
-import { once, uniqBy } from 'es-toolkit';
 import type { Amount, Food, FoodGroup, WeightUnit } from '../types/food.type';
 import type { GapCandidate, GapOrigin, RankedFood } from '../types/gap.type';
 import { isMeasuredUnit } from './amount.rule';
 import { getInitialAmount } from './amountInput.rule';
 import { getFoodKey } from './food.rule';
-import { isSupplement, listGapPortions } from './gapPortion.rule';
+import { isSupplement } from './gapPortion.rule';
 
 /** Occasional and niche foods are suggested only once the user has logged them. */
 export const MAX_EVERYDAY_RANK = 3;
@@ -37,6 +36,7 @@ interface GapSources {
   /** Newest first. */
   recentFoods: Food[];
   labelFoods: Food[];
+  /** Up to `MAX_EVERYDAY_RANK`. */
   readyToEatFoods: RankedFood[];
   /** The `readyToEat` flag of each recent that is an everyday food, by catalog id. */
   readyToEatFlags: Map<string, boolean>;
@@ -48,17 +48,16 @@ interface GapSources {
 /** Lists each food that may be suggested once: recents, then label foods, then everyday foods. */
 export function listGapCandidates(sources: GapSources): GapCandidate[] {
   const { recentFoods, labelFoods, readyToEatFoods, readyToEatFlags } = sources;
+  const readyRecents = recentFoods.filter(food => isReadyToEat(food, readyToEatFlags));
+  const recentIds = new Set(readyRecents.map(food => food.ref.id));
   const candidates = [
-    ...recentFoods
-      .filter(food => isReadyToEat(food, readyToEatFlags))
-      .map(food => createCandidate(food, 'recent', 0, sources)),
+    ...readyRecents.map(food => createCandidate(food, 'recent', 0, sources)),
     ...labelFoods.map(food => createCandidate(food, 'label', 0, sources)),
-    ...readyToEatFoods
-      .filter(({ rank }) => rank <= MAX_EVERYDAY_RANK)
-      .map(({ food, rank }) => createCandidate(food, 'everyday', rank, sources)),
+    ...readyToEatFoods.map(({ food, rank }) => createCandidate(food, 'everyday', rank, sources)),
   ];
-  return uniqBy(candidates, ({ food }) => getFoodKey(food.ref)).filter(
-    ({ food }) => !EXCLUDED_GROUPS.includes(food.group),
+  return candidates.filter(
+    ({ food, origin }) =>
+      !EXCLUDED_GROUPS.includes(food.group) && (origin === 'recent' || !recentIds.has(food.ref.id)),
   );
 }
 
@@ -68,10 +67,7 @@ function createCandidate(
   rank: number,
   sources: GapSources,
 ): GapCandidate {
-  const getPortions = once(() =>
-    listUsualAmounts(food, sources).flatMap(amount => listGapPortions(food, amount)),
-  );
-  return { food, origin, rank, getPortions };
+  return { food, origin, rank, getUsualAmounts: () => listUsualAmounts(food, sources) };
 }
 
 function listUsualAmounts(food: Food, { lastAmounts, weightUnit }: GapSources): Amount[] {

@@ -1,10 +1,8 @@
-import { compact, round } from 'es-toolkit';
+import { round } from 'es-toolkit';
 import { NUTRIENTS } from '../constants/food.constant';
 import type { Amount, Food, Unit } from '../types/food.type';
-import type { GapPortion } from '../types/gap.type';
+import type { GapPortion, PortionCriteria } from '../types/gap.type';
 import { getBaseQuantity, getItemNutrients, isMeasuredUnit } from './amount.rule';
-
-const MULTIPLIERS = [1, 1.5, 2];
 
 /** Upper limits for one portion. `quantity` is in grams or milliliters. */
 const USUAL_LIMITS = { quantity: 550, protein: 70, fiber: 30, kcal: 500 };
@@ -34,14 +32,34 @@ export function isSupplement({ group, baseUnit, nutrients }: Food): boolean {
   return group === 'supplements';
 }
 
-/** Lists 1, 1½ and 2 times `usualAmount`, within the limits. A supplement is never multiplied. */
-export function listGapPortions(food: Food, usualAmount: Amount): GapPortion[] {
-  const multipliers = isSupplement(food) ? [1] : MULTIPLIERS;
-  const portions = multipliers.map(multiplier => {
-    const amount = multiplier === 1 ? usualAmount : multiplyAmount(usualAmount, multiplier);
-    return amount && { amount, multiplier, nutrients: getItemNutrients({ food, amount }) };
-  });
-  return compact(portions).filter(portion => isWithinLimits(food, portion));
+/** Lists the multiples of `usualAmount` that qualify. A supplement is never multiplied. */
+export function listGapPortions(
+  food: Food,
+  usualAmount: Amount,
+  { nutrient, minGrams, maxGrams, multipliers }: PortionCriteria,
+): GapPortion[] {
+  const usualGrams = getItemNutrients({ food, amount: usualAmount })[nutrient] ?? 0;
+  const portions: GapPortion[] = [];
+  for (const multiplier of isSupplement(food) ? [1] : multipliers) {
+    const quantity = multiplyQuantity(usualAmount, multiplier);
+    const grams = usualGrams * (quantity / usualAmount.quantity);
+    if (grams >= minGrams && grams <= maxGrams) {
+      const amount = { quantity, unit: usualAmount.unit };
+      portions.push({ amount, multiplier, nutrients: getItemNutrients({ food, amount }) });
+    }
+  }
+  return portions.filter(portion => isServable(portion) && isWithinLimits(food, portion));
+}
+
+function multiplyQuantity({ quantity, unit }: Amount, multiplier: number): number {
+  const product = quantity * multiplier;
+  return multiplier !== 1 && isMeasuredUnit(unit) ? round(product, product < 20 ? 1 : 0) : product;
+}
+
+/** Rejects multiples such as 1½ eggs or ⅜ cup. */
+function isServable({ amount: { quantity, unit }, multiplier }: GapPortion): boolean {
+  const step = DIVISIBLE_UNITS.includes(unit) ? 0.25 : 1;
+  return multiplier === 1 || isMeasuredUnit(unit) || Number.isInteger(quantity / step);
 }
 
 function isWithinLimits(food: Food, { amount, multiplier, nutrients }: GapPortion): boolean {
@@ -50,14 +68,4 @@ function isWithinLimits(food: Food, { amount, multiplier, nutrients }: GapPortio
     getBaseQuantity({ food, amount }) <= limits.quantity &&
     NUTRIENTS.every(nutrient => (nutrients[nutrient] ?? 0) <= limits[nutrient])
   );
-}
-
-/** Returns `null` for an amount that cannot be served, such as 1½ eggs or ⅜ cup. */
-function multiplyAmount({ quantity, unit }: Amount, multiplier: number): Amount | null {
-  const product = quantity * multiplier;
-  if (isMeasuredUnit(unit)) {
-    return { quantity: round(product, product < 20 ? 1 : 0), unit };
-  }
-  const step = DIVISIBLE_UNITS.includes(unit) ? 0.25 : 1;
-  return Number.isInteger(product / step) ? { quantity: product, unit } : null;
 }

@@ -1,7 +1,13 @@
-import { compact, minBy, sortBy } from 'es-toolkit';
 import type { Food } from '../types/food.type';
-import type { GapCandidate, GapPortion, GapSuggestion, GapTarget } from '../types/gap.type';
-import type { Nutrients } from '../types/nutrient.type';
+import type {
+  GapCandidate,
+  GapPortion,
+  GapSuggestion,
+  GapTarget,
+  PortionCriteria,
+} from '../types/gap.type';
+import type { GoalNutrient, Nutrients } from '../types/nutrient.type';
+import { listGapPortions } from './gapPortion.rule';
 import { isGoalMet } from './goal.rule';
 import { FLOAT_TOLERANCE } from './nutrient.rule';
 
@@ -11,8 +17,10 @@ const SOURCE_LIMITS = {
   fiber: { minGramsPer100g: 1.4, maxKcalPerGram: 60 },
 };
 
-/** Returns how badly a portion fits the gap, or `null` if it does not qualify. */
-type GetFitCost = (portion: GapPortion, target: GapTarget) => number | null;
+export interface RankingCriteria extends PortionCriteria {
+  /** Returns how badly a qualifying portion fits the gap. */
+  getFitCost: (grams: number, multiplier: number) => number;
+}
 
 /**
  * Returns the best portion of each good source. The user's foods come first, in the order of
@@ -21,45 +29,51 @@ type GetFitCost = (portion: GapPortion, target: GapTarget) => number | null;
 export function rankSuggestions(
   candidates: GapCandidate[],
   target: GapTarget,
-  getFitCost: GetFitCost,
+  criteria: RankingCriteria,
 ): GapSuggestion[] {
-  const goodSources = candidates.filter(({ food }) => isGoodSource(food, target));
-  const entries = goodSources.flatMap(({ food, origin, rank, getPortions }) => {
-    const best = findBestPortion(getPortions(), target, getFitCost);
-    if (!best) {
-      return [];
+  const entries: { suggestion: GapSuggestion; cost: number }[] = [];
+  for (const candidate of candidates) {
+    const { food, origin, rank } = candidate;
+    const best = isGoodSource(food, target.nutrient) && findBestPortion(candidate, criteria);
+    if (best) {
+      const { amount, nutrients } = best.portion;
+      const reachesGoal = isGoalMet(nutrients[target.nutrient], target.grams);
+      entries.push({
+        suggestion: { food, origin, amount, nutrients, reachesGoal },
+        cost: origin === 'everyday' ? rank + best.cost : 0,
+      });
     }
-    const { amount, nutrients } = best.portion;
-    const reachesGoal = isGoalMet(nutrients[target.nutrient], target.grams);
-    return {
-      suggestion: { food, origin, amount, nutrients, reachesGoal },
-      cost: origin === 'everyday' ? rank + best.cost : 0,
-    };
-  });
-  return sortBy(entries, ['cost']).map(({ suggestion }) => suggestion);
+  }
+  return entries.sort((first, second) => first.cost - second.cost).map(entry => entry.suggestion);
 }
 
-function findBestPortion(portions: GapPortion[], target: GapTarget, getFitCost: GetFitCost) {
-  const options = portions.map(portion => {
-    const energyCost = getEnergyCost(portion.nutrients, portion.multiplier, target);
-    const fitCost = energyCost <= 1 ? getFitCost(portion, target) : null;
-    return fitCost === null ? null : { portion, cost: fitCost + energyCost };
-  });
-  return minBy(compact(options), ({ cost }) => cost);
+function findBestPortion({ food, getUsualAmounts }: GapCandidate, criteria: RankingCriteria) {
+  const { nutrient, getFitCost } = criteria;
+  let best: { portion: GapPortion; cost: number } | undefined;
+  for (const usualAmount of getUsualAmounts()) {
+    for (const portion of listGapPortions(food, usualAmount, criteria)) {
+      const { nutrients, multiplier } = portion;
+      const energyCost = getEnergyCost(nutrients, multiplier, nutrient);
+      const cost = getFitCost(nutrients[nutrient] ?? 0, multiplier) + energyCost;
+      if (energyCost <= 1 && cost < (best?.cost ?? Infinity)) {
+        best = { portion, cost };
+      }
+    }
+  }
+  return best;
 }
 
-function isGoodSource({ baseUnit, nutrients }: Food, target: GapTarget): boolean {
-  const { nutrient } = target;
+function isGoodSource({ baseUnit, nutrients }: Food, nutrient: GoalNutrient): boolean {
   const isDiluted =
     baseUnit !== 'serving' && (nutrients[nutrient] ?? 0) < SOURCE_LIMITS[nutrient].minGramsPer100g;
-  return !isDiluted && getEnergyCost(nutrients, 1, target) <= 1 + FLOAT_TOLERANCE;
+  return !isDiluted && getEnergyCost(nutrients, 1, nutrient) <= 1 + FLOAT_TOLERANCE;
 }
 
 /**
  * Returns the kcal per gram of the nutrient, as a share of the limit. The multiplier
  * scales it, so that only lean sources are doubled. Unknown kcal cost nothing.
  */
-function getEnergyCost(nutrients: Nutrients, multiplier: number, { nutrient }: GapTarget): number {
+function getEnergyCost(nutrients: Nutrients, multiplier: number, nutrient: GoalNutrient): number {
   const grams = nutrients[nutrient];
   if (!grams) {
     return Infinity;

@@ -17,13 +17,22 @@ export interface GapPortion {
   nutrients: Nutrients;
 }
 
+/** A portion qualifies if it provides `minGrams` to `maxGrams` of `nutrient`. */
+export interface PortionCriteria {
+  nutrient: GoalNutrient;
+  minGrams: number;
+  maxGrams: number;
+  /** The multiples of a food's usual amount to try. */
+  multipliers: number[];
+}
+
 export interface GapCandidate {
   food: Food;
   origin: GapOrigin;
   /** The catalog's everyday rank, where 1 is a staple. It is 0 for recents and label foods. */
   rank: number;
   /** Lazy, because most foods are ruled out by their nutrients alone. */
-  getPortions: () => GapPortion[];
+  getUsualAmounts: () => Amount[];
 }
 
 /** The grams of a nutrient that are missing from its goal. */

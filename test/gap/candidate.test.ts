@@ -135,10 +135,17 @@ describe('a label food', () => {
 });
 
 describe('the portions of a food', () => {
+  const criteria = {
+    nutrient: 'protein',
+    minGrams: 0,
+    maxGrams: Infinity,
+    multipliers: [1, 1.5, 2],
+  };
+
   test('never split a counted unit', async () => {
     const egg = await findCatalogFood(context, 'boiled egg');
 
-    const portions = listGapPortions(egg, egg.defaultAmount);
+    const portions = listGapPortions(egg, egg.defaultAmount, criteria);
 
     expect(portions.map(({ amount }) => amount.quantity)).toEqual([1, 2]);
   });
@@ -146,7 +153,7 @@ describe('the portions of a food', () => {
   test('exclude an amount that is too large for one meal', async () => {
     const lentils = await findCatalogFood(context, 'lentils');
 
-    expect(listGapPortions(lentils, { quantity: 900, unit: 'g' })).toEqual([]);
+    expect(listGapPortions(lentils, { quantity: 900, unit: 'g' }, criteria)).toEqual([]);
   });
 });
 

@@ -25,11 +25,7 @@ export function CoverageBar({ suggestion, nutrient, remainingGrams }: CoverageBa
   return (
     <Box gap="xs">
       <ProgressBar color={nutrient} progress={progress} trackColor={`${nutrient}Soft`} />
-      <AppText
-        size="caption"
-
-        weight="semibold"
-      >
+      <AppText size="caption" weight="semibold">
         {reachesGoal ? t('gap.reachesGoal') : coverageText}
       </AppText>
     </Box>
