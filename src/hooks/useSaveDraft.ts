@@ -1,11 +1,10 @@
 import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { Keyboard } from 'react-native';
-import { waitForNextFrame } from '../helpers/frame.helper';
 import type { DraftScreenProps } from '../navigation/route.type';
 import { findInvalidField } from '../rules/savedMealForm.rule';
-import { draftApi } from '../store/draft.api';
 import { selectDraft } from '../store/draft.slice';
+import { submitDraft } from '../store/draft.thunk';
 import { selectToday } from '../store/environment.slice';
 import type { Draft } from '../types/draft.type';
 import { useDraftName } from './useDraftName';
@@ -32,16 +31,12 @@ export function useSaveDraft() {
   const [failure, setFailure] = useState<{ draft: Draft; error: unknown }>();
 
   async function commitDraft(): Promise<void> {
-    // A tracked mutation would render this screen again before the write could finish.
-    const { error } = await dispatch(
-      draftApi.endpoints.commitDraft.initiate(draft, { track: false }),
-    );
+    const error = await dispatch(submitDraft(draft));
     if (error) {
       setFailure({ draft, error });
       return;
     }
     Keyboard.dismiss();
-    await waitForNextFrame();
     const isOtherDay = draft.kind === 'meal' && draft.record.date !== today;
     const title = isOtherDay ? `${name}, ${formatDate(draft.record.date, 'long')}` : name;
     showToast({ message: t('common.saved', { name: title }) });

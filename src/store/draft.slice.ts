@@ -31,6 +31,12 @@ export const draftSlice = createSlice({
     closeDraft(state) {
       state.status = 'closed';
     },
+    markDraftSaved(state, { payload }: PayloadAction<Draft>) {
+      // A draft that was edited during the write has unsaved changes, so it stays open.
+      if (original(state)?.current === payload) {
+        state.status = 'closed';
+      }
+    },
     updateDraft(state, { payload }: PayloadAction<Partial<Meal> | Partial<SavedMeal>>) {
       editRecord(state, record => Object.assign(record, payload));
     },
@@ -57,12 +63,6 @@ export const draftSlice = createSlice({
       state.current = payload;
       state.status = payload ? 'changed' : 'closed';
     });
-    builder.addMatcher(draftApi.endpoints.commitDraft.matchFulfilled, (state, { meta }) => {
-      // A draft that was edited during the write has unsaved changes, so it stays open.
-      if (original(state)?.current === meta.arg.originalArgs) {
-        state.status = 'closed';
-      }
-    });
   },
   selectors: {
     selectDraft: ({ current }): Draft => {
@@ -83,6 +83,7 @@ export const draftSlice = createSlice({
 export const {
   openDraft,
   closeDraft,
+  markDraftSaved,
   updateDraft,
   addDraftItems,
   changeDraftAmount,

@@ -2,6 +2,7 @@ import { isAnyOf } from '@reduxjs/toolkit';
 import { noop } from 'es-toolkit';
 import { publishWidgetSnapshot } from '../services/widget.service';
 import { baseApi } from './base.api';
+import { markDraftSaved } from './draft.slice';
 import { selectToday } from './environment.slice';
 import { selectFormatter } from './language.selector';
 import { resumeApp, startApp } from './lifecycle.action';
@@ -17,6 +18,7 @@ export function startWidgetListener(startListening: StartListening): void {
   startListening({
     predicate: (action, state, previousState) =>
       action.type === MUTATION_FULFILLED ||
+      markDraftSaved.match(action) ||
       isStartOrResume(action) ||
       selectToday(state) !== selectToday(previousState) ||
       selectFormatter(state) !== selectFormatter(previousState),

@@ -7,30 +7,20 @@ import {
   selectIsDraftOpen,
   selectUnsavedDraft,
 } from '../../src/store/draft.slice';
+import { submitDraft } from '../../src/store/draft.thunk';
 import { setPreferences } from '../../src/store/preference.slice';
 import { preloadQueries } from '../../src/store/preload.thunk';
 import { buildGoals, buildItem, buildLabel, TODAY } from '../support/diary.support';
 import { createFaultInjector } from '../support/fault.support';
 import { createTestPlatform } from '../support/platform.support';
+import { callEndpoint, dispatchAction } from '../support/store.support';
 
 const GAP_REQUEST = { date: TODAY, weightUnit: 'g' };
 const WEEK = { start: '2027-01-03', end: '2027-01-09' };
-const FRAME_TIMEOUT_MS = 50;
 
 let draft;
 let faults;
 let store;
-
-/** Resolves to the action's result once the listeners that it started have finished. */
-async function dispatchAction(action) {
-  const result = store.dispatch(action);
-  await jest.advanceTimersByTimeAsync(FRAME_TIMEOUT_MS);
-  return result;
-}
-
-async function callEndpoint(name, argument) {
-  return (await dispatchAction(baseApi.endpoints[name].initiate(argument))).data;
-}
 
 function readCache(name, argument) {
   return baseApi.endpoints[name].select(argument)(store.getState()).data;
@@ -46,7 +36,7 @@ beforeEach(async () => {
   draft = { kind: 'meal', isNew: true, record: { ...meal, items: [buildItem({ protein: 12 })] } };
   faults = createFaultInjector(platform);
   store = await createAppStore(platform);
-  await callEndpoint('saveGoals', buildGoals(30, 10));
+  await callEndpoint(store, 'saveGoals', buildGoals(30, 10));
   store.dispatch(setPreferences({ entitlement: { plusActive: true, kind: 'lifetime' } }));
 });
 
@@ -55,7 +45,7 @@ afterEach(() => jest.useRealTimers());
 test('an aborted preload starts no further read', async () => {
   const controller = new AbortController();
 
-  const preload = dispatchAction(preloadQueries(controller.signal));
+  const preload = dispatchAction(store, preloadQueries(controller.signal));
   controller.abort();
   await preload;
 
@@ -65,73 +55,77 @@ test('an aborted preload starts no further read', async () => {
 
 test('a read that failed while preloading is repeated on use', async () => {
   faults.failStatement(0);
-  await dispatchAction(preloadQueries(new AbortController().signal));
+  await dispatchAction(store, preloadQueries(new AbortController().signal));
   expect(readCache('getRecentFoods')).toBeUndefined();
 
-  expect(await callEndpoint('getRecentFoods')).toEqual({ foods: [], lastAmounts: {} });
+  expect(await callEndpoint(store, 'getRecentFoods')).toEqual({ foods: [], lastAmounts: {} });
 });
 
 test('a failed save leaves the cached day unchanged', async () => {
-  await callEndpoint('getDay', TODAY);
+  await callEndpoint(store, 'getDay', TODAY);
 
   faults.failStatement(1);
-  await callEndpoint('commitDraft', draft);
+  await dispatchAction(store, submitDraft(draft));
 
   expect(readCache('getDay', TODAY).meals).toEqual([]);
 });
 
 describe('saving the open draft', () => {
-  beforeEach(() => dispatchAction(openDraft(draft)));
+  beforeEach(() => dispatchAction(store, openDraft(draft)));
 
   test('closes it', async () => {
-    await callEndpoint('commitDraft', draft);
+    await dispatchAction(store, submitDraft(draft));
 
     expect(selectIsDraftOpen(store.getState())).toBe(false);
   });
 
   test('keeps a food that was added during the write', async () => {
-    const commit = callEndpoint('commitDraft', draft);
+    const commit = dispatchAction(store, submitDraft(draft));
     store.dispatch(addDraftItems({ items: [buildItem({ name: 'Late food' })] }));
     await commit;
 
     const unsavedDraft = selectUnsavedDraft(store.getState());
     expect(unsavedDraft?.record.items).toHaveLength(2);
 
-    await callEndpoint('commitDraft', unsavedDraft);
+    await dispatchAction(store, submitDraft(unsavedDraft));
 
-    const { meals } = await callEndpoint('getDay', TODAY);
+    const { meals } = await callEndpoint(store, 'getDay', TODAY);
     expect(meals.map(meal => meal.items.length)).toEqual([2]);
   });
 });
 
 describe('after a preload', () => {
-  beforeEach(() => dispatchAction(preloadQueries(new AbortController().signal)));
+  beforeEach(() => dispatchAction(store, preloadQueries(new AbortController().signal)));
 
   test('the gap is cached', () => {
     expect(readCache('getDayGaps', GAP_REQUEST).gaps.protein.remainingGrams).toBe(30);
   });
 
   test('the gap reflects a saved draft', async () => {
-    await callEndpoint('commitDraft', draft);
+    await dispatchAction(store, submitDraft(draft));
 
-    expect((await callEndpoint('getDayGaps', GAP_REQUEST)).gaps.protein.remainingGrams).toBe(18);
+    expect((await callEndpoint(store, 'getDayGaps', GAP_REQUEST)).gaps.protein.remainingGrams).toBe(
+      18,
+    );
   });
 
   test('the gap reflects a new goal', async () => {
-    await callEndpoint('saveGoals', buildGoals(40, 10));
+    await callEndpoint(store, 'saveGoals', buildGoals(40, 10));
 
-    expect((await callEndpoint('getDayGaps', GAP_REQUEST)).gaps.protein.remainingGrams).toBe(40);
+    expect((await callEndpoint(store, 'getDayGaps', GAP_REQUEST)).gaps.protein.remainingGrams).toBe(
+      40,
+    );
   });
 
   test('the week reflects a saved draft', async () => {
-    await callEndpoint('commitDraft', draft);
+    await dispatchAction(store, submitDraft(draft));
 
-    expect((await callEndpoint('getWeek', WEEK)).summary.loggedDayCount).toBe(1);
+    expect((await callEndpoint(store, 'getWeek', WEEK)).summary.loggedDayCount).toBe(1);
   });
 
   test('the label foods reflect a new label', async () => {
-    await callEndpoint('restoreLabelFood', buildLabel({ name: 'Seed bar' }));
+    await callEndpoint(store, 'restoreLabelFood', buildLabel({ name: 'Seed bar' }));
 
-    expect(await callEndpoint('listLabelFoods')).toMatchObject([{ name: 'Seed bar' }]);
+    expect(await callEndpoint(store, 'listLabelFoods')).toMatchObject([{ name: 'Seed bar' }]);
   });
 });
