@@ -22,38 +22,39 @@ export interface TouchableProps extends Omit<PressableProps, 'children' | 'style
   style?: StyleProp<ViewStyle>;
 }
 
-function createPressFeedback(isMotionReduced: boolean) {
-  const progress = new Animated.Value(0);
+function createPressStyle(progress: Animated.Value, isMotionReduced: boolean) {
   const interpolateTo = (pressedValue: number) =>
     progress.interpolate({ inputRange: [0, 1], outputRange: [1, pressedValue] });
-  const animateTo = (toValue: number) =>
-    Animated.timing(progress, {
-      toValue,
-      duration: isMotionReduced ? 0 : DURATIONS_MS.press,
-      useNativeDriver: true,
-    }).start();
-
   return {
-    onPressIn: () => animateTo(1),
-    onPressOut: () => animateTo(0),
-    style: {
-      opacity: interpolateTo(PRESSED_OPACITY),
-      ...(!isMotionReduced && { transform: [{ scale: interpolateTo(PRESSED_SCALE) }] }),
-    },
+    opacity: interpolateTo(PRESSED_OPACITY),
+    ...(!isMotionReduced && { transform: [{ scale: interpolateTo(PRESSED_SCALE) }] }),
   };
 }
 
 /** The base of every control: a 48 dp target that dims and shrinks while pressed. */
 export function Touchable({ role = 'button', onPress, style, ...props }: TouchableProps) {
   const isMotionReduced = useReducedMotion();
-  const [feedback] = useState(() => createPressFeedback(isMotionReduced));
+  const [progress] = useState(() => new Animated.Value(0));
+  const [pressStyle, setPressStyle] = useState<ReturnType<typeof createPressStyle>>();
+
+  function animateTo(toValue: number): void {
+    const duration = isMotionReduced ? 0 : DURATIONS_MS.press;
+    Animated.timing(progress, { toValue, duration, useNativeDriver: true }).start();
+  }
+
+  function startPress(): void {
+    // Most controls are never pressed, so only the first press adds the animated style.
+    setPressStyle(pressStyle ?? createPressStyle(progress, isMotionReduced));
+    animateTo(1);
+  }
+
   return (
     <AnimatedPressable
       role={role}
-      style={[styles.target, feedback.style, props.disabled && styles.disabled, style]}
+      style={[styles.target, pressStyle, props.disabled && styles.disabled, style]}
       onPress={() => onPress()}
-      onPressIn={feedback.onPressIn}
-      onPressOut={feedback.onPressOut}
+      onPressIn={startPress}
+      onPressOut={() => animateTo(0)}
       {...props}
     />
   );
