@@ -1,11 +1,11 @@
-import { ActivityIndicator } from 'react-native';
+import { ActivityIndicator, StyleSheet } from 'react-native';
 import { RADII, SPACING } from '../constants/layout.constant';
+import { internStyle } from '../helpers/style.helper';
 import { useIsLargeText } from '../hooks/useIsLargeText';
 import { useTheme } from '../hooks/useTheme';
 import type { IconName } from '../types/icon.type';
 import type { ColorToken } from '../types/theme.type';
 import { AppText, type TextAppearance } from './AppText';
-import { Box } from './Box';
 import { Icon } from './Icon';
 import { Touchable, type TouchableProps } from './Touchable';
 
@@ -37,12 +37,12 @@ interface BaseButtonProps extends Omit<TouchableProps, 'children'> {
 function useButtonAppearance(variant: keyof typeof BUTTON_VARIANTS, isRound: boolean) {
   const { colors } = useTheme();
   const { content, background, border }: ButtonColors = BUTTON_VARIANTS[variant];
-  const frameStyle = {
+  const frameStyle = internStyle({
     backgroundColor: background && colors[background],
     borderColor: border && colors[border],
     borderWidth: border && 1.5,
     borderRadius: isRound ? RADII.pill : RADII.control,
-  };
+  });
   return { contentColor: content, frameStyle };
 }
 
@@ -73,16 +73,14 @@ export function Button({
       aria-busy={isBusy}
       aria-label={label}
       onPress={() => !isBusy && onPress()}
-      style={[frameStyle, { paddingHorizontal, maxWidth: '100%' }, style]}
+      style={[styles.button, frameStyle, internStyle({ paddingHorizontal }), style]}
       {...props}
     >
-      <Box row gap="xs" justify="center" paddingY="sm">
-        {isBusy && <ActivityIndicator aria-hidden color={colors[contentColor]} />}
-        {icon && !isBusy && !isLargeText && <Icon color={contentColor} name={icon} size={20} />}
-        <AppText align="center" color={contentColor} size={size} weight="bold">
-          {label}
-        </AppText>
-      </Box>
+      {isBusy && <ActivityIndicator aria-hidden color={colors[contentColor]} />}
+      {icon && !isBusy && !isLargeText && <Icon color={contentColor} name={icon} size={20} />}
+      <AppText align="center" color={contentColor} size={size} weight="bold">
+        {label}
+      </AppText>
     </Touchable>
   );
 }
@@ -102,8 +100,19 @@ export function IconButton({
 }: IconButtonProps) {
   const { contentColor, frameStyle } = useButtonAppearance(variant, isRound);
   return (
-    <Touchable aria-label={label} style={[frameStyle, { alignItems: 'center' }, style]} {...props}>
+    <Touchable aria-label={label} style={[styles.iconButton, frameStyle, style]} {...props}>
       <Icon color={contentColor} name={icon} size={26} />
     </Touchable>
   );
 }
+
+const styles = StyleSheet.create({
+  button: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: SPACING.xs,
+    maxWidth: '100%',
+    paddingVertical: SPACING.sm,
+  },
+  iconButton: { alignItems: 'center' },
+});

@@ -1,5 +1,5 @@
 import type { PropsWithChildren } from 'react';
-import { ScrollView } from 'react-native';
+import { ScrollView, StyleSheet } from 'react-native';
 import { MIN_TOUCH_SIZE, SPACING } from '../constants/layout.constant';
 import { useIsLargeText } from '../hooks/useIsLargeText';
 import { useTheme } from '../hooks/useTheme';
@@ -27,33 +27,28 @@ export function Chip({ label, detail, icon, isSelected, ...props }: ChipProps) {
     <Touchable
       aria-checked={isSelected}
       role={isSelected === undefined ? 'button' : 'checkbox'}
-      style={{
-        // Large text wraps, so that the label and its detail fit on the screen together.
-        maxWidth: isLargeText ? width - 2 * SPACING.md : undefined,
-        flexShrink: 1,
-        paddingHorizontal: isLargeText ? SPACING.xs : SPACING.md,
-        // A full radius would cut into the corners of a label with several lines.
-        borderRadius: MIN_TOUCH_SIZE / 2,
-        borderWidth: 1,
-        borderColor: isSelected ? colors.primary : colors.outline,
-        backgroundColor: isSelected ? colors.primary : colors.tint,
-      }}
+      style={[
+        styles.chip,
+        {
+          // Large text wraps, so that the label and its detail fit on the screen together.
+          maxWidth: isLargeText ? width - 2 * SPACING.md : undefined,
+          paddingHorizontal: isLargeText ? SPACING.xs : SPACING.md,
+          borderColor: isSelected ? colors.primary : colors.outline,
+          backgroundColor: isSelected ? colors.primary : colors.tint,
+        },
+      ]}
       {...props}
     >
-      <Box row gap="xs" paddingY="xs">
-        {iconName && (
-          <Icon color={isSelected ? 'onPrimary' : 'primary'} name={iconName} size={20} />
-        )}
-        <Box row wrap style={{ flexShrink: 1, columnGap: SPACING.xs }}>
-          <AppText color={isSelected ? 'onPrimary' : 'text'} weight="semibold">
-            {label}
+      {iconName && <Icon color={isSelected ? 'onPrimary' : 'primary'} name={iconName} size={20} />}
+      <Box row wrap style={{ flexShrink: 1, columnGap: SPACING.xs }}>
+        <AppText color={isSelected ? 'onPrimary' : 'text'} weight="semibold">
+          {label}
+        </AppText>
+        {detail !== undefined && (
+          <AppText color={isSelected ? 'onPrimary' : 'muted'} size="caption">
+            {detail}
           </AppText>
-          {detail !== undefined && (
-            <AppText color={isSelected ? 'onPrimary' : 'muted'} size="caption">
-              {detail}
-            </AppText>
-          )}
-        </Box>
+        )}
       </Box>
     </Touchable>
   );
@@ -77,3 +72,17 @@ export function ChipRow({ children }: PropsWithChildren) {
     </ScrollView>
   );
 }
+
+const styles = StyleSheet.create({
+  chip: {
+    flexDirection: 'row',
+    flexShrink: 1,
+    alignItems: 'center',
+    justifyContent: 'flex-start',
+    gap: SPACING.xs,
+    paddingVertical: SPACING.xs,
+    // A full radius would cut into the corners of a label with several lines.
+    borderRadius: MIN_TOUCH_SIZE / 2,
+    borderWidth: 1,
+  },
+});

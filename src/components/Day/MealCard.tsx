@@ -25,27 +25,25 @@ export const MealCard = memo(function MealCard({ meal, onOpen, onOpenMenu }: Mea
   const servingsText = formatAmount({ quantity: meal.servings, unit: 'serving' });
   return (
     <Card padding="none" testID="meal-card">
-      <Touchable onPress={() => onOpen(meal)}>
-        <Box gap="xs" padding="sm">
-          <Box row gap="sm" style={styles.heading}>
-            <FoodIcon group={getDominantGroup(meal.items)} />
-            <Box fill>
-              <Box row wrap justify="space-between" style={styles.titleLine}>
-                <AppText weight="semibold">{name}</AppText>
-                {meal.minuteOfDay !== null && (
-                  <AppText color="muted" size="caption">
-                    {formatTime(meal.minuteOfDay)}
-                  </AppText>
-                )}
-              </Box>
-              <AppText color="muted" numberOfLines={2} size="caption" testID="food-preview">
-                {meal.servings !== 1 && `${servingsText} · `}
-                {formatFoodNames(meal.items)}
-              </AppText>
+      <Touchable style={styles.content} onPress={() => onOpen(meal)}>
+        <Box row gap="sm" style={styles.heading}>
+          <FoodIcon group={getDominantGroup(meal.items)} />
+          <Box fill>
+            <Box row wrap justify="space-between" style={styles.titleLine}>
+              <AppText weight="semibold">{name}</AppText>
+              {meal.minuteOfDay !== null && (
+                <AppText color="muted" size="caption">
+                  {formatTime(meal.minuteOfDay)}
+                </AppText>
+              )}
             </Box>
+            <AppText color="muted" numberOfLines={2} size="caption" testID="food-preview">
+              {meal.servings !== 1 && `${servingsText} · `}
+              {formatFoodNames(meal.items)}
+            </AppText>
           </Box>
-          <NutrientLine isTotal nutrients={getTotals(meal.items)} />
         </Box>
+        <NutrientLine isTotal nutrients={getTotals(meal.items)} />
       </Touchable>
       <IconButton
         icon="dots-vertical"
@@ -59,6 +57,7 @@ export const MealCard = memo(function MealCard({ meal, onOpen, onOpenMenu }: Mea
 });
 
 const styles = StyleSheet.create({
+  content: { gap: SPACING.xs, padding: SPACING.sm },
   heading: { paddingRight: MIN_TOUCH_SIZE - SPACING.sm },
   titleLine: { columnGap: SPACING.sm },
   menuButton: { position: 'absolute', top: 0, right: 0 },
