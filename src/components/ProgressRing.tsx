@@ -1,6 +1,6 @@
-import type { PropsWithChildren } from 'react';
+import { memo, type PropsWithChildren } from 'react';
 import { StyleSheet } from 'react-native';
-import Animated, { useAnimatedProps } from 'react-native-reanimated';
+import Animated, { useAnimatedProps, type SharedValue } from 'react-native-reanimated';
 import Svg, { Circle } from 'react-native-svg';
 import { useAnimatedProgress } from '../hooks/useAnimatedProgress';
 import { useTheme } from '../hooks/useTheme';
@@ -21,14 +21,33 @@ interface ProgressRingProps extends PropsWithChildren {
   color: ColorToken;
 }
 
+function getGeometry(size: number) {
+  const radius = (size - STROKE_WIDTH) / 2;
+  return { radius, circumference: 2 * Math.PI * radius };
+}
+
 /** A ring on the dark card, with its children in the center. */
 export function ProgressRing({ size, progress, color, children }: ProgressRingProps) {
-  const { colors } = useTheme();
-  const radius = (size - STROKE_WIDTH) / 2;
-  const circumference = 2 * Math.PI * radius;
+  const { circumference } = getGeometry(size);
   const arcLength = useAnimatedProgress(
     progress >= 1 ? circumference : progress * (circumference - MIN_GAP_LENGTH),
   );
+  return (
+    <Box align="center" justify="center" style={{ width: size, height: size }}>
+      <RingDrawing arcLength={arcLength} color={color} size={size} />
+      {children}
+    </Box>
+  );
+}
+
+interface RingDrawingProps extends Pick<ProgressRingProps, 'size' | 'color'> {
+  arcLength: SharedValue<number>;
+}
+
+/** New progress arrives through `arcLength`, without a render. */
+const RingDrawing = memo(function RingDrawing({ size, color, arcLength }: RingDrawingProps) {
+  const { colors } = useTheme();
+  const { radius, circumference } = getGeometry(size);
   const animatedProps = useAnimatedProps(
     () => ({
       strokeDashoffset: circumference - arcLength.get(),
@@ -39,23 +58,20 @@ export function ProgressRing({ size, progress, color, children }: ProgressRingPr
   const circle = { cx: size / 2, cy: size / 2, r: radius, fill: 'none', strokeWidth: STROKE_WIDTH };
 
   return (
-    <Box align="center" justify="center" style={{ width: size, height: size }}>
-      <Box style={styles.drawing}>
-        <Svg height={size} width={size}>
-          <Circle {...circle} stroke={colors.panelTile} />
-          <AnimatedCircle
-            {...circle}
-            animatedProps={animatedProps}
-            stroke={colors[color]}
-            strokeDasharray={circumference}
-            strokeLinecap="round"
-          />
-        </Svg>
-      </Box>
-      {children}
+    <Box style={styles.drawing}>
+      <Svg height={size} width={size}>
+        <Circle {...circle} stroke={colors.panelTile} />
+        <AnimatedCircle
+          {...circle}
+          animatedProps={animatedProps}
+          stroke={colors[color]}
+          strokeDasharray={circumference}
+          strokeLinecap="round"
+        />
+      </Svg>
     </Box>
   );
-}
+});
 
 const styles = StyleSheet.create({
   // An SVG circle starts at three o'clock.

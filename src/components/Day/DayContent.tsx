@@ -1,4 +1,4 @@
-import { useDeferredValue } from 'react';
+import { useValueAfterPaint } from '../../hooks/useValueAfterPaint';
 import { useGetDayQuery } from '../../store/diary.api';
 import type { DateKey } from '../../types/date.type';
 import { QueryFallback } from '../QueryFallback';
@@ -10,7 +10,7 @@ export function DayContent({ date }: { date: DateKey }) {
   const query = useGetDayQuery(date);
   const day = query.data;
   // After a log, the rings move first and the meal list follows.
-  const listedDay = useDeferredValue(day);
+  const listedDay = useValueAfterPaint(day);
   if (!day || query.isError) {
     return <QueryFallback query={query} />;
   }
