@@ -1,21 +1,24 @@
-import { memo } from 'react';
 import { useFormatter } from '../hooks/useFormatter';
 import { useIsLargeText } from '../hooks/useIsLargeText';
 import { IconButton } from './Button';
 import { TextField, type TextFieldProps } from './TextField';
 
 interface SearchFieldProps extends TextFieldProps {
-  value: string;
-  onChangeText: (text: string) => void;
+  /** Shows the clear button. */
+  hasText: boolean;
+  onClear: () => void;
 }
 
-export function SearchField(props: SearchFieldProps) {
+export function SearchField({ hasText, onClear, ...props }: SearchFieldProps) {
   const { t } = useFormatter();
   const isLargeText = useIsLargeText();
+  const clearButton = (
+    <IconButton icon="close-circle" label={t('search.clear')} variant="muted" onPress={onClear} />
+  );
   return (
     <TextField
       isLabelHidden
-      accessory={props.value !== '' && <ClearButton onChangeText={props.onChangeText} />}
+      accessory={hasText && clearButton}
       autoCapitalize="none"
       autoCorrect={false}
       enterKeyHint="search"
@@ -25,17 +28,3 @@ export function SearchField(props: SearchFieldProps) {
     />
   );
 }
-
-const ClearButton = memo(function ClearButton({
-  onChangeText,
-}: Pick<SearchFieldProps, 'onChangeText'>) {
-  const { t } = useFormatter();
-  return (
-    <IconButton
-      icon="close-circle"
-      label={t('search.clear')}
-      variant="muted"
-      onPress={() => onChangeText('')}
-    />
-  );
-});

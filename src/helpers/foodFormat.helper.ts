@@ -49,6 +49,13 @@ export function createFoodFormatter(
     return `${quantityText} ${formatUnit(amount)}`;
   }
 
+  /** "per 100 g · USDA". */
+  const formatBasis = memoize(
+    ({ amount, source }: { amount: Amount; source: FoodSource }): string =>
+      t('search.basis', { amount: formatAmount(amount), source: formatSource(source) }),
+    { getCacheKey: ({ amount, source }) => `${amount.quantity} ${amount.unit} ${source}` },
+  );
+
   /** A weight in the user's unit: "198 g", "7 oz". */
   function formatWeight(grams: number, unit: WeightUnit): string {
     const quantity = unit === 'oz' ? grams / GRAMS_PER_OUNCE : grams;
@@ -63,6 +70,7 @@ export function createFoodFormatter(
     formatUnit,
     getUnitNames,
     formatAmount,
+    formatBasis,
     formatWeight,
   };
 }

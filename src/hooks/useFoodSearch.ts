@@ -1,6 +1,5 @@
-import { useMemo, useState } from 'react';
+import { useMemo } from 'react';
 import useLatestCallback from 'use-latest-callback';
-import { FIRST_PAGE_SIZE } from '../constants/limits.constant';
 import { listFoodIds } from '../rules/food.rule';
 import { createUserEntries, listEntries } from '../rules/foodList.rule';
 import { useListLabelFoodsQuery } from '../store/labelFood.api';
@@ -14,22 +13,18 @@ import { useAppSelector } from './useStore';
 
 const PAGE_SIZE = 20;
 
-/** The rows for a query. `entries` is `undefined` before the first answer and on failure. */
-export function useFoodSearch(query: string, scope: SearchScope) {
+/** The rows for the last query. `entries` is `undefined` before the first answer and on failure. */
+export function useFoodSearch(scope: SearchScope) {
   const language = useAppSelector(selectLanguage);
-  const [paging, setPaging] = useState({ query, limit: FIRST_PAGE_SIZE });
-  const limit = paging.query === query ? paging.limit : FIRST_PAGE_SIZE;
 
   const recents = useGetRecentFoodsQuery();
   const savedMeals = useListSavedMealsQuery();
   const labelFoods = useListLabelFoodsQuery();
-  const request = useMemo(() => {
+  const options = useMemo(() => {
     const recentRefs = recents.data?.foods.map(food => food.ref);
-    return (
-      recentRefs && { query, scope, language, limit, recentIds: listFoodIds(recentRefs, 'catalog') }
-    );
-  }, [query, scope, language, limit, recents.data]);
-  const matches = useCatalogMatches(request);
+    return recentRefs && { scope, language, recentIds: listFoodIds(recentRefs, 'catalog') };
+  }, [scope, language, recents.data]);
+  const matches = useCatalogMatches(options);
   const answer = matches.data;
   const failedQueries = [recents, savedMeals, labelFoods, matches].filter(({ isError }) => isError);
 
@@ -44,11 +39,11 @@ export function useFoodSearch(query: string, scope: SearchScope) {
   );
 
   const isLoaded = answer && savedMeals.isSuccess && labelFoods.isSuccess;
-  useSearchWarmUp(isLoaded ? request : undefined, userEntries);
+  useSearchWarmUp(isLoaded ? options : undefined, userEntries);
 
   const loadNextPage = useLatestCallback(() => {
     if (answer && entries?.length === answer.limit) {
-      setPaging({ query: answer.query, limit: answer.limit + PAGE_SIZE });
+      matches.loadMore(PAGE_SIZE);
     }
   });
 
@@ -57,6 +52,7 @@ export function useFoodSearch(query: string, scope: SearchScope) {
     /** The query that `entries` answer. */
     answeredQuery: matches.data?.query ?? '',
     lastAmounts: recents.data?.lastAmounts,
+    changeQuery: matches.changeQuery,
     loadNextPage,
     isError: failedQueries.length > 0,
     refetch: () => failedQueries.forEach(failedQuery => failedQuery.refetch()),

@@ -1,8 +1,9 @@
 import { noop, once } from 'es-toolkit';
 import { useEffect } from 'react';
+import { FIRST_PAGE_SIZE } from '../constants/limits.constant';
 import { waitForNextFrame } from '../helpers/frame.helper';
 import { listEntries, type UserEntries } from '../rules/foodList.rule';
-import type { FoodSearchRequest } from '../services/foodSearch.service';
+import type { FoodSearchOptions } from '../services/foodSearch.service';
 import type { AppDispatch } from '../store/root.reducer';
 import { runFoodSearch } from '../store/search.api';
 import { useAppDispatch } from './useStore';
@@ -11,26 +12,28 @@ import { useAppDispatch } from './useStore';
 const WARM_UP_QUERY = 'sal';
 
 const warmUpSearch = once(
-  async (dispatch: AppDispatch, request: FoodSearchRequest, userEntries: UserEntries) => {
+  async (dispatch: AppDispatch, options: FoodSearchOptions, userEntries: UserEntries) => {
     await waitForNextFrame();
-    const matches = await dispatch(runFoodSearch({ ...request, query: WARM_UP_QUERY }));
+    const matches = await dispatch(
+      runFoodSearch({ ...options, query: WARM_UP_QUERY, limit: FIRST_PAGE_SIZE }),
+    );
     listEntries('all', userEntries, matches);
   },
 );
 
 /**
  * The first search after a start loads the stemmers, reads the catalog's indexes and folds the
- * user's names. This discards one search as soon as `request` is set, before the user has typed.
+ * user's names. This discards one search as soon as `options` is set, before the user has typed.
  */
 export function useSearchWarmUp(
-  request: FoodSearchRequest | undefined,
+  options: FoodSearchOptions | undefined,
   userEntries: UserEntries,
 ): void {
   const dispatch = useAppDispatch();
   useEffect(() => {
-    if (request) {
+    if (options) {
       // The user's own search reports a failure.
-      warmUpSearch(dispatch, request, userEntries).catch(noop);
+      warmUpSearch(dispatch, options, userEntries).catch(noop);
     }
-  }, [dispatch, request, userEntries]);
+  }, [dispatch, options, userEntries]);
 }

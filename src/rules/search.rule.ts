@@ -34,23 +34,24 @@ export function filterByName<T>(items: T[], query: string, getName: (item: T) =>
   if (words.length === 0) return items.filter(item => getName(item).includes(query.trim()));
 
   const queryKey = createSpellingKey(words);
-  const startsWithQuery = (name: FoldedName) =>
-    name.spellingKeys.some(key => key.startsWith(queryKey));
   const contentWords = removeStopWords(words);
   const entries = items.map(item => ({ item, name: foldName(getName(item)) }));
-  const filterEntries = (createMatcher: (word: string) => NameMatcher) => {
-    const matchers = contentWords.map(createMatcher);
-    return entries.filter(
-      ({ name }) => startsWithQuery(name) || matchers.every(isMatch => isMatch(name)),
-    );
-  };
-  const literalEntries = filterEntries(createLiteralMatcher);
-  const mayHaveTypo = literalEntries.length === 0 && contentWords.some(isLongEnoughForTypo);
-  const matches = mayHaveTypo ? filterEntries(createTypoMatcher) : literalEntries;
+  const filterEntries = (matchers: NameMatcher[]) =>
+    matchers.reduce((remaining, isMatch) => remaining.filter(({ name }) => isMatch(name)), entries);
 
-  const exactMatches = matches.filter(({ name }) => name.spellingKeys.includes(queryKey));
-  const prefixMatches = matches.filter(({ name }) => startsWithQuery(name));
-  return uniq([...exactMatches, ...prefixMatches, ...matches]).map(({ item }) => item);
+  const prefixMatches = filterEntries([createPrefixMatcher(queryKey)]);
+  const exactMatches = prefixMatches.filter(({ name }) => name.spellingKeys.includes(queryKey));
+  const wordMatches = filterEntries(contentWords.map(createLiteralMatcher));
+  const literalMatches = uniq([...exactMatches, ...prefixMatches, ...wordMatches]);
+
+  const mayHaveTypo = literalMatches.length === 0 && contentWords.some(isLongEnoughForTypo);
+  const matches = mayHaveTypo ? filterEntries(contentWords.map(createTypoMatcher)) : literalMatches;
+  return matches.map(({ item }) => item);
+}
+
+function createPrefixMatcher(queryKey: string): NameMatcher {
+  const startsWithQuery = (key: string) => key.startsWith(queryKey);
+  return name => name.text.includes(queryKey) && name.spellingKeys.some(startsWithQuery);
 }
 
 function createLiteralMatcher(word: string): NameMatcher {
@@ -84,7 +85,8 @@ function createTypoMatcher(word: string): NameMatcher {
   const { start, end } = splitAroundMiddle(word);
   const isCorrection = (nameWord: string) =>
     (nameWord.startsWith(start) || nameWord.endsWith(end)) && isWithinOneTypo(word, nameWord);
-  return name => name.words.some(isCorrection) || isLiteralMatch(name);
+  const containsHalf: NameMatcher = ({ text }) => text.includes(start) || text.includes(end);
+  return name => (containsHalf(name) && name.words.some(isCorrection)) || isLiteralMatch(name);
 }
 
 /** Cached, because every keystroke filters the same names. */

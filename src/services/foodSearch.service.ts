@@ -5,14 +5,19 @@ import type { Language } from '../types/language.type';
 import { filterCatalogIds, searchCatalog } from './catalog.service';
 import type { ServiceContext } from './context.service';
 
-export interface FoodSearchRequest {
-  query: string;
+export interface FoodSearchOptions {
   scope: SearchScope;
   language: Language;
-  limit: number;
   /** The ids of the user's recent catalog foods. */
   recentIds: string[];
 }
+
+export interface FoodSearchPage {
+  query: string;
+  limit: number;
+}
+
+export type FoodSearchRequest = FoodSearchOptions & FoodSearchPage;
 
 export async function searchFoods(
   context: ServiceContext,

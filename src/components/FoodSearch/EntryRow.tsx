@@ -13,13 +13,10 @@ import type { Amount, Food } from '../../types/food.type';
 import type { FoodListEntry } from '../../types/foodList.type';
 import type { SavedMeal } from '../../types/savedMeal.type';
 import type { AmountRequest } from '../AmountPicker/AmountPicker';
-import { CardSegment } from '../CardSegment';
 import { ResultRow, type ResultRowProps } from './ResultRow';
 
 export interface EntryRowProps {
   entry: FoodListEntry;
-  isFirst: boolean;
-  isLast: boolean;
   lastAmount: Amount | undefined;
   /** The amount that the search query starts with. */
   queryAmount: Amount | undefined;
@@ -29,8 +26,8 @@ export interface EntryRowProps {
 
 /** A food or a favorite. Each search decodes its foods again, so props are compared by value. */
 export const EntryRow = memo(function EntryRow(props: EntryRowProps) {
-  const { entry, isFirst, isLast, lastAmount, queryAmount, onPickAmount, onAdded } = props;
-  const { t, formatAmount, formatFoodName, formatSource } = useFormatter();
+  const { entry, lastAmount, queryAmount, onPickAmount, onAdded } = props;
+  const { t, formatAmount, formatBasis, formatFoodName } = useFormatter();
   const { addFavorite, addItems } = useDraftItemActions();
   const weightUnit = useAppSelector(selectWeightUnit);
   const draftItem = useAppSelector(state =>
@@ -49,10 +46,7 @@ export const EntryRow = memo(function EntryRow(props: EntryRowProps) {
       name: formatFoodName(food),
       group: food.group,
       nutrients: getItemNutrients({ food, amount: referenceAmount }),
-      caption: t('search.basis', {
-        amount: formatAmount(referenceAmount),
-        source: formatSource(food.source),
-      }),
+      caption: formatBasis({ amount: referenceAmount, source: food.source }),
       amountText: formatAmount(amount),
       isAdded: draftItem !== undefined,
       onOpen: () => onPickAmount(amountRequest),
@@ -82,9 +76,5 @@ export const EntryRow = memo(function EntryRow(props: EntryRowProps) {
   }
 
   const row = entry.kind === 'food' ? describeFood(entry.food) : describeFavorite(entry.favorite);
-  return (
-    <CardSegment isFirst={isFirst} isLast={isLast}>
-      <ResultRow {...row} />
-    </CardSegment>
-  );
+  return <ResultRow {...row} />;
 }, isEqual);

@@ -1,11 +1,15 @@
-import { memo, useEffect, useRef } from 'react';
+import { memo, useEffect, useMemo, useRef } from 'react';
 import { useFormatter } from '../../hooks/useFormatter';
+import { useValueAfterPaint } from '../../hooks/useValueAfterPaint';
 import { findQueryAmount } from '../../rules/queryAmount.rule';
 import type { LastAmounts } from '../../services/recent.service';
 import type { FoodListEntry } from '../../types/foodList.type';
 import type { AmountRequest } from '../AmountPicker/AmountPicker';
 import type { EntryRowProps } from './EntryRow';
 import { EntryRowsContext, RowList, type RowListHandle, type RowListProps } from './RowList';
+
+/** While the user types, the keyboard covers any further rows. They update at low priority. */
+const URGENT_ROW_COUNT = 6;
 
 interface ResultListProps extends Omit<RowListProps, 'ref' | 'rowCount'> {
   /** The query that `entries` answer. */
@@ -18,7 +22,7 @@ interface ResultListProps extends Omit<RowListProps, 'ref' | 'rowCount'> {
 
 /** The rows read their content from a context, so a keystroke reuses the list and its views. */
 export const ResultList = memo(function ResultList(props: ResultListProps) {
-  const { query, entries = [], lastAmounts, onAdded, onPickAmount, ...listProps } = props;
+  const { query, entries, lastAmounts, onAdded, onPickAmount, ...listProps } = props;
   const { getUnitNames } = useFormatter();
   const listRef = useRef<RowListHandle>(null);
 
@@ -26,16 +30,22 @@ export const ResultList = memo(function ResultList(props: ResultListProps) {
     listRef.current?.scrollToTop();
   }, [query]);
 
-  const rows = entries.map((entry, index): EntryRowProps => ({
-    entry,
-    isFirst: index === 0,
-    isLast: index === entries.length - 1,
-    lastAmount: lastAmounts?.[entry.key],
-    queryAmount:
-      entry.kind === 'food' ? findQueryAmount(query, entry.food, getUnitNames) : undefined,
-    onAdded,
-    onPickAmount,
-  }));
+  const latestRows = useMemo(
+    () =>
+      (entries ?? []).map((entry): EntryRowProps => ({
+        entry,
+        lastAmount: lastAmounts?.[entry.key],
+        queryAmount:
+          entry.kind === 'food' ? findQueryAmount(query, entry.food, getUnitNames) : undefined,
+        onAdded,
+        onPickAmount,
+      })),
+    [entries, getUnitNames, lastAmounts, onAdded, onPickAmount, query],
+  );
+  const paintedRows = useValueAfterPaint(latestRows);
+  const rows = latestRows.map((row, index) =>
+    index < URGENT_ROW_COUNT ? row : (paintedRows[index] ?? row),
+  );
 
   return (
     <EntryRowsContext value={rows}>

@@ -1,15 +1,18 @@
-import { memo } from 'react';
+import { createContext, memo, useMemo, type PropsWithChildren } from 'react';
 import { StyleSheet } from 'react-native';
+import useLatestCallback from 'use-latest-callback';
+import { GOAL_NUTRIENTS } from '../../constants/food.constant';
 import { SPACING } from '../../constants/layout.constant';
 import { useFormatter } from '../../hooks/useFormatter';
 import { useIsLargeText } from '../../hooks/useIsLargeText';
+import { useRequiredContext } from '../../hooks/useRequiredContext';
 import type { FoodGroup } from '../../types/food.type';
-import type { Nutrients } from '../../types/nutrient.type';
+import type { GoalNutrient, Nutrients } from '../../types/nutrient.type';
 import { AppText } from '../AppText';
 import { Box } from '../Box';
 import { FoodIcon } from '../FoodIcon';
 import { Icon } from '../Icon';
-import { NutrientLine } from '../NutrientLine';
+import { NutrientLineLayout, NutrientText } from '../NutrientLine';
 import { Touchable } from '../Touchable';
 
 export interface ResultRowProps {
@@ -23,33 +26,89 @@ export interface ResultRowProps {
   onAdd: () => void;
 }
 
-export function ResultRow(props: ResultRowProps) {
-  const { name, group, nutrients, caption, amountText, isAdded, onOpen, onAdd } = props;
-  const { t } = useFormatter();
+const RowContext = createContext<ResultRowProps | null>(null);
+
+function useRow(): ResultRowProps {
+  return useRequiredContext(RowContext, 'RowContext');
+}
+
+export function ResultRow(row: ResultRowProps) {
+  const openRow = useLatestCallback(row.onOpen);
+  return (
+    <RowContext value={row}>
+      <RowLayout onOpen={openRow} />
+    </RowContext>
+  );
+}
+
+const RowLayout = memo(function RowLayout({ onOpen }: Pick<ResultRowProps, 'onOpen'>) {
   const isLargeText = useIsLargeText();
   return (
-    <Box gap="xs" paddingY="xs" row={!isLargeText} testID="search-result">
+    <>
       <Touchable style={[styles.details, !isLargeText && styles.fill]} onPress={onOpen}>
-        <FoodIcon group={group} />
+        <RowIcon />
         <Box fill>
-          <AppText weight="semibold">{name}</AppText>
-          <NutrientLine nutrients={nutrients} />
+          <AppText weight="semibold">
+            <RowText field="name" />
+          </AppText>
+          <NutrientLineLayout>
+            {GOAL_NUTRIENTS.map(nutrient => (
+              <RowNutrient key={nutrient} nutrient={nutrient} />
+            ))}
+          </NutrientLineLayout>
           <AppText color="muted" size="caption">
-            {caption}
+            <RowText field="caption" />
           </AppText>
         </Box>
       </Touchable>
-      <Touchable
-        aria-label={t(isAdded ? 'search.change' : 'search.add', { name, amount: amountText })}
-        style={isLargeText ? styles.details : styles.addButton}
-        onPress={isAdded ? onOpen : onAdd}
-      >
-        <AddIcon isAdded={isAdded} />
+      <AddButton>
+        <RowAddIcon />
         <AppText align="center" color="muted" size="caption">
-          {amountText}
+          <RowText field="amountText" />
         </AppText>
-      </Touchable>
-    </Box>
+      </AddButton>
+    </>
+  );
+});
+
+function RowText({ field }: { field: 'name' | 'caption' | 'amountText' }) {
+  return useRow()[field];
+}
+
+function RowIcon() {
+  return <FoodIcon group={useRow().group} />;
+}
+function RowAddIcon() {
+  return <AddIcon isAdded={useRow().isAdded} />;
+}
+
+function RowNutrient({ nutrient }: { nutrient: GoalNutrient }) {
+  const { nutrients } = useRow();
+  const grams = useMemo(() => <RowGrams nutrient={nutrient} />, [nutrient]);
+  return (
+    <NutrientText isKnown={nutrients[nutrient] !== null} nutrient={nutrient}>
+      {grams}
+    </NutrientText>
+  );
+}
+
+function RowGrams({ nutrient }: { nutrient: GoalNutrient }) {
+  const { formatGrams } = useFormatter();
+  return formatGrams(useRow().nutrients, nutrient);
+}
+
+function AddButton({ children }: PropsWithChildren) {
+  const { name, amountText, isAdded, onOpen, onAdd } = useRow();
+  const { t } = useFormatter();
+  const isLargeText = useIsLargeText();
+  return (
+    <Touchable
+      aria-label={t(isAdded ? 'search.change' : 'search.add', { name, amount: amountText })}
+      style={isLargeText ? styles.details : styles.addButton}
+      onPress={isAdded ? onOpen : onAdd}
+    >
+      {children}
+    </Touchable>
   );
 }
 

@@ -3,7 +3,6 @@ import {
   createContext,
   memo,
   useContext,
-  useDeferredValue,
   useImperativeHandle,
   useRef,
   type ReactElement,
@@ -13,9 +12,7 @@ import { FlatList, Keyboard, StyleSheet } from 'react-native';
 import { SPACING } from '../../constants/layout.constant';
 import { FIRST_PAGE_SIZE } from '../../constants/limits.constant';
 import { EntryRow, type EntryRowProps } from './EntryRow';
-
-/** While the user types, the keyboard covers any further rows. They update at low priority. */
-const URGENT_ROW_COUNT = 6;
+import { RowFrame } from './RowFrame';
 
 export const EntryRowsContext = createContext<EntryRowProps[]>([]);
 
@@ -61,7 +58,11 @@ export const RowList = memo(function RowList({
       initialNumToRender={FIRST_PAGE_SIZE}
       keyExtractor={String}
       keyboardShouldPersistTaps="handled"
-      renderItem={({ index }) => <IndexedRow index={index} />}
+      renderItem={({ index }) => (
+        <RowFrame isFirst={index === 0} isLast={index === rowCount - 1}>
+          <IndexedRow index={index} />
+        </RowFrame>
+      )}
       windowSize={5}
       onEndReached={onEndReached}
       // The first page just fills the screen, and must not load the second while the user types.
@@ -73,9 +74,7 @@ export const RowList = memo(function RowList({
 });
 
 function IndexedRow({ index }: { index: number }) {
-  const currentRow = useContext(EntryRowsContext)[index];
-  const deferredRow = useDeferredValue(currentRow);
-  const row = index < URGENT_ROW_COUNT ? currentRow : deferredRow;
+  const row = useContext(EntryRowsContext)[index];
   return row ? <EntryRow {...row} /> : null;
 }
 

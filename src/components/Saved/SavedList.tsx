@@ -78,10 +78,11 @@ export function SavedList<Item extends { id: string }>(props: SavedListProps<Ite
       <Box row gap="sm">
         <Box fill>
           <SearchField
+            hasText={filter.query !== ''}
             label={t('saved.filter.field')}
-
             value={filter.query}
             onChangeText={query => onFilterChange({ ...filter, query })}
+            onClear={() => onFilterChange({ ...filter, query: '' })}
           />
         </Box>
         {props.filterAccessory}

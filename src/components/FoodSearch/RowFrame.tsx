@@ -1,19 +1,21 @@
 import type { PropsWithChildren } from 'react';
 import { StyleSheet } from 'react-native';
-import { RADII } from '../constants/layout.constant';
-import { internStyle } from '../helpers/style.helper';
-import { useTheme } from '../hooks/useTheme';
-import { Box } from './Box';
-import { Divider } from './Divider';
+import { RADII } from '../../constants/layout.constant';
+import { internStyle } from '../../helpers/style.helper';
+import { useIsLargeText } from '../../hooks/useIsLargeText';
+import { useTheme } from '../../hooks/useTheme';
+import { Box } from '../Box';
+import { Divider } from '../Divider';
 
-interface CardSegmentProps extends PropsWithChildren {
+interface RowFrameProps extends PropsWithChildren {
   isFirst: boolean;
   isLast: boolean;
 }
 
-/** One row of a virtualized list whose rows together look like a `RuledCard`. */
-export function CardSegment({ isFirst, isLast, children }: CardSegmentProps) {
+/** The views around a `ResultRow`. The frames of a list together look like a `RuledCard`. */
+export function RowFrame({ isFirst, isLast, children }: RowFrameProps) {
   const { colors } = useTheme();
+  const isLargeText = useIsLargeText();
   return (
     <Box
       background="card"
@@ -26,7 +28,9 @@ export function CardSegment({ isFirst, isLast, children }: CardSegmentProps) {
       ]}
     >
       {!isFirst && <Divider />}
-      {children}
+      <Box gap="xs" paddingY="xs" row={!isLargeText} testID="search-result">
+        {children}
+      </Box>
     </Box>
   );
 }
