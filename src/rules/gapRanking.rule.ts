@@ -1,3 +1,4 @@
+import { compact, partition, sortBy } from 'es-toolkit';
 import type { Food } from '../types/food.type';
 import type {
   GapCandidate,
@@ -17,34 +18,60 @@ const SOURCE_LIMITS = {
   fiber: { minGramsPer100g: 1.4, maxKcalPerGram: 60 },
 };
 
+const BATCH_SIZE = 50;
+
 export interface RankingCriteria extends PortionCriteria {
   /** Returns how badly a qualifying portion fits the gap. */
   getFitCost: (grams: number, multiplier: number) => number;
 }
 
+interface ScoredSuggestion {
+  suggestion: GapSuggestion;
+  cost: number;
+}
+
 /**
- * Returns the best portion of each good source. The user's foods come first, in the order of
+ * Yields the best portion of each good source. The user's foods come first, in the order of
  * `candidates`. Everyday foods follow by the sum of their rank, fit cost and energy cost.
+ * `candidates` must be sorted by rank, and are scored only as far as the caller iterates.
  */
-export function rankSuggestions(
+export function* rankSuggestions(
   candidates: GapCandidate[],
   target: GapTarget,
   criteria: RankingCriteria,
-): GapSuggestion[] {
-  const entries: { suggestion: GapSuggestion; cost: number }[] = [];
-  for (const candidate of candidates) {
-    const { food, origin, rank } = candidate;
-    const best = isGoodSource(food, target.nutrient) && findBestPortion(candidate, criteria);
-    if (best) {
-      const { amount, nutrients } = best.portion;
-      const reachesGoal = isGoalMet(nutrients[target.nutrient], target.grams);
-      entries.push({
-        suggestion: { food, origin, amount, nutrients, reachesGoal },
-        cost: origin === 'everyday' ? rank + best.cost : 0,
-      });
-    }
+): Generator<GapSuggestion> {
+  let pendingEntries: ScoredSuggestion[] = [];
+  for (let startIndex = 0; startIndex < candidates.length; startIndex += BATCH_SIZE) {
+    const endIndex = startIndex + BATCH_SIZE;
+    const newEntries = candidates
+      .slice(startIndex, endIndex)
+      .map(candidate => scoreCandidate(candidate, target, criteria));
+    const entries = [...pendingEntries, ...compact(newEntries)];
+
+    // No later candidate can cost less than its rank.
+    const minLaterCost = candidates[endIndex]?.rank ?? Infinity;
+    const [finalEntries, laterEntries] = partition(entries, ({ cost }) => cost <= minLaterCost);
+    pendingEntries = laterEntries;
+    yield* sortBy(finalEntries, ['cost']).map(({ suggestion }) => suggestion);
   }
-  return entries.sort((first, second) => first.cost - second.cost).map(entry => entry.suggestion);
+}
+
+function scoreCandidate(
+  candidate: GapCandidate,
+  target: GapTarget,
+  criteria: RankingCriteria,
+): ScoredSuggestion | null {
+  const { food, origin, rank } = candidate;
+  const best = isGoodSource(food, target.nutrient) && findBestPortion(candidate, criteria);
+  if (!best) {
+    return null;
+  }
+  const { amount, nutrients } = best.portion;
+  const reachesGoal = isGoalMet(nutrients[target.nutrient], target.grams);
+  return {
+    suggestion: { food, origin, amount, nutrients, reachesGoal },
+    cost: origin === 'everyday' ? rank + best.cost : 0,
+  };
 }
 
 function findBestPortion({ food, getUsualAmounts }: GapCandidate, criteria: RankingCriteria) {

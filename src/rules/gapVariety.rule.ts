@@ -13,18 +13,26 @@ const MAX_PER_USER_GROUP = 4;
  * second everyday food only if one from each group does not fill the list.
  */
 export function selectVariedSuggestions(
-  suggestions: GapSuggestion[],
+  suggestions: Iterable<GapSuggestion>,
   limit: number,
 ): GapSuggestion[] {
+  const visited: GapSuggestion[] = [];
   const selected: GapSuggestion[] = [];
-  for (const everydayLimit of [1, MAX_PER_CATALOG_GROUP]) {
-    for (const suggestion of suggestions) {
-      if (selected.length < limit && addsVariety(suggestion, selected, everydayLimit)) {
-        selected.push(suggestion);
-      }
+  for (const suggestion of suggestions) {
+    visited.push(suggestion);
+    if (addsVariety(suggestion, selected, 1)) {
+      selected.push(suggestion);
+    }
+    if (selected.length === limit) {
+      return selected;
     }
   }
-  return suggestions.filter(suggestion => selected.includes(suggestion));
+  for (const suggestion of visited) {
+    if (selected.length < limit && addsVariety(suggestion, selected, MAX_PER_CATALOG_GROUP)) {
+      selected.push(suggestion);
+    }
+  }
+  return visited.filter(suggestion => selected.includes(suggestion));
 }
 
 function addsVariety(

@@ -8,24 +8,34 @@ import type { DateKey } from '../types/date.type';
 import type { WeightUnit } from '../types/food.type';
 import type { DayGaps, GapCandidate, RankedFood } from '../types/gap.type';
 import { listReadyToEatFoods } from './catalog.service';
+import type { LabelFood } from '../types/labelFood.type';
 import type { ServiceContext } from './context.service';
 import { getDay } from './day.service';
 import { listLabelFoods } from './labelFood.service';
-import { getRecentFoods } from './recent.service';
+import { getRecentFoods, type RecentFoods } from './recent.service';
 
 /** The catalog is read-only, and this list is the slowest read behind the suggestions. */
 const readyToEatCache = new WeakMap<SqlExecutor, RankedFood[]>();
 
-/** Resolves to `null` if no goals are set. */
+export interface GapRequest {
+  date: DateKey;
+  weightUnit: WeightUnit;
+}
+
+type UserFoods = [recents: RecentFoods, labels: LabelFood[]];
+
+/** Resolves to `null` if no goals are set. A caller with a cache passes its own `readUserFoods`. */
 export async function getDayGaps(
   context: ServiceContext,
-  { date, weightUnit }: { date: DateKey; weightUnit: WeightUnit },
+  { date, weightUnit }: GapRequest,
+  readUserFoods = (): Promise<UserFoods> =>
+    Promise.all([getRecentFoods(context), listLabelFoods(context)]),
 ): Promise<DayGaps | null> {
   const { totals, goals } = await getDay(context, date);
   if (!goals) {
     return null;
   }
-  const candidates = await loadCandidates(context, weightUnit);
+  const candidates = await loadCandidates(context, weightUnit, readUserFoods);
   return {
     totals,
     goals,
@@ -39,10 +49,10 @@ export async function getDayGaps(
 async function loadCandidates(
   context: ServiceContext,
   weightUnit: WeightUnit,
+  readUserFoods: () => Promise<UserFoods>,
 ): Promise<GapCandidate[]> {
-  const [{ foods: recentFoods, lastAmounts }, labels, readyToEatFoods] = await Promise.all([
-    getRecentFoods(context),
-    listLabelFoods(context),
+  const [[{ foods: recentFoods, lastAmounts }, labels], readyToEatFoods] = await Promise.all([
+    readUserFoods(),
     getCachedReadyToEatFoods(context.catalog),
   ]);
   const recentRefs = recentFoods.map(food => food.ref);

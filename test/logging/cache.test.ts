@@ -42,12 +42,15 @@ beforeEach(async () => {
 
 afterEach(() => jest.useRealTimers());
 
-test('an aborted preload starts no further read', async () => {
+function abortPreloadDuringFirstRead() {
   const controller = new AbortController();
-
   const preload = dispatchAction(store, preloadQueries(controller.signal));
   controller.abort();
-  await preload;
+  return preload;
+}
+
+test('an aborted preload starts no further read', async () => {
+  await abortPreloadDuringFirstRead();
 
   expect(readCache('getRecentFoods')).toBeDefined();
   expect(readCache('listLabelFoods')).toBeUndefined();
@@ -55,7 +58,7 @@ test('an aborted preload starts no further read', async () => {
 
 test('a read that failed while preloading is repeated on use', async () => {
   faults.failStatement(0);
-  await dispatchAction(store, preloadQueries(new AbortController().signal));
+  await abortPreloadDuringFirstRead();
   expect(readCache('getRecentFoods')).toBeUndefined();
 
   expect(await callEndpoint(store, 'getRecentFoods')).toEqual({ foods: [], lastAmounts: {} });
@@ -115,6 +118,25 @@ describe('after a preload', () => {
     expect((await callEndpoint(store, 'getDayGaps', GAP_REQUEST)).gaps.protein.remainingGrams).toBe(
       40,
     );
+  });
+
+  test('the gap reflects a new label', async () => {
+    const label = buildLabel({ name: 'Seed bar', basis: 'serving', protein: 30 });
+    await callEndpoint(store, 'getDayGaps', GAP_REQUEST);
+
+    await callEndpoint(store, 'restoreLabelFood', label);
+
+    const [firstMatch] = readCache('getDayGaps', GAP_REQUEST).gaps.protein.matches;
+    expect(firstMatch.food.ref.id).toBe(label.id);
+  });
+
+  test('retrying the gap repeats a failed read of the recents', async () => {
+    const refetch = (name, argument) =>
+      dispatchAction(store, baseApi.endpoints[name].initiate(argument, { forceRefetch: true }));
+    faults.failStatement(0);
+    expect((await refetch('getRecentFoods')).isError).toBe(true);
+
+    expect((await refetch('getDayGaps', GAP_REQUEST)).isSuccess).toBe(true);
   });
 
   test('the week reflects a saved draft', async () => {
