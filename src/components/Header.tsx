@@ -1,22 +1,19 @@
 import { useNavigation } from '@react-navigation/native';
 import type { PropsWithChildren, ReactNode } from 'react';
-import { MIN_TOUCH_SIZE } from '../constants/layout.constant';
+import { StyleSheet } from 'react-native';
+import { MIN_TOUCH_SIZE, SPACING } from '../constants/layout.constant';
 import { useFormatter } from '../hooks/useFormatter';
 import { BarTitle } from './BarTitle';
 import { Box } from './Box';
 import { IconButton } from './Button';
-import { Divider } from './Divider';
+
+const RULE_THICKNESS = 2;
 
 /** The row over a rule at the top of every screen. */
 export function HeaderBar({ children }: PropsWithChildren) {
   return (
-    <Box paddingX="md">
-      <Box paddingY="sm">
-        <Box row gap="sm" style={{ minHeight: MIN_TOUCH_SIZE }}>
-          {children}
-        </Box>
-      </Box>
-      <Divider thickness={2} />
+    <Box row border="rule" gap="sm" paddingY="sm" style={styles.bar}>
+      {children}
     </Box>
   );
 }
@@ -44,3 +41,12 @@ export function Header({ title, subtitle, isTab, actions }: HeaderProps) {
     </HeaderBar>
   );
 }
+
+const styles = StyleSheet.create({
+  bar: {
+    minHeight: MIN_TOUCH_SIZE + 2 * SPACING.sm + RULE_THICKNESS,
+    marginHorizontal: SPACING.md,
+    borderWidth: 0,
+    borderBottomWidth: RULE_THICKNESS,
+  },
+});

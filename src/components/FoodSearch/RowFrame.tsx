@@ -5,7 +5,6 @@ import { internStyle } from '../../helpers/style.helper';
 import { useIsLargeText } from '../../hooks/useIsLargeText';
 import { useTheme } from '../../hooks/useTheme';
 import { Box } from '../Box';
-import { Divider } from '../Divider';
 
 interface RowFrameProps extends PropsWithChildren {
   isFirst: boolean;
@@ -27,8 +26,13 @@ export function RowFrame({ isFirst, isLast, children }: RowFrameProps) {
         internStyle({ borderColor: colors.cardBorder }),
       ]}
     >
-      {!isFirst && <Divider />}
-      <Box gap="xs" paddingY="xs" row={!isLargeText} testID="search-result">
+      <Box
+        gap="xs"
+        paddingY="xs"
+        row={!isLargeText}
+        style={!isFirst && internStyle({ borderTopWidth: 1, borderColor: colors.rule })}
+        testID="search-result"
+      >
         {children}
       </Box>
     </Box>
