@@ -3,8 +3,8 @@ import Svg, { Line } from 'react-native-svg';
 import { useTheme } from '../hooks/useTheme';
 import { Box } from './Box';
 
-export const Divider = memo(function Divider({ thickness = 1 }: { thickness?: number }) {
-  return <Box background="rule" style={{ height: thickness }} />;
+export const Divider = memo(function Divider() {
+  return <Box background="rule" style={{ height: 1 }} />;
 });
 
 /** The dashed rule of the dark card. It is drawn, since iOS cannot dash one side of a border. */

@@ -13,7 +13,8 @@ import type { Amount, Food } from '../../types/food.type';
 import type { FoodListEntry } from '../../types/foodList.type';
 import type { SavedMeal } from '../../types/savedMeal.type';
 import type { AmountRequest } from '../AmountPicker/AmountPicker';
-import { ResultRow, type ResultRowProps } from './ResultRow';
+import { ResultRow } from './ResultRow';
+import type { RowContent } from './RowFields';
 
 export interface EntryRowProps {
   entry: FoodListEntry;
@@ -35,7 +36,7 @@ export const EntryRow = memo(function EntryRow(props: EntryRowProps) {
   );
 
   /** Once the food is in the draft, the row shows that item and opens it for editing. */
-  function describeFood(food: Food): ResultRowProps {
+  function describeFood(food: Food): RowContent {
     const amount =
       draftItem?.amount ?? queryAmount ?? getInitialAmount(food, lastAmount, weightUnit);
     const referenceAmount = getReferenceAmount(food);
@@ -58,7 +59,7 @@ export const EntryRow = memo(function EntryRow(props: EntryRowProps) {
   }
 
   /** Adds each of a favorite's foods to the draft, where their amounts can be changed one by one. */
-  function describeFavorite(favorite: SavedMeal): ResultRowProps {
+  function describeFavorite(favorite: SavedMeal): RowContent {
     function addFoods(): void {
       addFavorite(favorite);
       onAdded();

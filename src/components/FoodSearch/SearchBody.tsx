@@ -10,7 +10,7 @@ import { QueryField, type QueryFieldHandle } from './QueryField';
 import { ResultList } from './ResultList';
 import { ScopeSwitch } from './ScopeSwitch';
 
-/** Every prop of the list keeps its identity until new rows arrive, so it renders once a keystroke. */
+/** The field and its results. A keystroke renders them once, when its rows arrive. */
 export function SearchBody() {
   const [scope, setScope] = useState<SearchScope>('all');
   const search = useFoodSearch(scope);
