@@ -47,6 +47,17 @@ test('a slow write marks Save as busy', async ({ page }) => {
   await expect(getButton(page, 'Save')).toHaveAttribute('aria-busy', 'true');
 });
 
+test('a food that is added during a slow write joins the same meal', async ({ page }) => {
+  const releaseCommit = await blockMealCommit(page, () => getButton(page, 'Save').click());
+  await addSearchResult(page, 'Banana');
+  await releaseCommit();
+  await page.getByTestId('toast').waitFor();
+
+  await saveMeal(page);
+
+  await expect(getMealCards(page)).toHaveText([/Lentils, cooked.*Banana/]);
+});
+
 test('renaming a draft keeps its foods', async ({ page }) => {
   await page.getByTestId('meal-title').click();
   await getOption(page, 'Dinner').click();

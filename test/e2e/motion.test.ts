@@ -14,6 +14,15 @@ test('nothing is animated under reduced motion', async ({ app, page }) => {
   expect(await detectAnimations(app)).toEqual({ ring: false, button: false, sheet: false });
 });
 
+test('a button returns to full opacity after its first press', async ({ app, page }) => {
+  await page.emulateMedia({ reducedMotion: 'no-preference' });
+  await app.open();
+
+  await openTab(page, 'Settings');
+
+  await expect(page.getByRole('tab', { name: 'Settings' })).toHaveAttribute('style', /opacity: 1;/);
+});
+
 async function detectAnimations(app) {
   await app.open({ sampleDayCount: 1 });
   return {

@@ -98,6 +98,17 @@ test('the name filter finds a renamed favorite', async ({ app, page }) => {
   await expect(getSavedCards(page)).toHaveText([/Bircher Müsli/]);
 });
 
+test('clearing the name filter shows the cards again', async ({ app, page }) => {
+  await app.open({ sampleDayCount: 1 });
+  await openTab(page, 'Saved');
+  await getField(page, 'Filter by name').fill('zzz');
+  await expect(getSavedCards(page)).toHaveCount(0);
+
+  await getButton(page, 'Clear search').click();
+
+  await expect(getSavedCards(page).first()).toBeVisible();
+});
+
 for (const [sectionName, name] of [
   ['Favorites', 'Overnight oats'],
   ['My foods', 'Sample quark'],

@@ -1,4 +1,7 @@
-/** Withholds the COMMIT of the next meal write from SQLite. Resolves once `action` has reached it. */
+/**
+ * Withholds the COMMIT of the next meal write from SQLite. Once `action` has reached it, resolves
+ * to a function that sends it.
+ */
 export async function blockMealCommit(page, action) {
   await page.evaluate(() => {
     const { postMessage } = MessagePort.prototype;
@@ -7,14 +10,18 @@ export async function blockMealCommit(page, action) {
       const text = JSON.stringify(parameters);
       isMealWritten ||= text.includes('INSERT INTO meals');
       if (isMealWritten && text.includes('COMMIT')) {
-        window.isCommitBlocked = true;
+        window.releaseCommit = () => {
+          MessagePort.prototype.postMessage = postMessage;
+          this.postMessage(...parameters);
+        };
       } else {
         postMessage.apply(this, parameters);
       }
     };
   });
   await action();
-  await page.waitForFunction(() => window.isCommitBlocked);
+  await page.waitForFunction(() => 'releaseCommit' in window);
+  return () => page.evaluate(() => window.releaseCommit());
 }
 
 /** Crashes each screen that renders `dateText`. Resolves to a function that removes the fault. */
