@@ -2,7 +2,7 @@ import type { Amount, Food, FoodGroup, WeightUnit } from '../types/food.type';
 import type { GapCandidate, GapOrigin, RankedFood } from '../types/gap.type';
 import { isMeasuredUnit } from './amount.rule';
 import { getInitialAmount } from './amountInput.rule';
-import { getFoodKey } from './food.rule';
+import { getFoodKey, indexFoods } from './food.rule';
 import { isSupplement } from './gapPortion.rule';
 
 /** Occasional and niche foods are suggested only once the user has logged them. */
@@ -49,7 +49,7 @@ interface GapSources {
 export function listGapCandidates(sources: GapSources): GapCandidate[] {
   const { recentFoods, labelFoods, readyToEatFoods, readyToEatFlags } = sources;
   const readyRecents = recentFoods.filter(food => isReadyToEat(food, readyToEatFlags));
-  const recentIds = new Set(readyRecents.map(food => food.ref.id));
+  const recentsByKey = indexFoods(readyRecents);
   const candidates = [
     ...readyRecents.map(food => createCandidate(food, 'recent', 0, sources)),
     ...labelFoods.map(food => createCandidate(food, 'label', 0, sources)),
@@ -57,7 +57,8 @@ export function listGapCandidates(sources: GapSources): GapCandidate[] {
   ];
   return candidates.filter(
     ({ food, origin }) =>
-      !EXCLUDED_GROUPS.includes(food.group) && (origin === 'recent' || !recentIds.has(food.ref.id)),
+      !EXCLUDED_GROUPS.includes(food.group) &&
+      (origin === 'recent' || !recentsByKey.has(getFoodKey(food.ref))),
   );
 }
 

@@ -8,7 +8,7 @@ import type { AmountRequest } from '../AmountPicker/AmountPicker';
 import type { EntryRowProps } from './EntryRow';
 import { EntryRowsContext, RowList, type RowListHandle, type RowListProps } from './RowList';
 
-/** While the user types, the keyboard covers any further rows. They update at low priority. */
+/** While the user types, the keyboard covers any further rows. They update a frame later. */
 const URGENT_ROW_COUNT = 6;
 
 interface ResultListProps extends Omit<RowListProps, 'ref' | 'rowCount'> {
