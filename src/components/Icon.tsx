@@ -1,11 +1,10 @@
 import { memo } from 'react';
 import { MaterialDesignIcons } from '@react-native-vector-icons/material-design-icons/static';
-import { StyleSheet, View } from 'react-native';
-import { RADII } from '../constants/layout.constant';
 import { internStyle } from '../helpers/style.helper';
 import { useTheme } from '../hooks/useTheme';
 import type { IconName } from '../types/icon.type';
 import type { ColorToken, Hue } from '../types/theme.type';
+import { Box } from './Box';
 
 interface IconProps {
   name: IconName;
@@ -29,14 +28,15 @@ interface IconDiscProps {
 export const IconDisc = memo(function IconDisc({ icon, hue, size = 44 }: IconDiscProps) {
   const { colors, hues } = useTheme();
   const palette = hue ? hues[hue] : { disc: colors.tint, icon: colors.primary };
-  const discStyle = internStyle({ width: size, height: size, backgroundColor: palette.disc });
   return (
-    <View aria-hidden style={[styles.disc, discStyle]}>
+    <Box
+      aria-hidden
+      align="center"
+      justify="center"
+      radius="pill"
+      style={internStyle({ width: size, height: size, backgroundColor: palette.disc })}
+    >
       <MaterialDesignIcons color={palette.icon} name={icon} size={Math.round(size * 0.55)} />
-    </View>
+    </Box>
   );
-});
-
-const styles = StyleSheet.create({
-  disc: { alignItems: 'center', justifyContent: 'center', borderRadius: RADII.pill },
 });

@@ -1,4 +1,4 @@
-import { compact, partition, sortBy } from 'es-toolkit';
+import { compact, minBy, partition, sortBy } from 'es-toolkit';
 import type { Food } from '../types/food.type';
 import type {
   GapCandidate,
@@ -76,18 +76,18 @@ function scoreCandidate(
 
 function findBestPortion({ food, getUsualAmounts }: GapCandidate, criteria: RankingCriteria) {
   const { nutrient, getFitCost } = criteria;
-  let best: { portion: GapPortion; cost: number } | undefined;
+  const options: { portion: GapPortion; cost: number }[] = [];
   for (const usualAmount of getUsualAmounts()) {
     for (const portion of listGapPortions(food, usualAmount, criteria)) {
       const { nutrients, multiplier } = portion;
       const energyCost = getEnergyCost(nutrients, multiplier, nutrient);
-      const cost = getFitCost(nutrients[nutrient] ?? 0, multiplier) + energyCost;
-      if (energyCost <= 1 && cost < (best?.cost ?? Infinity)) {
-        best = { portion, cost };
+      if (energyCost <= 1) {
+        const fitCost = getFitCost(nutrients[nutrient] ?? 0, multiplier);
+        options.push({ portion, cost: fitCost + energyCost });
       }
     }
   }
-  return best;
+  return minBy(options, ({ cost }) => cost);
 }
 
 function isGoodSource({ baseUnit, nutrients }: Food, nutrient: GoalNutrient): boolean {
